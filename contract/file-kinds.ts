@@ -27,3 +27,7 @@ const kindPatterns: [RegExp, FileKind][] = [
 export function kindOf(mimeType: string): FileKind {
   return kindPatterns.find(([pattern]) => pattern.test(mimeType))?.[1] ?? 'other';
 }
+
+export function isOffice(mimeType: string): boolean {
+  return ['document', 'spreadsheet', 'presentation'].includes(kindOf(mimeType));
+}
