@@ -1,0 +1,28 @@
+import { Platform } from 'react-native';
+import { hasCode } from '../../contract/errors';
+import { hasTraits, shownPart, type ShownPart, type Traits } from '../../contract/parts';
+import type { ViewedDocument } from './types';
+
+export async function readJsonPart<Value>(
+  document: ViewedDocument,
+  part: 'traits' | 'text',
+): Promise<Value> {
+  const source = await document.part(part);
+  return JSON.parse(new TextDecoder().decode(await source.read(0, source.size))) as Value;
+}
+
+async function traitsOf(document: ViewedDocument): Promise<Traits | null> {
+  if (!hasTraits(document.mimeType)) return null;
+  try {
+    return await readJsonPart<Traits>(document, 'traits');
+  } catch (error) {
+    if (hasCode(error, 'preview_tool_missing')) return null;
+    throw error;
+  }
+}
+
+/** The part of a document that this platform can show. */
+export async function shownPartOf(document: ViewedDocument): Promise<ShownPart> {
+  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
+  return shownPart(document.mimeType, platform, await traitsOf(document));
+}
