@@ -1,0 +1,23 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { launchOptions, phoneViewport } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  // Playwright empties this folder at the start, so runs side by side each need their own.
+  outputDir: process.env.SATCHEL_RESULTS ?? 'test-results',
+  fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    viewport: phoneViewport,
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
