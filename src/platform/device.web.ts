@@ -1,0 +1,28 @@
+import type { Platform } from '../container/ports';
+
+interface ClientHints {
+  platform: string;
+  brands: { brand: string; version: string }[];
+}
+
+export const platformName = 'web' satisfies Platform['name'];
+
+export const presetServer = (async () => location.origin) satisfies Platform['presetServer'];
+
+export const identity = (async () => {
+  const hints = (navigator as { userAgentData?: ClientHints }).userAgentData;
+  // The list holds a made-up brand, and names the engine beside the browser built on it.
+  const brands = hints?.brands.filter(({ brand }) => !/not.*brand/i.test(brand)) ?? [];
+  const browser = brands.find(({ brand }) => brand !== 'Chromium') ?? brands[0];
+  return {
+    model: browser ? `${browser.brand} ${browser.version}` : navigator.userAgent.slice(0, 255),
+    osVersion: hints?.platform || null,
+    serial: null,
+    imei: null,
+    simId: null,
+    phoneNumber: null,
+    macAddress: null,
+    ssid: null,
+    rooted: false,
+  };
+}) satisfies Platform['identity'];

@@ -1,0 +1,1 @@
+export const streamingFetch = ((input, init) => fetch(input, init)) satisfies typeof fetch;
