@@ -1,0 +1,101 @@
+import { EventEmitter } from 'eventemitter3';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { hasCode } from '../../contract/errors';
+import { errorText } from '../lib/translation';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { makeStyles, metrics, usePalette } from './theme';
+
+interface Toast {
+  text: string;
+  tone?: 'accent' | 'busy' | 'failure';
+  action?: { label: string; onPress(): void };
+}
+
+const toasts = new EventEmitter<{ show: [Toast] }>();
+
+/** Replaces the toast on show. One raised while the container is not open is dropped. */
+export function showToast(toast: Toast): void {
+  toasts.emit('show', toast);
+}
+
+export function showFailure(error: unknown): void {
+  if (hasCode(error, 'cancelled', 'container_closed')) return;
+  showToast({ text: errorText(error), tone: 'failure' });
+}
+
+export function ToastOutlet({ bottom }: { bottom: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [toast, setToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    toasts.on('show', setToast);
+    return () => void toasts.off('show', setToast);
+  }, []);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const needsTime = toast.action || toast.tone === 'failure';
+    const timer = setTimeout(() => setToast(null), needsTime ? 12_000 : 5000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <View role="status" style={[styles.outlet, { bottom }]}>
+      {toast && (
+        <View style={styles.toast}>
+          <View style={[styles.stripe, { backgroundColor: palette[toast.tone ?? 'accent'] }]} />
+          <Text variant="label" numberOfLines={5} style={styles.text}>
+            {toast.text}
+          </Text>
+          {toast.action && (
+            <Button
+              kind="plain"
+              label={toast.action.label}
+              onPress={() => {
+                setToast(null);
+                toast.action?.onPress();
+              }}
+            />
+          )}
+          <IconButton
+            icon="close"
+            shape="bare"
+            tone="secondary"
+            label={t('common.dismiss')}
+            onPress={() => setToast(null)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  outlet: {
+    position: 'absolute',
+    start: metrics.gutter,
+    end: metrics.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 520,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingEnd: 4,
+    overflow: 'hidden',
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.raised,
+    boxShadow: `0 6px 20px ${palette.shadow}`,
+  },
+  stripe: { width: 4, alignSelf: 'stretch' },
+  text: { flex: 1, paddingHorizontal: 12, paddingVertical: 10, fontWeight: '500' },
+}));
