@@ -136,6 +136,11 @@ module.exports = defineConfig([
     ignores: [...tests, '**/*palette*.ts'],
     rules: { 'no-restricted-syntax': ['error', ...noColours, ...noLabels] },
   },
+  // Only the app's bundle has its environment written in.
+  {
+    ignores: ['app/**', 'src/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   // Playwright's fixtures take a callback named `use` and may take an empty pattern.
   {
     files: ['e2e/**'],

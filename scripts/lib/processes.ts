@@ -11,8 +11,7 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export const hasEnded = (child: ChildProcess) =>
-  child.exitCode !== null || child.signalCode !== null;
+const hasEnded = (child: ChildProcess) => child.exitCode !== null || child.signalCode !== null;
 
 export async function endProcess(child: ChildProcess, signal: NodeJS.Signals = 'SIGTERM') {
   if (hasEnded(child)) return;
@@ -30,10 +29,18 @@ function accepts(port: number): Promise<boolean> {
     .finally(() => socket.destroy());
 }
 
-/** Resolves once the child accepts connections on a loopback port, and rejects if it ends first. */
-export async function untilListening(child: ChildProcess, port: number): Promise<void> {
-  while (!(await accepts(port))) {
-    if (hasEnded(child)) throw new Error(`${child.spawnfile} ended before it listened on ${port}.`);
+/** Asks until `probe` has an answer, and rejects if the child ends first. */
+export async function until<Answer>(
+  child: ChildProcess,
+  probe: () => Answer | undefined | Promise<Answer | undefined>,
+): Promise<Answer> {
+  for (;;) {
+    const answer = await probe();
+    if (answer) return answer;
+    if (hasEnded(child)) throw new Error(`${child.spawnargs.join(' ')} ended too soon.`);
     await pause(25);
   }
 }
+
+export const untilListening = (child: ChildProcess, port: number) =>
+  until(child, () => accepts(port));

@@ -1,0 +1,35 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+
+const source = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const copied = [
+  'LICENSE',
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'legacy/web/images',
+  'cmaps',
+  'iccs',
+  'standard_fonts',
+  'wasm',
+];
+/** The engine for scripts inside PDFs, which never run, and decoders for want of WebAssembly. */
+const unused = /quickjs|nowasm/i;
+
+/** pdf.js is loaded as ES modules from `/pdfjs/`, outside Metro's bundle. */
+export async function addPdfJs(webFolder: string): Promise<void> {
+  const folder = path.join(webFolder, 'pdfjs');
+  await build({
+    entryPoints: ['mjs', 'css'].map((type) => path.join(source, `legacy/web/pdf_viewer.${type}`)),
+    outdir: folder,
+    outExtension: { '.js': '.mjs' },
+    minify: true,
+    logLevel: 'error',
+  });
+  for (const name of copied) {
+    await cp(path.join(source, name), path.join(folder, path.basename(name)), {
+      recursive: true,
+      filter: (file) => !unused.test(path.basename(file)),
+    });
+  }
+}
