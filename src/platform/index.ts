@@ -1,3 +1,4 @@
+import './globals';
 import type { Platform } from '../container/ports';
 import { biometrics } from './biometrics';
 import { cryptography } from './cryptography';

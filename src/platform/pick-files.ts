@@ -1,0 +1,44 @@
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { SatchelError } from '../../contract/errors';
+import type { ChosenFile } from '../container/ports';
+import { removeIfPresent, writeFailure } from './files';
+
+const unreadable = (cause: unknown) =>
+  new SatchelError('file_unreadable', 'The file could not be read.', { cause });
+
+function chosen({ uri, name }: DocumentPickerAsset): ChosenFile {
+  const file = new File(uri);
+  return {
+    name,
+    // Of the copy, since a cloud provider may state no size or a wrong one.
+    size: file.size,
+    async read(offset, length) {
+      let handle;
+      try {
+        handle = file.open(FileMode.ReadOnly);
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } catch (cause) {
+        throw unreadable(cause);
+      } finally {
+        handle?.close();
+      }
+    },
+    discard: async () => removeIfPresent(file),
+  };
+}
+
+/** Empty if the user cancels. */
+export async function pickFiles(): Promise<ChosenFile[]> {
+  try {
+    // iOS has made a copy already. Android gives a stream that may not seek unless it is copied.
+    const copyToCacheDirectory = Platform.OS === 'android';
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
+    return (assets ?? []).map(chosen);
+  } catch (error) {
+    const failure = writeFailure(error);
+    throw failure instanceof SatchelError ? failure : unreadable(error);
+  }
+}

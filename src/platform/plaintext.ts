@@ -1,0 +1,20 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Platform as System } from 'react-native';
+import type { Platform } from '../container/ports';
+import { removeIfPresent } from './files';
+import { sweepHandOver } from './hand-over';
+
+function pickerFolders(): Directory[] {
+  if (System.OS !== 'ios') return [new Directory(Paths.cache, 'DocumentPicker')];
+  // iOS copies each picked file to tmp/<bundle identifier>-Inbox.
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  const entries = temporary.exists ? temporary.list() : [];
+  return entries.filter(
+    (entry): entry is Directory => entry instanceof Directory && entry.name.endsWith('-Inbox'),
+  );
+}
+
+export const sweepPlaintext = (async ({ pickers }) => {
+  sweepHandOver();
+  if (pickers) pickerFolders().forEach(removeIfPresent);
+}) satisfies Platform['sweepPlaintext'];
