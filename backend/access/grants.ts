@@ -1,0 +1,74 @@
+import { atLeast, highest } from '../../contract/actions';
+import type { Permission, Policy, User } from '../../contract/model';
+import type { Db, FolderRow } from '../db/schema';
+import { idsOnPath } from '../folders/paths';
+import { forbidden, notFound } from './refusals';
+
+export interface Actor {
+  user: User;
+  policy: Policy;
+}
+
+/** All that decides what a user may do at one moment. */
+export interface Access extends Actor {
+  db: Db;
+  now: number;
+  /** The user and their groups. */
+  principalIds: string[];
+  /** By folder id. A grant holds for everything below its folder too. */
+  grants: Map<string, Permission>;
+}
+
+export async function loadGrants(db: Db, userId: string) {
+  const groups = await db
+    .selectFrom('groupMembers')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .execute();
+  const groupIds = groups.map(({ groupId }) => groupId);
+  const rows = await db
+    .selectFrom('folderMembers')
+    .select(['folderId', 'permission'])
+    .where((eb) => eb.or([eb('userId', '=', userId), eb('groupId', 'in', ['', ...groupIds])]))
+    .execute();
+  const grants = new Map<string, Permission>();
+  for (const { folderId, permission } of rows) {
+    if (!atLeast(grants.get(folderId) ?? null, permission)) grants.set(folderId, permission);
+  }
+  return { principalIds: [userId, ...groupIds], grants };
+}
+
+/** Pass the transaction that will act on the answer. */
+export async function loadAccess(db: Db, { user, policy }: Actor, now: number): Promise<Access> {
+  return { db, now, user, policy, ...(await loadGrants(db, user.id)) };
+}
+
+export function grantAt({ grants }: Pick<Access, 'grants'>, path: string): Permission | null {
+  return highest(idsOnPath(path).map((id) => grants.get(id) ?? null));
+}
+
+export function requireGrant(held: Permission | null, needed: Permission): void {
+  if (!atLeast(held, needed)) throw forbidden(`This needs ${needed} permission on the folder.`);
+}
+
+export type HeldFolder = FolderRow & { grant: Permission };
+
+/** Drops the folders that are deleted or that the user may not see. */
+export function heldFolders(access: Access, rows: FolderRow[]): HeldFolder[] {
+  return rows.flatMap((row) => {
+    const grant = row.deletedWith === null && grantAt(access, row.path);
+    return grant ? [{ ...row, grant }] : [];
+  });
+}
+
+export async function requireFolder(
+  access: Access,
+  id: string,
+  needed: Permission = 'view',
+): Promise<HeldFolder> {
+  const rows = await access.db.selectFrom('folders').selectAll().where('id', '=', id).execute();
+  const [folder] = heldFolders(access, rows);
+  if (!folder) throw notFound('folder');
+  requireGrant(folder.grant, needed);
+  return folder;
+}

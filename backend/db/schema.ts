@@ -1,0 +1,252 @@
+import type { Kysely, Transaction } from 'kysely';
+import type { Compliance, PlatformName } from '../../contract/devices';
+import type { Permission, ShareTerms, User } from '../../contract/model';
+
+/** Booleans are 0 or 1 and moments are epoch milliseconds, which every SQL engine stores alike. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+export const isoTime = (moment: number) => new Date(moment).toISOString();
+
+export interface PolicyRow {
+  id: string;
+  allowOffline: Flag;
+  offlineMaxDays: number;
+  allowOpenIn: Flag;
+  allowPrint: Flag;
+  allowCopy: Flag;
+  allowScreenshot: Flag;
+  allowExternalLinks: Flag;
+  maxUploadMb: number;
+  passcodeRequired: Flag;
+  wipeAfterFailedUnlocks: number;
+}
+
+export interface OrganisationRow {
+  id: string;
+  code: string;
+  name: string;
+  policyId: string;
+  logPosition: number;
+  /** The change log has been pruned up to here. */
+  logFloor: number;
+}
+
+export interface UserRow extends User {
+  passwordHash: string;
+  firstSignInAt: number | null;
+  /** The log position at which this user's access last may have changed. */
+  accessRevision: number;
+}
+
+export interface DeviceRow {
+  id: string;
+  userId: string;
+  deviceUid: string;
+  platform: PlatformName;
+  model: string | null;
+  osVersion: string | null;
+  serial: string | null;
+  imei: string | null;
+  simId: string | null;
+  phoneNumber: string | null;
+  macAddress: string | null;
+  ssid: string | null;
+  rooted: Flag;
+  /** Set while an administrator has the device flagged. */
+  flagReason: string | null;
+  /** First seen while another device of this user was flagged. */
+  held: Flag;
+  compliance: Compliance['compliance'];
+  reason: string | null;
+  lastReportAt: number | null;
+  latestSessionId: string | null;
+  recoverySecret: string | null;
+  wipeRequestedAt: number | null;
+  wipeConfirmedAt: number | null;
+  createdAt: number;
+}
+
+export interface SessionRow {
+  id: string;
+  deviceId: string;
+  proofHash: string;
+  /** That of the newest refresh token that has been used. Older ones are dead. */
+  generation: number;
+  state: 'live' | 'ended' | 'wiped';
+  createdAt: number;
+}
+
+export interface TokenRow {
+  hash: string;
+  sessionId: string;
+  kind: 'session' | 'refresh' | 'device';
+  generation: number;
+  expiresAt: number | null;
+}
+
+export interface RepositoryRow {
+  id: string;
+  orgId: string;
+  name: string;
+  kind: 'cloud' | 'internal';
+  baseUrl: string | null;
+  needsVpn: Flag;
+  /** The one repository that holds the users' home folders. */
+  personal: Flag;
+}
+
+interface Named {
+  name: string;
+  nameKey: string;
+  sortKey: string;
+}
+
+export interface FolderRow extends Named {
+  id: string;
+  orgId: string;
+  repositoryId: string;
+  parentId: string | null;
+  /** The ids from the root down to this folder, each followed by `/`. */
+  path: string;
+  ownerId: string;
+  itemCount: number;
+  /** The log position of the last change to its files. */
+  revision: number;
+  updatedAt: number;
+  deletedAt: number | null;
+  /** The deleted folder, itself or one above, whose restoration brings it back. */
+  deletedWith: string | null;
+}
+
+export interface FileRow extends Named {
+  id: string;
+  orgId: string;
+  folderId: string;
+  searchText: string;
+  searchBucket: number;
+  mimeType: string;
+  sizeBytes: number;
+  currentVersionId: string;
+  version: number;
+  /** A JSON array. */
+  tags: string;
+  createdBy: string;
+  updatedBy: string;
+  updatedAt: number;
+  deletedAt: number | null;
+  /** The log position of its last change; no two files share one. */
+  revision: number;
+}
+
+export interface FileVersionRow {
+  id: string;
+  fileId: string;
+  number: number;
+  storageKey: string;
+  checksum: string;
+  sizeBytes: number;
+  createdBy: string;
+  createdAt: number;
+}
+
+export interface ShareRow {
+  id: string;
+  fileId: string;
+  sharedBy: string;
+  /** A user or a group. */
+  recipientId: string;
+  permission: ShareTerms['permission'];
+  allowDownload: Flag;
+  expiresAt: number | null;
+  revoked: Flag;
+  createdAt: number;
+}
+
+export interface UploadRow {
+  id: string;
+  userId: string;
+  /** Chosen by the client, so that creating the upload twice is harmless. */
+  clientId: string;
+  /** The `Destination` as JSON. */
+  destination: string;
+  storageKey: string;
+  sizeBytes: number;
+  receivedBytes: number;
+  /** Set once the upload has become a version. */
+  fileId: string | null;
+  touchedAt: number;
+}
+
+export interface ActivityRow {
+  id: string;
+  orgId: string;
+  actorId: string;
+  fileId: string | null;
+  folderId: string | null;
+  kind: 'upload' | 'newVersion' | 'share' | 'comment' | 'rename' | 'move' | 'delete' | 'restore';
+  summary: string;
+  createdAt: number;
+}
+
+export interface ChangeRow {
+  orgId: string;
+  position: number;
+  kind: 'file' | 'folder' | 'share' | 'views' | 'access' | 'policy' | 'device';
+  folderId: string | null;
+  fileId: string | null;
+  /** The user, group or device that alone is concerned. */
+  subjectId: string | null;
+  createdAt: number;
+}
+
+export interface Tables {
+  policies: PolicyRow;
+  organisations: OrganisationRow;
+  users: UserRow;
+  groups: { id: string; orgId: string; name: string; nameKey: string };
+  groupMembers: { groupId: string; userId: string };
+  devices: DeviceRow;
+  sessions: SessionRow;
+  tokens: TokenRow;
+  signInCodes: {
+    hash: string;
+    userId: string;
+    challenge: string;
+    redirectUri: string;
+    expiresAt: number;
+  };
+  signInAttempts: { key: string; createdAt: number };
+  repositories: RepositoryRow;
+  folders: FolderRow;
+  folderMembers: {
+    folderId: string;
+    userId: string | null;
+    groupId: string | null;
+    permission: Permission;
+  };
+  files: FileRow;
+  fileVersions: FileVersionRow;
+  /** Files that have left a folder, kept as long as the folder so that any delta is complete. */
+  departures: { folderId: string; fileId: string; revision: number };
+  shares: ShareRow;
+  comments: {
+    id: string;
+    fileId: string;
+    authorId: string;
+    body: string;
+    /** A JSON array. */
+    mentions: string;
+    createdAt: number;
+  };
+  activityEvents: ActivityRow;
+  changes: ChangeRow;
+  uploads: UploadRow;
+  openedFiles: { userId: string; fileId: string; openedAt: number };
+  favouriteFiles: { userId: string; fileId: string };
+  favouriteFolders: { userId: string; folderId: string };
+  /** Blobs whose rows are gone, until the store has confirmed their removal. */
+  discardedBlobs: { storageKey: string };
+}
+
+export type Db = Kysely<Tables>;
+export type Trx = Transaction<Tables>;

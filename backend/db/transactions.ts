@@ -1,0 +1,63 @@
+import type { Context } from '../context';
+import type { ChangeRow, Db, Trx } from './schema';
+
+// SQLite has one connection, so work inside either transaction awaits queries and nothing else.
+
+export type Change = Pick<ChangeRow, 'kind'> &
+  Partial<Pick<ChangeRow, 'folderId' | 'fileId' | 'subjectId'>>;
+
+export interface Write {
+  db: Trx;
+  orgId: string;
+  now: number;
+  /** Appends to the change log and gives the entry's position. */
+  log(change: Change): Promise<number>;
+}
+
+/**
+ * Runs `work` as the organisation's only writer, so that its checks still hold at the commit and
+ * log positions become visible in order. Resolves once the commit is durable.
+ */
+export async function write<Result>(
+  context: Context,
+  orgId: string,
+  work: (change: Write) => Promise<Result>,
+): Promise<Result> {
+  let logged = false;
+  const result = await context.db.transaction().execute(async (db) => {
+    const advance = (by: number) =>
+      db
+        .updateTable('organisations')
+        .set((eb) => ({ logPosition: eb('logPosition', '+', by) }))
+        .where('id', '=', orgId)
+        .returning('logPosition')
+        .executeTakeFirstOrThrow();
+    await advance(0);
+    const now = context.now();
+    async function log(change: Change) {
+      const { logPosition: position } = await advance(1);
+      await db
+        .insertInto('changes')
+        .values({ ...change, orgId, position, createdAt: now })
+        .execute();
+      logged = true;
+      return position;
+    }
+    return work({ db, orgId, now, log });
+  });
+  if (logged) context.events.emit('logged');
+  return result;
+}
+
+/** Runs `work` against one unchanging state of the database. */
+export function snapshot<Result>(db: Db, work: (db: Trx) => Promise<Result>): Promise<Result> {
+  return db.transaction().setIsolationLevel('repeatable read').execute(work);
+}
+
+export function logExtent(db: Db, orgId: string) {
+  return db
+    .selectFrom('organisations')
+    .select(['logPosition', 'logFloor'])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { SatchelError } from '../../contract/errors';
+import type { User } from '../../contract/model';
+import type { Context } from '../context';
+import type { Db } from '../db/schema';
+import { write } from '../db/transactions';
+import { addRootFolder } from '../folders/members';
+import { generatePassword, hashPassword } from '../sign-in/passwords';
+
+export const userColumns = [
+  'users.id',
+  'users.orgId',
+  'users.email',
+  'users.displayName',
+  'users.role',
+  'users.locale',
+  'users.homeFolderId',
+] as const;
+
+export const cleanEmail = (typed: string) => typed.trim().normalize('NFC').toLowerCase();
+
+const emailAddress = z.email({ pattern: z.regexes.unicodeEmail });
+
+export function findUser(db: Db, orgId: string, email: string) {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('email', '=', cleanEmail(email))
+    .executeTakeFirst();
+}
+
+export type NewUser = Pick<User, 'orgId' | 'email'> &
+  Partial<Pick<User, 'displayName' | 'role' | 'locale'>> & { password?: string };
+
+/** Adds a user with an empty home folder. A password is generated unless one is given. */
+export async function createUser(context: Context, details: NewUser) {
+  const { orgId, role = 'member', locale = 'en', password = generatePassword() } = details;
+  const email = cleanEmail(details.email);
+  if (!emailAddress.safeParse(email).success) {
+    throw new SatchelError('invalid_request', `"${email}" is not an email address.`);
+  }
+  const displayName = details.displayName?.trim() || email;
+  const ids = { id: randomUUID(), homeFolderId: randomUUID() };
+  const user: User = { ...ids, orgId, email, displayName, role, locale };
+  const passwordHash = await hashPassword(password);
+
+  await write(context, orgId, async (change) => {
+    const { db } = change;
+    if (await findUser(db, orgId, email)) {
+      throw new SatchelError('already_exists', `${email} already has an account.`);
+    }
+    await db
+      .insertInto('users')
+      .values({ ...user, passwordHash, accessRevision: 0 })
+      .execute();
+    const { id: repositoryId, name } = await db
+      .selectFrom('repositories')
+      .select(['id', 'name'])
+      .where('orgId', '=', orgId)
+      .where('personal', '=', 1)
+      .executeTakeFirstOrThrow();
+    await addRootFolder(change, { repositoryId, name, ownerId: user.id }, user.homeFolderId);
+  });
+  return { user, password };
+}
+
+export async function setPassword({ db }: Context, userId: string, password: string) {
+  const passwordHash = await hashPassword(password);
+  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+}

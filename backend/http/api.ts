@@ -1,0 +1,65 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { id } from '../../contract/model';
+import { loadAccess, type Access, type Actor } from '../access/grants';
+import type { Context } from '../context';
+import type { DeviceRow } from '../db/schema';
+import { snapshot, write, type Write } from '../db/transactions';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/**
+ * Who gets as far as a route's handler. A route that names none admits `compliant` devices only.
+ * `signedIn` takes a session token whatever the compliance, and `device` a device token too.
+ */
+export type Admission = 'anyone' | 'device' | 'signedIn' | 'compliant' | 'admin';
+
+export interface Caller extends Actor {
+  device: DeviceRow;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    admits?: Admission;
+  }
+  interface FastifyRequest {
+    /** Set on every route but those that admit `anyone`. */
+    caller: Caller;
+  }
+}
+
+export const idParams = z.object({ id });
+export const noContent = { 204: z.undefined().describe('Done') };
+
+/** Reads on behalf of a user, from one snapshot. `work` may await queries and nothing else. */
+export function readAs<Result>(
+  context: Context,
+  actor: Actor,
+  work: (access: Access) => Promise<Result>,
+): Promise<Result> {
+  return snapshot(context.db, async (db) => work(await loadAccess(db, actor, context.now())));
+}
+
+/** Writes on behalf of a user, whose access is read inside the same transaction. */
+export function writeAs<Result>(
+  context: Context,
+  actor: Actor,
+  work: (change: Write, access: Access) => Promise<Result>,
+): Promise<Result> {
+  return write(context, actor.user.orgId, async (change) =>
+    work(change, await loadAccess(change.db, actor, change.now)),
+  );
+}

@@ -1,0 +1,31 @@
+import type { Writable } from 'node:stream';
+
+export interface StoredBlob {
+  storageKey: string;
+  /** SHA-256 in hex. */
+  checksum: string;
+  sizeBytes: number;
+}
+
+/** Bytes that can be sent in part. */
+export interface BlobSource {
+  read(start: number, length: number): Promise<Buffer>;
+  /** Writes the bytes to `sink` and leaves it open. */
+  copyTo(sink: Writable, start: number, length: number): Promise<void>;
+}
+
+/** Where the bytes of file versions live. A blob is written once, front to back. */
+export interface BlobStore {
+  /** Writes from `offset` on, and resolves with the blob's length once it is durable. */
+  append(
+    storageKey: string,
+    offset: number,
+    chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  ): Promise<number>;
+  checksum(storageKey: string): Promise<string>;
+  source(storageKey: string): BlobSource;
+  /** Lends the blob as a local file, for programs that need a path. They must not change it. */
+  withPath<Result>(storageKey: string, use: (path: string) => Promise<Result>): Promise<Result>;
+  /** An absent blob is no error. */
+  remove(storageKey: string): Promise<void>;
+}
