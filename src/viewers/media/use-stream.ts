@@ -1,0 +1,68 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { hasCode, SatchelError } from '../../../contract/errors';
+import type { Traits } from '../../../contract/parts';
+import { serveMedia } from '../../platform/media-url';
+import { readJsonPart, shownPartOf } from '../shown-part';
+import type { ViewedDocument, ViewerFrame } from '../types';
+import { useLoaded } from '../use-loaded';
+
+const unplayable = () => new SatchelError('file_damaged', 'The file cannot be played.');
+
+/** An address for what this platform can play of a document: the original, else its rendition. */
+export function useStream(document: ViewedDocument, frame: ViewerFrame) {
+  const [refused, setRefused] = useState(false);
+  const [converting, setConverting] = useState(false);
+  const [address, setAddress] = useState<{ of: unknown; url: string | null } | null>(null);
+  const lastReadFailure = useRef<unknown>(null);
+
+  const load = useCallback(async () => {
+    const part = refused ? 'rendition' : await shownPartOf(document);
+    setConverting(part === 'rendition');
+    const source = await document.part(part);
+    const mimeType = part === 'content' ? document.mimeType : source.mimeType;
+    return { part, mimeType, source };
+  }, [document, refused]);
+  const loaded = useLoaded(frame, load);
+
+  useEffect(() => {
+    if (!loaded) return;
+    const { source, mimeType } = loaded;
+    async function read(offset: number, length: number) {
+      const bytes = await source.read(offset, length);
+      lastReadFailure.current = null;
+      return bytes;
+    }
+    return serveMedia(
+      { size: source.size, mimeType, read },
+      {
+        onUrl: (url) => setAddress({ of: loaded, url }),
+        onError(error) {
+          lastReadFailure.current = error;
+          // Through a short cut in the network a player goes on from its buffer, and asks again.
+          if (!hasCode(error, 'unreachable')) frame.fail(error);
+        },
+      },
+    );
+  }, [frame, loaded]);
+
+  function onFailure() {
+    if (lastReadFailure.current) frame.fail(lastReadFailure.current);
+    else if (loaded?.part === 'content') setRefused(true);
+    else frame.fail(unplayable());
+  }
+
+  /** Whether a video that loaded without a picture has one that this platform cannot decode. */
+  async function hidesPicture(): Promise<boolean> {
+    if (loaded?.part !== 'content') return false;
+    const traits = await readJsonPart<Traits>(document, 'traits').catch(() => null);
+    return (traits?.codecs?.length ?? 0) > 1;
+  }
+
+  return {
+    url: address?.of === loaded ? (address?.url ?? null) : null,
+    mimeType: loaded?.mimeType ?? document.mimeType,
+    preparing: converting && !loaded,
+    onFailure,
+    hidesPicture,
+  };
+}
