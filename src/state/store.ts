@@ -2,8 +2,9 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { Workspace } from '../container/types';
 import { browsingSlice } from './browsing-slice';
+import { viewingSlice } from './viewing/viewing-slice';
 
-const reducer = combineSlices(browsingSlice);
+const reducer = combineSlices(viewingSlice, browsingSlice);
 
 /** A store that is saved in the workspace's sealed settings, and lives no longer than it. */
 export function openStore(workspace: Workspace, onWriteFailure: (error: Error) => void) {

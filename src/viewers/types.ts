@@ -1,9 +1,9 @@
 // The seam between the Viewer's frame and the viewer of each format.
-import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
 import type { Action } from '../../contract/actions';
 import type { DerivedPart } from '../../contract/parts';
 import type { OpenFile, TypedSource } from '../container/types';
+import type { Printable } from '../platform/print-types';
+import type { IconName } from '../ui/Icon';
 
 /** A stored file or an entry of a zip. The same object for as long as its viewer is mounted. */
 export interface ViewedDocument {
@@ -28,7 +28,7 @@ export interface ExtractedEntry {
 
 /** A round button in the header, or a row of the menu. */
 export interface ViewerTool {
-  icon: ComponentProps<typeof Ionicons>['name'];
+  icon: IconName;
   label: string;
   onPress(): void;
 }
@@ -46,6 +46,8 @@ export interface Chrome {
   faded?: boolean;
   /** While given, Back calls this instead of leaving the document. */
   onBack?: () => void;
+  /** What Print prints. The frame knows how to print an image by itself. */
+  printable?: () => Promise<Printable>;
 }
 
 /** The same object for as long as the viewer is mounted. */

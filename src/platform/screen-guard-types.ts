@@ -1,0 +1,20 @@
+import type { View } from 'react-native';
+import type { Unsubscribe } from '../container/ports';
+
+export interface GuardRules {
+  copy: boolean;
+  openIn: boolean;
+  screenshot: boolean;
+  /** What the browser's own print command prints in place of the page. */
+  printNotice: string;
+  /** The user reached for a shortcut, whose own effect has been stopped. */
+  onShortcut(action: 'print' | 'openIn'): void;
+  onCopyRefused(): void;
+}
+
+export interface ScreenGuard {
+  /** False where screenshots can only be discouraged, by a watermark. */
+  blocksScreenshots: boolean;
+  /** Closes the system's own ways out of `view` until the returned function is called. */
+  guard(view: View, rules: GuardRules): Unsubscribe;
+}

@@ -1,0 +1,72 @@
+import type { ScreenGuard } from './screen-guard-types';
+
+const guardStyle = `
+  [data-guard] :is(img, canvas, video) { -webkit-touch-callout: none; }
+  [data-guard=no-copy], [data-guard=no-copy] :not(input, textarea) {
+    -webkit-user-select: none !important;
+    user-select: none !important;
+  }
+  @media print {
+    body > :not([data-print-sheet]) { display: none !important; }
+    body:not(:has(> [data-print-sheet]))::before { content: attr(data-print-notice); }
+  }`;
+
+const shortcuts: Record<string, 'print' | 'openIn'> = { p: 'print', s: 'openIn' };
+
+const within = ({ target }: Event, selector: string) =>
+  target instanceof Element && target.closest(selector) !== null;
+
+/** The letter on the key, or on a Cyrillic or Arabic layout the one at its place. */
+const letterOf = ({ key, code }: KeyboardEvent) =>
+  (/^[a-z]$/i.test(key) ? key : code.replace('Key', '')).toLowerCase();
+
+export const screenGuard: ScreenGuard = {
+  blocksScreenshots: false,
+  guard(view, rules) {
+    const pane = view as unknown as HTMLElement;
+    const style = Object.assign(document.createElement('style'), { textContent: guardStyle });
+    document.head.append(style);
+    document.body.dataset.printNotice = rules.printNotice;
+    pane.dataset.guard = rules.copy ? 'copy' : 'no-copy';
+    const selection = document.getSelection();
+    if (!rules.copy && selection?.containsNode(pane, true)) selection.removeAllRanges();
+
+    const guarding = new AbortController();
+    const first = { capture: true, signal: guarding.signal };
+    const stop = (event: Event) => {
+      event.preventDefault();
+      event.stopImmediatePropagation();
+    };
+
+    function guardClipboard(event: Event) {
+      if (rules.copy || within(event, 'input, textarea')) return;
+      stop(event);
+      rules.onCopyRefused();
+    }
+
+    // A menu or a drag can save a picture, which takes more than the right to copy.
+    function guardPointer(event: Event) {
+      const onText = selection?.isCollapsed === false && !within(event, 'img, canvas, video, a');
+      const allowed = rules.copy && (rules.openIn || onText);
+      if (!allowed && !within(event, 'input, textarea')) event.preventDefault();
+    }
+
+    function guardShortcuts(event: KeyboardEvent) {
+      if (!(event.ctrlKey || event.metaKey) || event.getModifierState('AltGraph')) return;
+      const action = shortcuts[letterOf(event)];
+      if (!action) return;
+      stop(event);
+      rules.onShortcut(action);
+    }
+
+    window.addEventListener('copy', guardClipboard, first);
+    window.addEventListener('cut', guardClipboard, first);
+    window.addEventListener('keydown', guardShortcuts, first);
+    pane.addEventListener('contextmenu', guardPointer, first);
+    pane.addEventListener('dragstart', guardPointer, first);
+    return () => {
+      guarding.abort();
+      style.remove();
+    };
+  },
+};

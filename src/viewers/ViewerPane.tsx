@@ -1,0 +1,101 @@
+import { useMemo, useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SatchelError } from '../../contract/errors';
+import type { FileView } from '../../contract/model';
+import type { OpenFile } from '../container/types';
+import { useOpenFile } from '../state/viewing/use-open-file';
+import { useActions } from '../state/workspace';
+import { palettes } from '../ui/palettes';
+import { PaletteContext } from '../ui/theme';
+import { DocumentLayer } from './frame/DocumentLayer';
+import { storedDocument } from './frame/documents';
+import { FailurePage } from './frame/FailurePage';
+import { neighboursOf } from './frame/neighbours';
+import { NewVersionNotice } from './frame/NewVersionNotice';
+import { useFileMenu } from './frame/use-file-menu';
+import { ViewerHeader } from './frame/ViewerHeader';
+import { Waiting } from './parts/Waiting';
+
+interface Props {
+  fileId: string;
+  /** The list that the file was opened from, in its order. */
+  siblings: FileView[];
+  onShowFile(id: string): void;
+  onClose(): void;
+}
+
+type Attempt = Props & { onReopen(): void };
+
+function Unopened(props: Attempt & { name?: string; failure: { error: unknown } | null }) {
+  return (
+    <>
+      <ViewerHeader name={props.name ?? ''} onBack={props.onClose} />
+      <View style={styles.fill}>
+        {props.failure ? <FailurePage {...props.failure} onRetry={props.onReopen} /> : <Waiting />}
+      </View>
+    </>
+  );
+}
+
+function Opened({ file, opened, ...props }: Attempt & { file: FileView; opened: OpenFile }) {
+  const { siblings, onShowFile } = props;
+  const allowed = useActions(file);
+  const fileMenu = useFileMenu(file, allowed);
+  const document = useMemo(() => storedDocument(opened), [opened]);
+  const neighbours = useMemo(
+    () => neighboursOf(file, siblings, onShowFile),
+    [file, siblings, onShowFile],
+  );
+  if (!allowed.view) {
+    return (
+      <Unopened {...props} name={file.name} failure={{ error: new SatchelError('not_found') }} />
+    );
+  }
+  return (
+    <>
+      <View style={styles.fill}>
+        <DocumentLayer
+          opened={opened}
+          document={document}
+          name={file.name}
+          allowed={allowed}
+          neighbours={neighbours}
+          fileMenu={fileMenu}
+          onLeave={props.onClose}
+          onReopen={props.onReopen}
+        />
+      </View>
+      {file.version > opened.file.version && <NewVersionNotice onOpen={props.onReopen} />}
+    </>
+  );
+}
+
+function Opening(props: Attempt) {
+  const { file, opened, failure } = useOpenFile(props.fileId);
+  if (file && opened) return <Opened {...props} file={file} opened={opened} />;
+  const { name } = file ?? props.siblings.find(({ id }) => id === props.fileId) ?? {};
+  return <Unopened {...props} name={name} failure={failure} />;
+}
+
+/** The Viewer: it fills its parent, whether that is the screen or a column. */
+export function ViewerPane(props: Props) {
+  const [attempt, reopen] = useReducer((count: number) => count + 1, 0);
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <PaletteContext value={palettes.viewer}>
+      <View
+        id="viewer-pane"
+        testID="viewer"
+        style={[styles.pane, { paddingHorizontal: Math.max(left, right) }]}
+      >
+        <Opening key={`${props.fileId} ${attempt}`} {...props} onReopen={reopen} />
+      </View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: palettes.viewer.page },
+  fill: { flex: 1 },
+});

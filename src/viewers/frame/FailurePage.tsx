@@ -1,0 +1,44 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { codeOf, type ErrorCode } from '../../../contract/errors';
+import { codeText } from '../../lib/translation';
+import { useStatus } from '../../state/container';
+import { StatusPage } from '../../ui/StatusPage';
+
+const needNetwork: ErrorCode[] = [
+  'copy_stale',
+  'copy_damaged',
+  'not_available_offline',
+  'unreachable',
+];
+
+/** Causes in the file itself, which another try cannot change. */
+const lasting = /^(file_(damaged|empty|password)|image_|archive_|preview_(unsupported|too_large))/;
+
+export function FailurePage({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useTranslation();
+  const code = codeOf(error);
+  const waitsForNetwork = needNetwork.includes(code);
+  const { online } = useStatus();
+  const wasOnline = useRef(online);
+  useEffect(() => {
+    if (waitsForNetwork && online && !wasOnline.current) onRetry();
+    wasOnline.current = online;
+  }, [waitsForNetwork, online, onRetry]);
+
+  const stale = code === 'copy_stale';
+  return (
+    <View testID="viewer-failure" role="alert" style={styles.page}>
+      <StatusPage
+        icon={waitsForNetwork ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        tone={waitsForNetwork ? 'busy' : 'failure'}
+        title={stale ? t('viewer.stale') : t('viewer.cannotOpen')}
+        lines={[stale ? t('viewer.staleExplanation') : codeText(code)]}
+        actions={[!lasting.test(code) && { label: t('common.retry'), onPress: onRetry }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });
