@@ -17,6 +17,8 @@ async function traitsOf(document: ViewedDocument): Promise<Traits | null> {
     return await readJsonPart<Traits>(document, 'traits');
   } catch (error) {
     if (hasCode(error, 'preview_tool_missing')) return null;
+    // The backend never saw an entry behind a password, so offline it is tried as it is.
+    if (document.depth > 0 && hasCode(error, 'not_available_offline', 'unreachable')) return null;
     throw error;
   }
 }

@@ -4,12 +4,12 @@ import { Platform } from 'react-native';
 /** In a browser, takes a key from the rest of the app while there is a handler and no dialog. */
 export function useClaimedKey(
   matches: (event: KeyboardEvent) => boolean,
-  handler?: () => void,
+  handler?: (event: KeyboardEvent) => void,
 ): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     if (!handler || !matches(event) || document.querySelector('[aria-modal=true]')) return;
     event.preventDefault();
-    handler();
+    handler(event);
   });
   useEffect(() => {
     if (Platform.OS !== 'web') return;

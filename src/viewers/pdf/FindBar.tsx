@@ -23,7 +23,7 @@ export function FindBar({ ref, findings, onQuery, onStep, onClose }: Props) {
   const shown = query.trim() ? findings : null;
   const stepper = { shape: 'bare', disabled: !shown?.total } as const;
   return (
-    <View role="search" style={styles.bar}>
+    <View testID="viewer-find" style={styles.bar}>
       <View style={styles.row}>
         <TextInput
           {...unremembered}
