@@ -1,4 +1,5 @@
 import type { PlatformName } from './devices';
+import type { ErrorCode } from './errors';
 import { isOffice, kindOf } from './file-kinds';
 
 /**
@@ -21,6 +22,14 @@ export interface Traits {
   codecs?: string[];
   pages?: number;
 }
+
+/** Refusals that may not hold next time, so a device that kept one asks again later. */
+export const passingRefusals: readonly ErrorCode[] = [
+  'preview_timed_out',
+  'preview_tool_missing',
+  'server_storage_full',
+  'internal',
+];
 
 export type ShownPart = 'content' | 'preview.pdf' | 'rendition';
 

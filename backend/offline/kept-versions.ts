@@ -1,0 +1,42 @@
+import type { Access } from '../access/grants';
+import { heldFiles, loadVersions, requireAction } from '../access/held-files';
+import { notFound } from '../access/refusals';
+import type { FileVersionRow } from '../db/schema';
+
+export type KeptVersion = FileVersionRow & { mimeType: string };
+
+/** The current versions of those files that the user may keep offline. */
+export async function keepableVersions(access: Access, fileIds: string[]): Promise<KeptVersion[]> {
+  const files = (await heldFiles(access, fileIds)).filter(({ actions }) => actions.offline);
+  const versions = await loadVersions(
+    access.db,
+    files.map(({ row }) => row.currentVersionId),
+  );
+  return files.map(({ row }) => ({
+    ...versions.get(row.currentVersionId)!,
+    mimeType: row.mimeType,
+  }));
+}
+
+/** A version for each item, in order. Throws unless the user may keep them all. */
+export async function requireKeptVersions(
+  access: Access,
+  items: { fileId: string; versionId: string }[],
+): Promise<KeptVersion[]> {
+  const held = await heldFiles(
+    access,
+    items.map(({ fileId }) => fileId),
+  );
+  const files = new Map(held.map((file) => [file.row.id, file]));
+  const versions = await loadVersions(
+    access.db,
+    items.map(({ versionId }) => versionId),
+  );
+  return items.map(({ fileId, versionId }) => {
+    const [file, version] = [files.get(fileId), versions.get(versionId)];
+    if (!file) throw notFound('file');
+    requireAction(file, 'offline');
+    if (version?.fileId !== fileId) throw notFound('version');
+    return { ...version, mimeType: file.row.mimeType };
+  });
+}

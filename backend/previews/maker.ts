@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ErrorCode, SatchelError } from '../../contract/errors';
+import { passingRefusals } from '../../contract/parts';
+import { moreUrgent, type Demand } from './fair-queue';
+import {
+  isRefusal,
+  keepPart,
+  keepRefusal,
+  readOutcome,
+  type Outcome,
+  type Refusal,
+} from './part-cache';
+import type { Product, Recipe, Recipes } from './recipes';
+import { asRefusal } from './refusals';
+
+/** A file that parts are derived from: a version, an entry of a zip, or bytes sent to `derive`. */
+export interface Original {
+  mimeType: string;
+  sizeBytes: number;
+  /** Where its parts are kept. */
+  folder: string;
+  withPath<Result>(task: (path: string) => Promise<Result>): Promise<Result>;
+}
+
+export interface MakerOptions {
+  recipes: Recipes;
+  scratch: string;
+  now(): number;
+  report(error: SatchelError): void;
+}
+
+/** These say nothing certain about the file, so they stay in memory and are tried again. */
+const uncertain: readonly ErrorCode[] = [...passingRefusals, 'preview_too_large'];
+const retryAfterMs = 5 * 60_000;
+const rememberedSetbacks = 50_000;
+
+export type Maker = ReturnType<typeof createMaker>;
+
+/** Makes each part once, however many ask for it. */
+export function createMaker({ recipes, scratch, now, report }: MakerOptions) {
+  const jobs = new Map<string, { demand: Demand; outcome: Promise<Outcome> }>();
+  const setbacks = new Map<string, { refusal: Refusal; at: number }>();
+
+  async function refuse(path: string, error: unknown): Promise<Refusal> {
+    const failure = asRefusal(error);
+    const refusal = { code: failure.code, message: failure.message } as Refusal;
+    if (failure.code === 'internal') report(failure);
+    if (!uncertain.includes(failure.code)) {
+      return keepRefusal(path, refusal).then(
+        () => refusal,
+        (cause) => refuse(path, cause),
+      );
+    }
+    return setBack(path, refusal);
+  }
+
+  function setBack(path: string, refusal: Refusal): Refusal {
+    setbacks.set(path, { refusal, at: now() });
+    if (setbacks.size > rememberedSetbacks) setbacks.delete(setbacks.keys().next().value!);
+    return refusal;
+  }
+
+  async function produce(from: Original, recipe: Recipe, path: string): Promise<Outcome> {
+    const output = join(scratch, randomUUID());
+    try {
+      await mkdir(scratch, { recursive: true });
+      const { mimeType, folder } = from;
+      const made = await from.withPath((input) => recipe.make({ input, mimeType, output, folder }));
+      return await keepPart(path, output, made);
+    } catch (error) {
+      await rm(output, { force: true }).catch(() => undefined);
+      return refuse(path, error);
+    }
+  }
+
+  function refusalAtSight({ mimeType, sizeBytes }: Original, product: Product): Refusal | null {
+    if (!recipes.find(mimeType, product)) {
+      return {
+        code: 'preview_unsupported',
+        message: `A file of type ${mimeType} has no ${product}.`,
+      };
+    }
+    return sizeBytes === 0 ? { code: 'file_empty', message: 'The file is empty.' } : null;
+  }
+
+  /** What is known without starting anything. `due` marks a setback that deserves another try. */
+  function known(original: Original, product: Product): { outcome: Outcome; due: boolean } | null {
+    const path = join(original.folder, product);
+    const settled = refusalAtSight(original, product) ?? readOutcome(path);
+    if (settled) return { outcome: settled, due: false };
+    const setback = setbacks.get(path);
+    if (setback) return { outcome: setback.refusal, due: now() - setback.at >= retryAfterMs };
+    const preview =
+      recipes.find(original.mimeType, product)?.fromPreview && known(original, 'preview.pdf');
+    return preview && isRefusal(preview.outcome) ? preview : null;
+  }
+
+  /** Waits for the part or its refusal, and never rejects. */
+  async function make(original: Original, product: Product, demand: Demand): Promise<Outcome> {
+    const before = known(original, product);
+    if (before && !before.due) return before.outcome;
+    const recipe = recipes.find(original.mimeType, product)!;
+    if (!recipe.fromPreview)
+      return enqueue(original, recipe, join(original.folder, product), demand);
+    const preview = await make(original, 'preview.pdf', demand);
+    if (isRefusal(preview)) return preview;
+    const from: Original = { ...original, withPath: (task) => task(preview.path) };
+    return enqueue(from, recipe, join(original.folder, product), demand);
+  }
+
+  function enqueue(from: Original, recipe: Recipe, path: string, asked: Demand): Promise<Outcome> {
+    const job = jobs.get(path);
+    if (job && moreUrgent(asked, job.demand)) {
+      Object.assign(job.demand, asked);
+      recipe.queue.reconsider();
+    }
+    if (job) return job.outcome;
+    const demand = { ...asked };
+    const outcome = recipe.queue
+      .run(demand, () => produce(from, recipe, path))
+      .finally(() => jobs.delete(path));
+    jobs.set(path, { demand, outcome });
+    return outcome;
+  }
+
+  return {
+    make,
+    /**
+     * Null while the part is being made for the first time. A setback stands while it is tried
+     * again, so that those who poll always come to an end.
+     */
+    poll(original: Original, product: Product, demand: Demand): Outcome | null {
+      const state = known(original, product);
+      if (!state || state.due) void make(original, product, demand);
+      return state?.outcome ?? null;
+    },
+    backlog: () => jobs.size,
+    settled: () => Promise.all([...jobs.values()].map(({ outcome }) => outcome)),
+  };
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { pathToFileURL } from 'node:url';
+import { confine } from '../processes/confine';
+import type { Member } from '../processes/warm-pool';
+import { writeProfile } from './profile';
+import { openConnection } from './urp-connection';
+
+export interface OfficeInstance extends Member {
+  socketPath: string;
+  /** Private to the instance, and deleted with it. */
+  folder: string;
+}
+
+const connectEveryMs = 25;
+
+/** A headless LibreOffice with a profile of its own, listening on a socket only this user can open. */
+export function launchOffice(program: string, scratch: string): OfficeInstance {
+  const name = `satchel-${randomUUID()}`;
+  const folder = join(scratch, name);
+  // LibreOffice chooses this place itself, whatever TMPDIR says.
+  const socketPath = `/tmp/OSL_PIPE_${process.getuid?.()}_${name}`;
+  writeProfile(folder);
+  const office = confine(
+    [
+      program,
+      `-env:UserInstallation=${pathToFileURL(folder).href}`,
+      `--accept=pipe,name=${name};urp;`,
+      ...['--headless', '--invisible', '--nodefault', '--nologo', '--norestore', '--nolockcheck'],
+    ],
+    { env: { TMPDIR: folder, SAL_DISABLE_OPENCL: '1' } },
+  );
+  let alive = true;
+  const tidied = office.exited.then(async () => {
+    alive = false;
+    const everything = { force: true, recursive: true, maxRetries: 10 };
+    await Promise.allSettled([rm(socketPath, everything), rm(folder, everything)]);
+  });
+
+  async function listening() {
+    while (alive) {
+      const connection = await openConnection(socketPath).catch(() => sleep(connectEveryMs, null));
+      if (connection) return connection.close();
+    }
+    throw new Error('LibreOffice exited at start.');
+  }
+
+  return {
+    ...office,
+    socketPath,
+    folder,
+    ready: listening(),
+    stop: () => office.stop().then(() => tidied),
+  };
+}

@@ -1,0 +1,25 @@
+import { SatchelError } from '../../../contract/errors';
+
+/** Rejects after so many seconds. Stopping the work is up to the caller. */
+export async function withDeadline<Result>(
+  seconds: number,
+  work: Promise<Result>,
+): Promise<Result> {
+  const finished = await within(
+    seconds * 1000,
+    work.then((result) => ({ result })),
+  );
+  if (finished) return finished.result;
+  throw new SatchelError('preview_timed_out', `The preview was not ready within ${seconds} s.`);
+}
+
+/** Null if the work is not done in time. It carries on regardless. */
+export function within<Result>(
+  milliseconds: number,
+  work: Promise<Result>,
+): Promise<Result | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, milliseconds, null);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

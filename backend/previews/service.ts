@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import type { SatchelError } from '../../contract/errors';
+import { hasThumbnail, hasTraits, partsToView, type Traits } from '../../contract/parts';
+import type { Context } from '../context';
+import type { Content } from '../files/records';
+import { devicePlatforms, type ListedEntry } from './conversion';
+import type { Demand } from './fair-queue';
+import { createMaker, type Original } from './maker';
+import { isRefusal, type MadePart, type Outcome } from './part-cache';
+import { createRecipes } from './recipes';
+import type { PreviewSettings } from './settings';
+
+/** Raised when parts would come out differently, so that old ones are not served. */
+const cacheFormat = 'v1';
+/** Beyond this many jobs, a bulk upload's parts wait until someone asks. */
+const longestBacklog = 2000;
+
+const readJson = <Value>({ path }: MadePart): Value => JSON.parse(readFileSync(path, 'utf8'));
+
+export const traitsIn = (outcome: Outcome | null) =>
+  outcome && !isRefusal(outcome) ? readJson<Traits>(outcome) : null;
+
+/** The entries in a zip's `entries` part, by checksum. */
+export function entriesIn(zip: Original, list: MadePart): Map<string, Original> {
+  return new Map(
+    readJson<ListedEntry[]>(list).map(({ checksum, mimeType, sizeBytes }) => {
+      const path = join(zip.folder, checksum);
+      return [
+        checksum,
+        { mimeType, sizeBytes, folder: `${path}.parts`, withPath: (task) => task(path) },
+      ];
+    }),
+  );
+}
+
+export type Previews = ReturnType<typeof createPreviews>;
+
+export function createPreviews(
+  context: Context,
+  settings: PreviewSettings,
+  report: (error: SatchelError) => void,
+) {
+  const root = resolve(context.dataDir, 'previews');
+  const scratch = join(root, 'scratch');
+  rmSync(scratch, { recursive: true, force: true, maxRetries: 5 });
+  const recipes = createRecipes(settings, scratch);
+  const maker = createMaker({ recipes, scratch, now: context.now, report });
+  const folderOf = (checksum: string) => join(root, cacheFormat, checksum.slice(0, 2), checksum);
+
+  const originalOf = ({ storageKey, checksum, sizeBytes, mimeType }: Content): Original => ({
+    mimeType,
+    sizeBytes,
+    // The same bytes under another name can have another type.
+    folder: join(folderOf(checksum), encodeURIComponent(mimeType)),
+    withPath: (task) => context.blobs.withPath(storageKey, (path) => task(resolve(path))),
+  });
+
+  return {
+    make: maker.make,
+    poll: maker.poll,
+    warm: recipes.warm,
+    originalOf,
+
+    /** Starts on what any device would need of a new version. */
+    async makeAhead(content: Content): Promise<void> {
+      if (maker.backlog() > longestBacklog) return;
+      const original = originalOf(content);
+      const { mimeType } = content;
+      const demand: Demand = { userId: '', urgency: 'ahead' };
+      const traits = hasTraits(mimeType)
+        ? traitsIn(await maker.make(original, 'traits', demand))
+        : null;
+      const parts = devicePlatforms.flatMap((platform) => partsToView(mimeType, platform, traits));
+      if (hasThumbnail(mimeType)) parts.unshift('thumbnail');
+      for (const part of new Set(parts)) void maker.make(original, part, demand);
+    },
+
+    /** Lends a folder that is deleted with all its content afterwards. */
+    async withScratch<Result>(task: (folder: string) => Promise<Result>): Promise<Result> {
+      const folder = join(scratch, randomUUID());
+      await mkdir(folder, { recursive: true });
+      return task(folder).finally(() => rm(folder, { recursive: true, force: true }));
+    },
+
+    async forget(checksums: string[]): Promise<void> {
+      for (const checksum of checksums)
+        await rm(folderOf(checksum), { recursive: true, force: true });
+    },
+
+    async close(): Promise<void> {
+      await recipes.close();
+      await maker.settled();
+    },
+  };
+}

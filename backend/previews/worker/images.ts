@@ -1,0 +1,141 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import sharp, { type Sharp } from 'sharp';
+import { SatchelError } from '../../../contract/errors';
+import type { Traits } from '../../../contract/parts';
+import { limits } from '../../../contract/protocol';
+import { thumbnailSide, type Conversion } from '../conversion';
+import { damaged, unsupported } from '../refusals';
+import { withFile } from '../with-file';
+
+sharp.cache(false);
+// An SVG read from a path could load the files beside it; one read from memory can load nothing.
+sharp.block({ operation: ['VipsForeignLoadSvgFile', 'VipsForeignLoadVips'] });
+
+const renditionSide = 8192;
+const drawingSide = 2048;
+const pointsPerInch = 72;
+const bySharp = /^image\/(jpeg|a?png|gif|webp|avif|tiff|svg\+xml)$/;
+// Like a browser, show what can be read of a file that is cut short.
+const leniently = { failOn: 'none', limitInputPixels: false } as const;
+
+function checkPixels({ width, height }: { width: number; height: number }) {
+  if (width * height <= limits.imagePixels) return;
+  const limit = `${limits.imagePixels / 1e6} megapixels`;
+  throw new SatchelError('image_too_large', `Images of more than ${limit} cannot be shown.`);
+}
+
+function fromPixels(
+  pixels: Uint8ClampedArray,
+  { width, height }: { width: number; height: number },
+) {
+  const image = sharp(pixels, { ...leniently, raw: { width, height, channels: 4 } });
+  for (let at = 3; at < pixels.length; at += 4)
+    if (pixels[at] !== 255) return { image, flat: false };
+  return { image: image.removeAlpha(), flat: true };
+}
+
+async function openHeic(input: string) {
+  const { default: decode } = await import('heic-decode');
+  const images = await decode.all({ buffer: await readFile(input) });
+  try {
+    checkPixels(images[0]!);
+    const decoded = await images[0]!.decode();
+    return fromPixels(decoded.data, decoded);
+  } finally {
+    images.dispose();
+  }
+}
+
+async function openWithSkia(input: string, mimeType: string) {
+  if (mimeType === 'image/bmp') {
+    const header = Buffer.from(await withFile(input, (file) => file.read(14, 12)));
+    const side = (at: number) => Math.abs(header.readInt32LE(at));
+    if (side(0) > 12) checkPixels({ width: side(4), height: side(8) });
+  }
+  const { createCanvas, loadImage } = await import('@napi-rs/canvas');
+  const bitmap = await loadImage(await readFile(input));
+  const context = createCanvas(bitmap.width, bitmap.height).getContext('2d');
+  context.drawImage(bitmap, 0, 0);
+  return fromPixels(context.getImageData(0, 0, bitmap.width, bitmap.height).data, bitmap);
+}
+
+/** Upright and at most `side` long. `flat` means that JPEG suits it. */
+async function open({ input, mimeType }: Conversion, side: number, page = 0) {
+  const fit = (image: Sharp) =>
+    image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+  if (mimeType === 'image/svg+xml') {
+    const drawn = Math.min(side, drawingSide);
+    const image = sharp(await readFile(input), leniently).resize(drawn, drawn, { fit: 'inside' });
+    return { image, flat: false };
+  }
+  if (bySharp.test(mimeType)) {
+    const image = sharp(input, { ...leniently, page, autoOrient: true });
+    const metadata = await image.metadata();
+    checkPixels(metadata);
+    return { image: fit(image), flat: !metadata.hasAlpha && metadata.bitsPerSample !== 1 };
+  }
+  if (!/^image\/(heic|bmp|x-icon)$/.test(mimeType))
+    throw unsupported(`${mimeType} cannot be shown.`);
+  const { image, flat } = await (mimeType === 'image/heic'
+    ? openHeic(input)
+    : openWithSkia(input, mimeType));
+  return { image: fit(image), flat };
+}
+
+async function decoding<Result>(work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof SatchelError) throw error;
+    if (!/memory|alloc/i.test(String(error))) throw damaged('image', error);
+    throw new SatchelError('preview_too_large', 'The image needs too much memory.');
+  }
+}
+
+const onWhite = (image: Sharp, quality = 80) =>
+  image.flatten({ background: 'white' }).jpeg({ quality }).toBuffer();
+
+export async function imageThumbnail(job: Conversion): Promise<string> {
+  await writeFile(
+    job.output,
+    await decoding(async () => onWhite((await open(job, thumbnailSide)).image)),
+  );
+  return 'image/jpeg';
+}
+
+export async function imageRendition(job: Conversion): Promise<string> {
+  const { data, info } = await decoding(async () => {
+    const { image, flat } = await open(job, renditionSide);
+    return (flat ? image.jpeg({ quality: 90 }) : image.png()).toBuffer({ resolveWithObject: true });
+  });
+  await writeFile(job.output, data);
+  return `image/${info.format}`;
+}
+
+const tiffMetadata = (input: string, page = 0) =>
+  decoding(() => sharp(input, { ...leniently, page }).metadata());
+
+export async function tiffTraits({ input, output }: Conversion): Promise<string> {
+  const traits: Traits = { pages: (await tiffMetadata(input)).pages ?? 1 };
+  await writeFile(output, JSON.stringify(traits));
+  return 'application/json';
+}
+
+export async function tiffToPdf(job: Conversion): Promise<string> {
+  const { PDFDocument } = await import('@cantoo/pdf-lib');
+  const pdf = await PDFDocument.create();
+  const { pages = 1 } = await tiffMetadata(job.input);
+  for (let page = 0; page < pages; page++) {
+    const { autoOrient, density = 0 } = await tiffMetadata(job.input, page);
+    const jpeg = await decoding(async () =>
+      onWhite((await open(job, renditionSide / 2, page)).image),
+    );
+    const scale = pointsPerInch / Math.max(density, pointsPerInch);
+    const size = { width: autoOrient.width * scale, height: autoOrient.height * scale };
+    pdf
+      .addPage([size.width, size.height])
+      .drawImage(await pdf.embedJpg(new Uint8Array(jpeg)), size);
+  }
+  await writeFile(job.output, await pdf.save());
+  return 'application/pdf';
+}

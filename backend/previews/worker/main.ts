@@ -1,0 +1,32 @@
+// A child process for the decoders that run in Node, so that none can stall or crash the server.
+import type { ErrorCode } from '../../../contract/errors';
+import { asRefusal } from '../refusals';
+import { extractEntries } from './archive';
+import { imageRendition, imageThumbnail, tiffToPdf, tiffTraits } from './images';
+import { pdfText, pdfThumbnail } from './pdf';
+
+const tasks = {
+  extractEntries,
+  imageRendition,
+  imageThumbnail,
+  pdfText,
+  pdfThumbnail,
+  tiffToPdf,
+  tiffTraits,
+};
+
+export type TaskName = keyof typeof tasks;
+export type JobOf<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type Answer = { mimeType: string } | { code: ErrorCode; message: string; detail: string };
+
+const answer = (message: Answer | 'ready') => process.send?.(message);
+
+process.on('message', async ({ name, job }: { name: TaskName; job: JobOf<'extractEntries'> }) => {
+  try {
+    answer({ mimeType: await tasks[name](job) });
+  } catch (error) {
+    const { code, message, cause } = asRefusal(error);
+    answer({ code, message, detail: String(cause) });
+  }
+});
+answer('ready');
