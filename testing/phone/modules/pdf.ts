@@ -1,0 +1,66 @@
+// The native view of react-native-pdf. It really opens the file at its path, with pdf-lib.
+import { PDFDict, PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
+import fs from 'node:fs';
+import { createElement, useEffect, useEffectEvent, useImperativeHandle, type Ref } from 'react';
+import { View } from 'react-native';
+
+interface NativeView {
+  setPage(page: number): void;
+}
+
+interface Props {
+  ref: Ref<NativeView>;
+  path: string;
+  page: number;
+  password: string;
+  onChange(event: { nativeEvent: { message: string } }): void;
+}
+
+/** For an outline with one entry a page. iOS gives the index as text. */
+function contentsOf(pdf: PDFDocument) {
+  const next = (item: PDFDict | undefined, key: string) =>
+    item?.lookupMaybe(PDFName.of(key), PDFDict);
+  const contents = [];
+  for (let item = next(next(pdf.catalog, 'Outlines'), 'First'); item; item = next(item, 'Next')) {
+    const title = item.lookup(PDFName.of('Title'), PDFHexString).decodeText();
+    const index: number = contents.length;
+    contents.push({
+      title,
+      children: [],
+      pageIdx: process.env.EXPO_OS === 'ios' ? `${index}` : index,
+    });
+  }
+  return contents;
+}
+
+async function messagesFor({ path, page, password }: Props): Promise<string[]> {
+  try {
+    const pdf = await PDFDocument.load(new Uint8Array(fs.readFileSync(path)), { password });
+    const pages = pdf.getPageCount();
+    const contents = password ? [] : contentsOf(pdf);
+    return [
+      `loadComplete|${pages}|595|842|${JSON.stringify(contents)}`,
+      `pageChanged|${Math.min(page, pages)}|${pages}`,
+    ];
+  } catch (error) {
+    return /password|encrypted/i.test(String(error))
+      ? ['error|Password required or incorrect password.']
+      : [`error|Load pdf failed. path=${path}`];
+  }
+}
+
+export const Commands = { setNativePage: (view: NativeView, page: number) => view.setPage(page) };
+
+export default function NativePdf({ ref, ...props }: Props) {
+  const send = (message: string) => props.onChange({ nativeEvent: { message } });
+  useImperativeHandle(ref, () => ({ setPage: (page) => send(`pageChanged|${page}|0`) }));
+  const load = useEffectEvent(() => messagesFor({ ref, ...props }));
+  const onMessage = useEffectEvent(send);
+  // As on iOS, a new password alone does not open the file again.
+  useEffect(() => {
+    let shown = true;
+    void load().then((messages) => shown && messages.forEach((message) => onMessage(message)));
+    return () => void (shown = false);
+  }, [props.path]);
+  return createElement(View, { ...props, testID: 'native-pdf' });
+}
