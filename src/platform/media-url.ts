@@ -1,8 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
+import { toHex } from '../../contract/bytes';
 import { SatchelError } from '../../contract/errors';
 import type { Unsubscribe } from '../container/ports';
+import { cryptography } from './cryptography';
 import { answerPlayer, type Socket } from './media-url-socket';
 import type { ServeMedia } from './media-url-types';
 
@@ -26,7 +27,7 @@ export const serveMedia: ServeMedia = (source, listener) => {
 };
 
 const listen: ServeMedia = (source, listener): Unsubscribe => {
-  const path = `/${randomUUID()}`;
+  const path = `/${toHex(cryptography.random(16))}`;
   const sockets = new Set<Socket>();
   let stopped = false;
   const onError = (error: unknown) => void (stopped || listener.onError(error));

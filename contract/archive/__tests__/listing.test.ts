@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { entryPaths, unstatedNames } from '../entry-paths';
 import { folderRows, folderTree } from '../folder-tree';
 import { openZip, savedAt } from '../open-zip';
-import { crowdedZip, handmadeZip, packed, sourceOf } from './handmade-zip';
+import { crowdedZip, handmadeZip, packed, sourceOf } from '../../../testing/handmade-zip';
 
 const open = (bytes, depth = 0) => openZip(sourceOf(bytes), depth);
 const named = (...names) => handmadeZip(names.map((name) => ({ name })));

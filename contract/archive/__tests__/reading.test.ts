@@ -6,7 +6,7 @@ import { entryPaths } from '../entry-paths';
 import { folderRows, folderTree } from '../folder-tree';
 import { openZip } from '../open-zip';
 import { readEntry } from '../read-entry';
-import { handmadeZip, sourceOf } from './handmade-zip';
+import { handmadeZip, sourceOf } from '../../../testing/handmade-zip';
 
 const mb = 1 << 20;
 const damaged = { code: 'file_damaged' };

@@ -25,7 +25,12 @@ export function VideoPlayer(props: PlayerProps) {
     seek: (position) => void Object.assign(player, { currentTime: position }),
   }));
   useEffect(() => void Object.assign(player, { muted }), [player, muted]);
-  useEffect(() => void Object.assign(player, { playbackRate: speed }), [player, speed]);
+  useEffect(() => {
+    const { playing } = player;
+    Object.assign(player, { playbackRate: speed });
+    // On iOS setting a rate starts the player.
+    if (!playing) player.pause();
+  }, [player, speed]);
 
   useEventListener(player, 'sourceLoad', ({ duration, availableVideoTracks }) =>
     onReady({ duration, hasPicture: availableVideoTracks.some((track) => track.isSupported) }),
