@@ -1,71 +1,108 @@
-import { createCanvas } from '@napi-rs/canvas';
-import { writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+// PDFium's C interface is used directly: the package's wrapper never closes a page that it reads.
+import { PDFiumModule } from '@hyzyla/pdfium';
+import { open, writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { SatchelError } from '../../../contract/errors';
 import type { PageTexts } from '../../../contract/parts';
+import { bytesPerMb } from '../../../contract/protocol';
 import { thumbnailSide, type Conversion } from '../conversion';
 import { damaged, passwordProtected } from '../refusals';
-import { withFile } from '../with-file';
 
-const assets = dirname(require.resolve('pdfjs-dist/package.json'));
+type Pdfium = Awaited<ReturnType<typeof PDFiumModule>>;
 
-async function withPdf<Result>(path: string, task: (pdf: PDFDocumentProxy) => Promise<Result>) {
-  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  return withFile(path, async (file) => {
-    const range = new pdfjs.PDFDataRangeTransport(file.size, null);
-    range.requestDataRange = async (begin, end) =>
-      range.onDataRange(begin, await file.read(begin, end - begin));
-    const loading = pdfjs.getDocument({
-      range,
-      rangeChunkSize: 1024 * 1024,
-      disableAutoFetch: true,
-      disableStream: true,
-      verbosity: pdfjs.VerbosityLevel.ERRORS,
-      cMapUrl: `${assets}/cmaps/`,
-      standardFontDataUrl: `${assets}/standard_fonts/`,
-      wasmUrl: `${assets}/wasm/`,
-    });
-    try {
-      return await task(await loading.promise);
-    } catch (error) {
-      throw error instanceof pdfjs.PasswordException
-        ? passwordProtected('PDF')
-        : damaged('PDF', error);
-    } finally {
-      await loading.destroy();
+const wrongPassword = 4;
+const rgbxBitmap = 3;
+const withAnnotationsAsRgb = 0x01 | 0x10;
+const white = 0xffffffff;
+/** WebAssembly memory never shrinks, so an instance that has outgrown this is dropped. */
+const keptHeapBytes = 128 * bytesPerMb;
+const largestPdfBytes = 1024 * bytesPerMb;
+
+let rested: Pdfium | undefined;
+
+function allocate(pdfium: Pdfium, length: number): number {
+  const address = length <= largestPdfBytes && pdfium.wasmExports.malloc(length);
+  if (!address) throw new SatchelError('preview_too_large', 'The PDF needs too much memory.');
+  return address;
+}
+
+async function withPdf<Result>(path: string, task: (pdfium: Pdfium, pdf: number) => Result) {
+  const pdfium = rested ?? (await PDFiumModule({}));
+  if (!rested) pdfium._FPDF_InitLibraryWithConfig({});
+  // After a failure the instance is not used again, which frees all that it held.
+  rested = undefined;
+  const file = await open(path);
+  try {
+    const { size } = await file.stat();
+    const address = allocate(pdfium, size);
+    await file.read(pdfium.HEAPU8, address, size, 0);
+    const pdf = pdfium._FPDF_LoadMemDocument(address, size, 0);
+    if (!pdf) {
+      throw (pdfium._FPDF_GetLastError() === wrongPassword ? passwordProtected : damaged)('PDF');
     }
-  });
+    const result = task(pdfium, pdf);
+    pdfium._FPDF_CloseDocument(pdf);
+    pdfium.wasmExports.free(address);
+    if (pdfium.HEAPU8.length <= keptHeapBytes) rested = pdfium;
+    return result;
+  } finally {
+    await file.close();
+  }
+}
+
+/** Lends memory to `fill`, and gives a copy of what it wrote there. */
+function bytesFrom(pdfium: Pdfium, length: number, fill: (address: number) => void): Buffer {
+  const address = allocate(pdfium, length);
+  pdfium.HEAPU8.fill(0, address, address + length);
+  fill(address);
+  const bytes = Buffer.from(pdfium.HEAPU8.subarray(address, address + length));
+  pdfium.wasmExports.free(address);
+  return bytes;
 }
 
 export async function pdfThumbnail({ input, output }: Conversion): Promise<string> {
-  const jpeg = await withPdf(input, async (pdf) => {
-    const page = await pdf.getPage(1);
-    const { width, height } = page.getViewport({ scale: 1 });
-    const viewport = page.getViewport({ scale: thumbnailSide / Math.max(width, height) });
-    const pixels = (length: number) => Math.max(1, Math.round(length));
-    const canvas = createCanvas(pixels(viewport.width), pixels(viewport.height));
-    await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
-    return canvas.encode('jpeg', 80);
+  const picture = await withPdf(input, (pdfium, pdf) => {
+    const page = pdfium._FPDF_LoadPage(pdf, 0);
+    if (!page) throw damaged('PDF');
+    const across = pdfium._FPDF_GetPageWidth(page);
+    const down = pdfium._FPDF_GetPageHeight(page);
+    const scaled = (side: number) =>
+      Math.round((side * thumbnailSide) / Math.max(across, down)) || 1;
+    const [width, height] = [scaled(across), scaled(down)];
+    const pixels = bytesFrom(pdfium, width * height * 4, (address) => {
+      const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, rgbxBitmap, address, width * 4);
+      pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, white);
+      pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, withAnnotationsAsRgb);
+      pdfium._FPDFBitmap_Destroy(bitmap);
+    });
+    pdfium._FPDF_ClosePage(page);
+    return sharp(pixels, { raw: { width, height, channels: 4 } });
   });
-  await writeFile(output, jpeg);
+  await picture.removeAlpha().jpeg().toFile(output);
   return 'image/jpeg';
 }
 
-async function textOfPage(pdf: PDFDocumentProxy, number: number): Promise<string> {
-  const page = await pdf.getPage(number);
-  const { items } = await page.getTextContent();
-  page.cleanup();
-  return items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+/** Empty for a broken page, which must not cost the search of the others. */
+function textOfPage(pdfium: Pdfium, pdf: number, index: number): string {
+  const page = pdfium._FPDF_LoadPage(pdf, index);
+  if (!page) return '';
+  const text = pdfium._FPDFText_LoadPage(page);
+  const count = Math.max(0, pdfium._FPDFText_CountChars(text));
+  const units = bytesFrom(pdfium, (count + 1) * 2, (address) =>
+    pdfium._FPDFText_GetText(text, 0, count, address),
+  );
+  pdfium._FPDFText_ClosePage(text);
+  pdfium._FPDF_ClosePage(page);
+  // U+FFFE stands where a word is hyphenated across lines.
+  return units.toString('utf16le').replace(/[\0\r\ufffe]/g, '');
 }
 
 export async function pdfText({ input, output }: Conversion): Promise<string> {
-  const texts: PageTexts = { pages: [] };
-  await withPdf(input, async (pdf) => {
-    for (let number = 1; number <= pdf.numPages; number++) {
-      // One broken page must not cost the search of the others.
-      texts.pages.push(await textOfPage(pdf, number).catch(() => ''));
-    }
-  });
+  const texts: PageTexts = await withPdf(input, (pdfium, pdf) => ({
+    pages: Array.from({ length: pdfium._FPDF_GetPageCount(pdf) }, (_, index) =>
+      textOfPage(pdfium, pdf, index),
+    ),
+  }));
   await writeFile(output, JSON.stringify(texts));
   return 'application/json';
 }
