@@ -1,25 +1,23 @@
-import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, Platform } from 'react-native';
+// Android has one flag for the app switcher and for screenshots, which policy may allow. So the
+// flag is up whenever the app lacks the focus, and comes down only if no viewer holds a key to it.
+import Emm from '@mattermost/react-native-emm';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState } from 'react-native';
 import type { Unsubscribe } from '../container/ports';
 import { reportCrash } from './crash-reports';
 
-// Capture stays blocked while any key holds it, so this and a viewer cannot undo each other.
 const key = 'app-switcher';
-const fullBlur = 1;
+const hide = () => void preventScreenCaptureAsync(key).catch(reportCrash);
+const show = () => void allowScreenCaptureAsync(key).catch(reportCrash);
 
 export function hideInAppSwitcher(): Unsubscribe {
-  if (Platform.OS === 'ios') {
-    ScreenCapture.enableAppSwitcherProtectionAsync(fullBlur).catch(reportCrash);
-    return () => void ScreenCapture.disableAppSwitcherProtectionAsync().catch(reportCrash);
-  }
-  // Android's one flag also blocks screenshots, which policy may allow, so it is raised only while
-  // the app lacks the focus.
-  const hide = () => void ScreenCapture.preventScreenCaptureAsync(key).catch(reportCrash);
-  const show = () => void ScreenCapture.allowScreenCaptureAsync(key).catch(reportCrash);
+  // This library writes the same flag on every resume. Left off, it would unblock an open viewer.
+  Emm.enableBlurScreen(true);
+  show();
   const subscriptions = [
     AppState.addEventListener('blur', hide),
-    AppState.addEventListener('change', (state) => state === 'background' && hide()),
     AppState.addEventListener('focus', show),
+    AppState.addEventListener('change', (state) => (state === 'active' ? show() : hide())),
   ];
   return () => {
     subscriptions.forEach((subscription) => subscription.remove());

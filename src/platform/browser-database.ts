@@ -3,7 +3,7 @@ import { SatchelError } from '../../contract/errors';
 
 const storeName = 'records';
 
-type Store = IDBPObjectStore<unknown, [string], string, 'readwrite'>;
+type Store = IDBPObjectStore<unknown, [typeof storeName], typeof storeName, 'readwrite'>;
 
 /** An IndexedDB database of one store, opened on first use and again if the browser closes it. */
 export function browserDatabase(name: string) {

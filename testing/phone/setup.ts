@@ -11,7 +11,7 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
 jest.mock('../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () =>
   require('./modules/fetch'),
 );
-jest.mock('../../node_modules/expo-screen-capture/src/ExpoScreenCapture', () =>
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () =>
   require('./modules/screen-capture'),
 );
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./modules/system').appState);
