@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
@@ -24,7 +24,7 @@ export function Dialog({ title, message, confirm, cancelLabel, onClose, children
     <Layer
       label={title}
       onClose={onClose}
-      onOutside={children ? Keyboard.dismiss : onClose}
+      onOutside={Children.toArray(children).length > 0 ? Keyboard.dismiss : onClose}
       style={styles.centred}
     >
       <View style={styles.card}>

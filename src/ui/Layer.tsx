@@ -11,7 +11,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useRightToLeft } from '../lib/translation';
 import { usePalette, useReducedMotion } from './theme';
 
 interface Props {
@@ -28,14 +27,10 @@ interface Props {
 /** Floats over the whole app for as long as it is mounted, and holds the focus. */
 export function Layer({ label, onClose, onOutside, dimmed = true, style, children }: Props) {
   const { scrim } = usePalette();
-  const direction = useRightToLeft() ? 'rtl' : 'ltr';
   const opacity = useEntrance();
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [dimmed ? 24 : 0, 0] });
   const content = (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, { opacity }, Platform.OS !== 'web' && { direction }]}
-      onAccessibilityEscape={onClose}
-    >
+    <Animated.View style={[StyleSheet.absoluteFill, { opacity }]} onAccessibilityEscape={onClose}>
       <Backdrop colour={dimmed ? scrim : undefined} onPress={onOutside ?? onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <Animated.View style={[styles.passThrough, style, { transform: [{ translateY }] }]}>
@@ -71,7 +66,7 @@ function Backdrop({ colour, onPress }: { colour?: string; onPress(): void }) {
 }
 
 /** Runs from 0 to 1 on mounting, or starts at 1 where motion is unwanted. */
-export function useEntrance(): Animated.Value {
+function useEntrance(): Animated.Value {
   const reduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(reduced ? 1 : 0));
   useEffect(() => {

@@ -9,10 +9,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, metrics, usePalette } from './theme';
 
-interface Toast {
+export interface Toast {
   text: string;
   tone?: 'accent' | 'busy' | 'failure';
   action?: { label: string; onPress(): void };
+  /** Dropped if another toast is on show. */
+  yields?: boolean;
 }
 
 const toasts = new EventEmitter<{ show: [Toast] }>();
@@ -33,8 +35,9 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   const palette = usePalette();
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
-    toasts.on('show', setToast);
-    return () => void toasts.off('show', setToast);
+    const show = (next: Toast) => setToast((shown) => (shown && next.yields ? shown : next));
+    toasts.on('show', show);
+    return () => void toasts.off('show', show);
   }, []);
   useEffect(() => {
     if (!toast) return;

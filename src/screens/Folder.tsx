@@ -1,0 +1,153 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { kindOf } from '../../contract/file-kinds';
+import { codeText } from '../lib/translation';
+import { selectSorting } from '../state/browsing-slice';
+import { useStatus } from '../state/container';
+import { useFolder } from '../state/folder';
+import { useSearch, type Filters } from '../state/search';
+import { useUnsentUploads, useUploading } from '../state/uploads';
+import { useActions } from '../state/workspace';
+import { Banner } from '../ui/Banner';
+import { whileBusy } from '../ui/busy';
+import { EmptyList, Loading } from '../ui/EmptyList';
+import { IconButton } from '../ui/IconButton';
+import { PageHeader } from '../ui/PageHeader';
+import { anchorOf } from '../ui/Sheet';
+import { showFailure } from '../ui/toasts';
+import { DropZone } from './lists/DropZone';
+import { EntryList, type Listing } from './lists/EntryList';
+import { Notices } from './lists/Notices';
+import { PathBar } from './lists/PathBar';
+import { searchListing } from './lists/search-listing';
+import { SearchStrip } from './lists/SearchStrip';
+import { SortButton } from './lists/SortButton';
+import { Page } from './Page';
+import { useFolderName } from './roots';
+import { useGo, usePlace, type Routes } from './routes';
+import type { Task } from './tasks/task';
+
+export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const go = useGo();
+  const { shown, viewedId } = usePlace();
+  const { online } = useStatus();
+  const folderName = useFolderName();
+  const sorting = useSelector(selectSorting);
+  const { contents, error, refresh } = useFolder(id, sorting, shown || Boolean(viewedId));
+  const folder = contents?.folder;
+  const may = useActions({ id, grant: folder?.grant ?? null });
+  const uploads = useUnsentUploads(id);
+  const uploading = useUploading(id);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [task, setTask] = useState<Task | null>(null);
+  const search = useSearch(typed, filters, id);
+  const name = folder ? folderName(id, folder.name) : t('folder.title');
+  const { kind } = filters;
+
+  const entries = useMemo(() => {
+    if (!contents) return [];
+    if (kind) return contents.files.filter((file) => kindOf(file.mimeType) === kind);
+    return [...contents.folders, ...contents.files];
+  }, [contents, kind]);
+
+  function emptyList() {
+    if (error) {
+      const icon = online ? 'alert-circle-outline' : 'cloud-offline-outline';
+      const retry = () => whileBusy(refresh()).catch(showFailure);
+      const action = { label: t('common.retry'), onPress: retry };
+      return <EmptyList icon={icon} text={codeText(error)} action={action} />;
+    }
+    if (!contents) return <Loading />;
+    if (!kind) return <EmptyList icon="folder-open-outline" text={t('folder.empty')} />;
+    const action = { label: t('filter.clear'), onPress: () => setFilters({}) };
+    return <EmptyList icon="funnel-outline" text={t('filter.noMatch')} action={action} />;
+  }
+
+  const partial = contents?.complete === false;
+  const listing: Listing = {
+    key: `${sorting.field} ${sorting.descending} ${kind}`,
+    entries,
+    uploads,
+    empty: emptyList(),
+    footer: partial && online ? <Loading /> : null,
+    onRefresh: refresh,
+  };
+
+  const header = (
+    <PageHeader title={name} onBack={go.back}>
+      {may.upload && (
+        <>
+          <IconButton
+            icon="cloud-upload-outline"
+            label={t('folder.upload')}
+            onPress={uploading.pick}
+          />
+          <IconButton
+            icon="add"
+            size={22}
+            label={t('folder.newFolder')}
+            onPress={() => setTask({ kind: 'newFolder', parentId: id })}
+          />
+        </>
+      )}
+    </PageHeader>
+  );
+
+  return (
+    <DropZone
+      text={may.upload ? t('folder.drop', { name }) : codeText('forbidden')}
+      onDrop={may.upload ? uploading.add : undefined}
+    >
+      <Page>
+        <EntryList
+          listing={search.active ? searchListing(search) : listing}
+          header={header}
+          task={task}
+          onTask={setTask}
+        >
+          <SearchStrip
+            label={t('search.inFolder')}
+            typed={typed}
+            onType={setTyped}
+            filters={filters}
+            onFilter={setFilters}
+          >
+            {!search.active && <SortButton />}
+          </SearchStrip>
+          {contents && (
+            <PathBar
+              path={contents.path}
+              onJump={go.toFolder}
+              here={t('folder.items', { count: contents.folder.itemCount })}
+            >
+              <IconButton
+                icon="ellipsis-horizontal"
+                shape="bare"
+                tone="secondary"
+                size={18}
+                label={t('folder.actions')}
+                onPress={(event) =>
+                  setTask({
+                    kind: 'menu',
+                    entries: [contents.folder],
+                    anchor: anchorOf(event),
+                    inside: true,
+                  })
+                }
+              />
+            </PathBar>
+          )}
+          <Notices searchingLocally={search.active && search.local} />
+          {partial && !online && (
+            <Banner icon="list-outline" tone="busy" text={t('folder.partial')} />
+          )}
+        </EntryList>
+      </Page>
+    </DropZone>
+  );
+}

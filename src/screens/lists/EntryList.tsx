@@ -1,0 +1,169 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { PendingUpload } from '../../container/types';
+import { haptics } from '../../platform/haptics';
+import { isFile, type Entry } from '../../state/entries';
+import { browserOnly } from '../../ui/browser-only';
+import { useBottomClearance } from '../Page';
+import { useGo, usePlace } from '../routes';
+import type { Task } from '../tasks/task';
+import { Tasks } from '../tasks/Tasks';
+import { useEntryCommands } from '../tasks/commands';
+import { useBackDismisses } from './android-back';
+import { EntryRow, type RowEvents } from './EntryRow';
+import { onListKey } from './list-keys';
+import { RowList } from './RowList';
+import { useSelection } from './selection';
+import { SelectionBar } from './SelectionBar';
+import { TransferCard } from './TransferCard';
+import { UploadRow } from './UploadRow';
+
+type Row = Entry | PendingUpload;
+const isUpload = (row: Row): row is PendingUpload => 'sentBytes' in row;
+const typeOf = (row: Row) => (isUpload(row) ? 'upload' : isFile(row) ? 'file' : 'folder');
+
+export interface Listing {
+  /** A list with another key starts again at its top. */
+  key: string;
+  entries: Entry[];
+  uploads?: PendingUpload[];
+  located?: boolean;
+  empty: ReactElement;
+  footer?: ReactElement | null;
+  onEnd?(): void;
+  onRefresh?(): Promise<void>;
+}
+
+interface Props {
+  listing: Listing;
+  /** Replaced by the count and its actions while rows are selected. */
+  header: ReactNode;
+  /** Between the header and the rows. */
+  children: ReactNode;
+  task: Task | null;
+  onTask(task: Task | null): void;
+}
+
+/** A page of files and folders, with all that can be done to them. */
+export function EntryList({ listing, header, children, task, onTask }: Props) {
+  const { entries, uploads, located = false } = listing;
+  const go = useGo();
+  const { shown, viewedId, offerSiblings } = usePlace();
+  const clearance = useBottomClearance();
+  const [cardHeight, setCardHeight] = useState(0);
+  const list = useRef<FlashListRef<Row>>(null);
+  const { ids, selected, active: selecting, commands: selection } = useSelection(entries);
+  const commands = useEntryCommands(onTask, selection.clear);
+  const rows: Row[] = useMemo(
+    () => (uploads?.length ? [...uploads, ...entries] : entries),
+    [uploads, entries],
+  );
+
+  useBackDismisses(shown && selecting && selection.clear);
+  useEffect(() => {
+    if (viewedId) offerSiblings(entries.filter(isFile));
+  }, [viewedId, entries, offerSiblings]);
+
+  const events = useMemo<RowEvents>(
+    () => ({
+      press(entry, event) {
+        const keys = event?.nativeEvent as Partial<MouseEvent> | undefined;
+        if (keys?.shiftKey) return selection.extendTo(entry);
+        if (selecting || keys?.ctrlKey || keys?.metaKey) return selection.toggle(entry);
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        (isFile(entry) ? go.toFile : go.toFolder)(entry.id);
+      },
+      select(entry) {
+        haptics.selected();
+        selection.toggle(entry);
+      },
+      menu: (entry, anchor) =>
+        onTask({ kind: 'menu', anchor, entries: ids.has(entry.id) ? selected : [entry] }),
+    }),
+    [go, selection, selecting, ids, selected, onTask],
+  );
+
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Row>) =>
+      isUpload(item) ? (
+        <UploadRow
+          upload={item}
+          first={index === 0}
+          onDiscard={(upload) => onTask({ kind: 'discardUpload', upload })}
+        />
+      ) : (
+        <EntryRow
+          entry={item}
+          index={index - (uploads?.length ?? 0)}
+          first={index === 0}
+          selected={selecting ? ids.has(item.id) : undefined}
+          viewed={item.id === viewedId}
+          located={located}
+          events={events}
+        />
+      ),
+    [selecting, ids, viewedId, located, events, onTask, uploads?.length],
+  );
+
+  function onKeyDownCapture(event: KeyboardEvent<HTMLElement>) {
+    const at = (index: number) => entries.slice(index, index + 1);
+    onListKey(event, {
+      count: entries.length,
+      reveal: (index) => list.current?.scrollToIndex({ index: index + (uploads?.length ?? 0) }),
+      toggle: (index) => at(index).forEach(selection.toggle),
+      rename: (index) => commands.run('rename', at(index)),
+      remove: (index) => commands.run('delete', selecting ? selected : at(index)),
+      selectAll: selection.all,
+      clear: selecting ? selection.clear : undefined,
+    });
+  }
+
+  return (
+    <View style={styles.fill} {...browserOnly({ onKeyDownCapture })}>
+      {selecting ? (
+        <SelectionBar
+          count={selected.length}
+          onAll={selection.all}
+          onClear={selection.clear}
+          onActions={(anchor) => onTask({ kind: 'menu', entries: selected, anchor })}
+        />
+      ) : (
+        header
+      )}
+      {children}
+      <RowList
+        key={listing.key}
+        ref={list}
+        data={rows}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        ListEmptyComponent={listing.empty}
+        ListFooterComponent={listing.footer}
+        onEndReached={listing.onEnd}
+        onRefresh={listing.onRefresh}
+        clearance={clearance + cardHeight}
+      />
+      <View
+        style={[styles.floating, { bottom: clearance }]}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+      >
+        {shown && <TransferCard />}
+      </View>
+      {shown && task && (
+        <Tasks
+          task={task}
+          commands={commands}
+          onSelect={selecting ? undefined : selection.toggle}
+          onClose={() => onTask(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floating: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
+});

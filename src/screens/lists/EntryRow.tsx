@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
+import { dateText, dotted, sizeText } from '../../lib/format';
+import { isFile, type Entry } from '../../state/entries';
+import { useFavouriteIds, useLocalState } from '../../state/marks';
+import { browserOnly } from '../../ui/browser-only';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { anchorOf, type Anchor } from '../../ui/Sheet';
+import { Tile } from '../../ui/Tile';
+import { useFolderName } from '../roots';
+import { EntryTile } from './EntryTile';
+import { badges, localStatusText } from './local-status';
+
+export interface RowEvents {
+  press(entry: Entry, event?: GestureResponderEvent): void;
+  select(entry: Entry): void;
+  menu(entry: Entry, anchor?: Anchor): void;
+}
+
+interface Props {
+  entry: Entry;
+  index: number;
+  first: boolean;
+  /** Undefined unless the list is selecting. */
+  selected?: boolean;
+  viewed: boolean;
+  /** Also names the file's folder, in lists that mix folders. */
+  located: boolean;
+  events: RowEvents;
+}
+
+export const EntryRow = memo(function EntryRow(props: Props) {
+  const { entry, index, first, selected, viewed, located, events } = props;
+  const { t } = useTranslation();
+  const folderName = useFolderName();
+  const local = useLocalState(entry);
+  const starred = useFavouriteIds().has(entry.id);
+  const name = folderName(entry.id, entry.name);
+  const badge = badges[local.state];
+  const facts = isFile(entry)
+    ? dotted(
+        sizeText(entry.sizeBytes),
+        dateText(entry.updatedAt),
+        located && entry.folderName !== null && folderName(entry.folderId, entry.folderName),
+      )
+    : t('folder.items', { count: entry.itemCount });
+  const status = badge && localStatusText(local);
+  const unsettled = badge && local.state !== 'available';
+  const selecting = selected !== undefined;
+
+  function onContextMenu(event: MouseEvent & GestureResponderEvent) {
+    event.preventDefault();
+    // A long touch raises this event too, and has already begun a selection.
+    if ((event.nativeEvent as { pointerType?: string }).pointerType === 'touch') return;
+    events.menu(entry, { x: event.clientX, y: event.clientY });
+  }
+
+  return (
+    <ListRow
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      aria-label={[name, facts, starred && t('actions.favourite'), status]
+        .filter(Boolean)
+        .join(', ')}
+      tile={selected ? <Tile icon="checkmark-circle" /> : <EntryTile entry={entry} badge={badge} />}
+      name={name}
+      detail={unsettled ? (status ?? facts) : facts}
+      detailTone={unsettled ? badge.tone : 'secondary'}
+      starred={starred}
+      first={first}
+      highlighted={selected ?? viewed}
+      onPress={(event) => events.press(entry, event)}
+      onLongPress={() => events.select(entry)}
+      {...browserOnly({
+        onContextMenu,
+        dataSet: { row: index },
+        'aria-current': viewed || undefined,
+      })}
+      trailing={
+        !selecting && (
+          <IconButton
+            icon="ellipsis-vertical"
+            shape="bare"
+            tone="secondary"
+            size={18}
+            label={t('actions.for', { name })}
+            onPress={(event) => events.menu(entry, anchorOf(event))}
+          />
+        )
+      }
+    />
+  );
+});

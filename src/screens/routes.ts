@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { createContext, useContext, useMemo } from 'react';
+import type { FileView } from '../../contract/model';
+
+/** Parameters end up in the address and the browser's history, so they hold ids and never names. */
+export type Routes = {
+  Home: undefined;
+  Folder: { id: string };
+  File: { id: string };
+  Settings: undefined;
+  Deleted: undefined;
+};
+
+export interface Place {
+  /** False while another page, another tab or a full-screen Viewer covers this page. */
+  shown: boolean;
+  /** The file that the Viewer shows over or beside this page. */
+  viewedId?: string;
+  /** Tells the Viewer which files lie before and after the one it shows. */
+  offerSiblings(files: FileView[]): void;
+}
+
+export const PlaceContext = createContext<Place>({ shown: true, offerSiblings() {} });
+export const usePlace = () => useContext(PlaceContext);
+
+export function useGo() {
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
+  return useMemo(() => {
+    const viewer = () => {
+      const top = navigation.getState().routes.at(-1);
+      return top?.name === 'File' ? top : undefined;
+    };
+    return {
+      toFolder: (id: string) => navigation.navigate('Folder', { id }, { pop: true }),
+      toFile: (id: string) => navigation.navigate('File', { id }),
+      toDeleted: () => navigation.navigate('Deleted'),
+      back: () => navigation.dispatch(StackActions.pop(viewer() ? 2 : 1)),
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { isFile, type Entry } from '../../state/entries';
+import { useWorkspace } from '../../state/workspace';
+import { Dialog } from '../../ui/Dialog';
+import { showFailure } from '../../ui/toasts';
+import type { EntryCommands } from './commands';
+import { DetailsSheet } from './DetailsSheet';
+import { EntryMenu } from './EntryMenu';
+import { MoveSheet } from './MoveSheet';
+import { NameDialog } from './NameDialog';
+import { TagsDialog } from './TagsDialog';
+import type { Task } from './task';
+
+interface Props {
+  task: Task;
+  commands: EntryCommands;
+  onSelect?(entry: Entry): void;
+  onClose(): void;
+}
+
+export function Tasks({ task, commands, onSelect, onClose }: Props) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  switch (task.kind) {
+    case 'menu':
+      return <EntryMenu {...{ task, commands, onSelect, onClose }} />;
+    case 'details':
+      return <DetailsSheet entry={task.entry} onClose={onClose} />;
+    case 'tags':
+      return <TagsDialog file={task.file} onClose={onClose} />;
+    case 'move':
+      return <MoveSheet entries={task.entries} onMoving={commands.onDone} onClose={onClose} />;
+    case 'rename': {
+      const { id, name: initial } = task.entry;
+      const file = isFile(task.entry);
+      return (
+        <NameDialog
+          title={t('actions.rename')}
+          confirmLabel={t('common.save')}
+          save={(name) => workspace[file ? 'updateFile' : 'updateFolder'](id, { name })}
+          {...{ initial, file, onClose }}
+        />
+      );
+    }
+    case 'newFolder':
+      return (
+        <NameDialog
+          title={t('folder.newFolder')}
+          confirmLabel={t('folder.create')}
+          save={(name) => workspace.createFolder(task.parentId, name)}
+          onClose={onClose}
+        />
+      );
+    case 'discardUpload':
+      return (
+        <Dialog
+          title={t('uploads.discardQuestion')}
+          message={t('uploads.discardExplanation', { name: task.upload.name })}
+          confirm={{
+            label: t('uploads.discardAction'),
+            kind: 'danger',
+            onPress: () =>
+              workspace.uploads.remove(task.upload.id).catch(showFailure).then(onClose),
+          }}
+          onClose={onClose}
+        />
+      );
+  }
+}

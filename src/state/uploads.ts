@@ -1,0 +1,70 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { hasCode } from '../../contract/errors';
+import type { ChosenFile } from '../container/ports';
+import type { PendingUpload } from '../container/types';
+import { errorText, i18n } from '../lib/translation';
+import { haptics } from '../platform/haptics';
+import { pickFiles } from '../platform/pick-files';
+import { whileBusy } from '../ui/busy';
+import { showFailure, showToast } from '../ui/toasts';
+import { useContainer, useRevision } from './container';
+import { useWorkspace } from './workspace';
+
+/** Uploads still on their way, to one folder or to any. */
+export function useUnsentUploads(folderId?: string): PendingUpload[] {
+  const { uploads } = useWorkspace();
+  const revision = useRevision('uploads');
+  const unsent = useMemo(() => {
+    const all = uploads.list().filter(({ state }) => state !== 'done');
+    return { revision, list: folderId ? all.filter((each) => each.folderId === folderId) : all };
+  }, [uploads, folderId, revision]);
+  return unsent.list;
+}
+
+export function useUploading(folderId: string) {
+  const container = useContainer();
+  const workspace = useWorkspace();
+
+  const add = useCallback(
+    async (files: ChosenFile[]) => {
+      const refusals: string[] = [];
+      const addAll = async () => {
+        for (const file of files) {
+          await workspace.uploads.add(folderId, file).catch((error) => {
+            if (hasCode(error, 'container_closed')) return;
+            const cause = errorText(error);
+            const named = i18n.t('uploads.refused', { name: file.name, cause });
+            refusals.push(files.length > 1 ? named : cause);
+          });
+        }
+      };
+      await whileBusy(addAll());
+      if (refusals.length === 0) return;
+      haptics.refused();
+      const summary = i18n.t('uploads.refusedMany', { count: refusals.length });
+      const lines = refusals.length > 1 ? [summary, ...refusals] : refusals;
+      showToast({ text: lines.join('\n'), tone: 'failure' });
+    },
+    [workspace, folderId],
+  );
+
+  const pick = () => container.whileAway(pickFiles).then(add, showFailure);
+  return { add, pick };
+}
+
+/** Says when a batch of uploads has arrived, unless a failure is on show. */
+export function useUploadAnnouncements(): void {
+  const { uploads } = useWorkspace();
+  const revision = useRevision('uploads');
+  useEffect(() => {
+    const all = uploads.list();
+    const done = all.filter(({ state }) => state === 'done');
+    const moving = all.some(({ state }) => state === 'queued' || state === 'uploading');
+    if (moving || done.length === 0) return;
+    const timer = setTimeout(() => {
+      showToast({ text: i18n.t('uploads.done', { count: done.length }), yields: true });
+      Promise.all(done.map(({ id }) => uploads.remove(id))).catch(showFailure);
+    }, 300);
+    return () => clearTimeout(timer);
+  }, [uploads, revision]);
+}
