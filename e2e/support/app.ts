@@ -66,9 +66,9 @@ export async function chooseAction(page: Page, name: string, action: string) {
   await button(page.getByRole('dialog'), action).click();
 }
 
-export async function keepOffline(page: Page, name: string) {
+export async function keepOffline(page: Page, name: string, timeout = 120_000) {
   await chooseAction(page, name, 'Make available offline');
-  await expect(row(page, name)).toHaveAccessibleName(/, Available offline/, { timeout: 120_000 });
+  await expect(row(page, name)).toHaveAccessibleName(/, Available offline/, { timeout });
 }
 
 export async function uploadFiles(

@@ -39,7 +39,9 @@ export async function startBackend({ web = false, demo = false, env }: BackendOp
     const args = ['serve', '--data', data, '--port', String(port)];
     if (folder) args.push('--web', folder);
     if (demo) args.push('--demo');
-    child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env } });
+    child = spawn(process.execPath, [command, ...args], {
+      env: { ...process.env, SATCHEL_PREVIEWS: 'on-demand', ...env },
+    });
     for (const stream of [child.stdout, child.stderr])
       stream?.on('data', (text) => (output += text));
     await untilListening(child, port).catch((error: Error) => {

@@ -1,12 +1,12 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { addPdfJsWorker } from './pdf-js-worker';
 
 const source = path.dirname(require.resolve('pdfjs-dist/package.json'));
 const copied = [
   'LICENSE',
   'legacy/build/pdf.min.mjs',
-  'legacy/build/pdf.worker.min.mjs',
   'legacy/web/images',
   'cmaps',
   'iccs',
@@ -26,6 +26,7 @@ export async function addPdfJs(webFolder: string): Promise<void> {
     minify: true,
     logLevel: 'error',
   });
+  await addPdfJsWorker(folder);
   for (const name of copied) {
     await cp(path.join(source, name), path.join(folder, path.basename(name)), {
       recursive: true,
