@@ -1,11 +1,10 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { PendingUpload } from '../../container/types';
 import { haptics } from '../../platform/haptics';
 import { isFile, type Entry } from '../../state/entries';
-import { browserOnly } from '../../ui/browser-only';
 import { useBottomClearance } from '../Page';
 import { useGo, usePlace } from '../routes';
 import type { Task } from '../tasks/task';
@@ -13,7 +12,7 @@ import { Tasks } from '../tasks/Tasks';
 import { useEntryCommands } from '../tasks/commands';
 import { useBackDismisses } from './android-back';
 import { EntryRow, type RowEvents } from './EntryRow';
-import { onListKey } from './list-keys';
+import { ListKeys } from './ListKeys';
 import { RowList } from './RowList';
 import { useSelection } from './selection';
 import { SelectionBar } from './SelectionBar';
@@ -107,21 +106,18 @@ export function EntryList({ listing, header, children, task, onTask }: Props) {
     [selecting, ids, viewedId, located, events, onTask, uploads?.length],
   );
 
-  function onKeyDownCapture(event: KeyboardEvent<HTMLElement>) {
-    const at = (index: number) => entries.slice(index, index + 1);
-    onListKey(event, {
-      count: entries.length,
-      reveal: (index) => list.current?.scrollToIndex({ index: index + (uploads?.length ?? 0) }),
-      toggle: (index) => at(index).forEach(selection.toggle),
-      rename: (index) => commands.run('rename', at(index)),
-      remove: (index) => commands.run('delete', selecting ? selected : at(index)),
-      selectAll: selection.all,
-      clear: selecting ? selection.clear : undefined,
-    });
-  }
+  const at = (index: number) => entries.slice(index, index + 1);
 
   return (
-    <View style={styles.fill} {...browserOnly({ onKeyDownCapture })}>
+    <ListKeys
+      count={entries.length}
+      reveal={(index) => list.current?.scrollToIndex({ index: index + (uploads?.length ?? 0) })}
+      toggle={(index) => at(index).forEach(selection.toggle)}
+      rename={(index) => commands.run('rename', at(index))}
+      remove={(index) => commands.run('delete', selecting ? selected : at(index))}
+      selectAll={selection.all}
+      clear={selecting ? selection.clear : undefined}
+    >
       {selecting ? (
         <SelectionBar
           count={selected.length}
@@ -159,11 +155,10 @@ export function EntryList({ listing, header, children, task, onTask }: Props) {
           onClose={() => onTask(null)}
         />
       )}
-    </View>
+    </ListKeys>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   floating: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
 });

@@ -86,6 +86,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
             tone="secondary"
             size={18}
             label={t('actions.for', { name })}
+            {...browserOnly({ dataSet: { row: index }, 'aria-haspopup': 'dialog' })}
             onPress={(event) => events.menu(entry, anchorOf(event))}
           />
         )

@@ -1,0 +1,88 @@
+// Keyboard use of a list in a browser. A row and its menu button carry its index in `data-row`.
+import type { KeyboardEvent, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { browserOnly } from '../../ui/browser-only';
+
+interface KeyTarget {
+  count: number;
+  /** Resolves once the row is rendered. */
+  reveal(index: number): Promise<void> | undefined;
+  toggle(index: number): void;
+  rename(index: number): void;
+  remove(index: number): void;
+  selectAll(): void;
+  /** Given while there is a selection. */
+  clear?(): void;
+}
+
+const rowsPerPage = 8;
+
+/** The list recycles its rows, so their order in the document is not the order on screen. */
+function tabInScreenOrder(event: KeyboardEvent<HTMLElement>) {
+  const stops = [...event.currentTarget.querySelectorAll<HTMLElement>('input, [tabindex="0"]')];
+  const rowOf = (stop: HTMLElement) => Number(stop.dataset.row ?? NaN);
+  const inRows = stops.filter((stop) => rowOf(stop) >= 0).sort((a, b) => rowOf(a) - rowOf(b));
+  const ordered = stops.map((stop) => (rowOf(stop) >= 0 ? inRows.shift() : stop));
+  const at = ordered.indexOf(event.target as HTMLElement);
+  if (at < 0) return;
+  const next = ordered[at + (event.shiftKey ? -1 : 1)];
+  if (next) event.preventDefault();
+  // With no next stop, the browser leaves the page from the document's last or first one.
+  (next ?? stops.at(event.shiftKey ? 0 : -1))?.focus({ preventScroll: !next });
+}
+
+function onListKey(event: KeyboardEvent<HTMLElement>, list: KeyTarget): void {
+  const page = event.currentTarget;
+  const focused = event.target as HTMLElement;
+  // React also brings events here from sheets, which lie elsewhere in the document.
+  if (!page.contains(focused)) return;
+  if (event.key === 'Tab') return tabInScreenOrder(event);
+  const typing = focused.tagName === 'INPUT';
+  const { row } = focused.dataset;
+  const index = Number(row ?? -1);
+
+  async function focusRow(wanted: number) {
+    const target = Math.max(0, Math.min(wanted, list.count - 1));
+    const find = () => page.querySelector<HTMLElement>(`[data-row="${target}"]`);
+    if (!find()) await list.reveal(target);
+    find()?.focus();
+  }
+
+  const steps: Record<string, number> = {
+    ArrowUp: index - 1,
+    PageUp: index - rowsPerPage,
+    PageDown: index + rowsPerPage,
+    Home: 0,
+    End: list.count - 1,
+  };
+  const commands: Record<string, (index: number) => void> = {
+    ' ': list.toggle,
+    F2: list.rename,
+    Delete: list.remove,
+  };
+  const step = steps[event.key];
+  const pressesMenu = event.key === ' ' && focused.hasAttribute('aria-haspopup');
+  const command = !pressesMenu && commands[event.key];
+
+  if (event.key === 'ArrowDown') void focusRow(index + 1);
+  else if (typing) return;
+  else if (event.key === 'Escape' && list.clear) list.clear();
+  else if (event.key === 'a' && (event.ctrlKey || event.metaKey)) list.selectAll();
+  else if (row === undefined) return;
+  else if (step !== undefined) void focusRow(step);
+  else if (command) command(index);
+  else return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
+export function ListKeys({ children, ...list }: KeyTarget & { children: ReactNode }) {
+  const onKeyDownCapture = (event: KeyboardEvent<HTMLElement>) => onListKey(event, list);
+  return (
+    <View style={styles.fill} {...browserOnly({ onKeyDownCapture })}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
