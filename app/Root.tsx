@@ -1,6 +1,6 @@
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useSyncExternalStore } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RightToLeftContext } from '../src/lib/translation';
 import { CrashGuard } from '../src/navigation/CrashGuard';
@@ -12,6 +12,7 @@ import { PreferencesContext, usePreferences } from '../src/state/preferences';
 import { browserOnly } from '../src/ui/browser-only';
 import { palettes } from '../src/ui/palettes';
 import { PaletteContext, ReducedMotionContext, useSystemReducedMotion } from '../src/ui/theme';
+import { GestureRoot } from './GestureRoot';
 import { RestartPrompts } from './RestartPrompts';
 
 export function Root({ observed, preferences }: Launched) {
@@ -42,7 +43,7 @@ function Styled() {
         <ReducedMotionContext value={useSystemReducedMotion()}>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <View
+            <GestureRoot
               style={[styles.fill, { backgroundColor: palette.page }]}
               {...browserOnly({ dir: rightToLeft ? 'rtl' : 'ltr' })}
             >
@@ -50,7 +51,7 @@ function Styled() {
                 <RestartPrompts />
                 <Gate />
               </CrashGuard>
-            </View>
+            </GestureRoot>
           </SafeAreaProvider>
         </ReducedMotionContext>
       </RightToLeftContext>

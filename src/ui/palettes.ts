@@ -13,7 +13,7 @@ const light = {
   secondary: '#52525b',
   accentFill: '#84cc16',
   onAccent: '#0f172a',
-  accent: '#4d7c0f',
+  accent: '#47730e',
   accentTint: '#e3f0cd',
   busy: '#a34a08',
   busyTint: '#f8ecdc',
