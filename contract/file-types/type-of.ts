@@ -23,6 +23,8 @@ const canonical: Record<string, string> = {
   'image/heif-sequence': 'image/heic',
   'image/vnd.microsoft.icon': 'image/x-icon',
   'text/rtf': 'application/rtf',
+  'video/MP1S': 'video/mpeg',
+  'video/MP2P': 'video/mpeg',
   'video/matroska': 'video/x-matroska',
   'video/vnd.avi': 'video/x-msvideo',
   'video/x-m4v': 'video/mp4',

@@ -1,5 +1,5 @@
 import { constants } from 'node:fs';
-import { copyFile, rm } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import mime from 'mime';
 import { SatchelError } from '../../../contract/errors';
@@ -32,6 +32,16 @@ function checkInput(input: string) {
   });
 }
 
+/** The RTF filter loads this field's file whatever the settings say. Renamed, it shows its saved result. */
+async function copyRtf(from: string, to: string) {
+  const bytes = await readFile(from);
+  const field = 'INCLUDEPICTURE';
+  for (let at = bytes.indexOf(field); at >= 0; at = bytes.indexOf(field, at + 1)) {
+    bytes.write('SKIPPEDPICTURE', at);
+  }
+  await writeFile(to, bytes);
+}
+
 export function createOfficeConverter(settings: PreviewSettings, scratch: string) {
   const { soffice, officeSeconds } = settings;
   const pool =
@@ -51,7 +61,9 @@ export function createOfficeConverter(settings: PreviewSettings, scratch: string
       await pool.run(officeSeconds, async (office) => {
         // A copy, so that nothing is beside it and nothing can write to the stored file.
         const copy = join(office.folder, `document.${mime.getExtension(mimeType) ?? 'doc'}`);
-        await copyFile(input, copy, constants.COPYFILE_FICLONE);
+        await (mimeType === 'application/rtf'
+          ? copyRtf(input, copy)
+          : copyFile(input, copy, constants.COPYFILE_FICLONE));
         try {
           await exportPdf(office, copy, output);
         } catch (error) {

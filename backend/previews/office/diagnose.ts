@@ -8,11 +8,13 @@ import { bytesPerMb } from '../../../contract/protocol';
 import { withFile } from '../with-file';
 
 const wordEncryptedBit = 0x100;
+const powerPointEncryptedToken = 0xf3d1c4df;
 const excelFilePassRecord = 0x2f;
 
 async function compoundHasPassword(file: ZipSource): Promise<boolean> {
   const streams = await topStreams(file);
-  if (streams.has('encryptedpackage') || streams.has('encryptedsummary')) return true;
+  if (streams.has('encryptedpackage')) return true;
+  if (streams.get('current user')?.u32(12) === powerPointEncryptedToken) return true;
   if ((streams.get('worddocument')?.u16(10) ?? 0) & wordEncryptedBit) return true;
   const book = streams.get('workbook') ?? streams.get('book');
   for (let at = 0; book && at + 4 <= book.bytes.length; at += 4 + book.u16(at + 2)) {

@@ -6,7 +6,9 @@ import { pathToFileURL } from 'node:url';
 import { confine } from '../processes/confine';
 import type { Member } from '../processes/warm-pool';
 import { writeProfile } from './profile';
-import { openConnection } from './urp-connection';
+import { service } from './uno';
+import { openConnection, type Connection } from './urp-connection';
+import { wire } from './urp-values';
 
 export interface OfficeInstance extends Member {
   socketPath: string;
@@ -15,6 +17,27 @@ export interface OfficeInstance extends Member {
 }
 
 const connectEveryMs = 25;
+/** `.*` stands for every scheme that has no handler of its own, such as `smb`. */
+const remoteSchemes = [
+  ...['http', 'https', 'ftp', 'webdav', 'webdavs', '.*'],
+  ...['vnd.sun.star.webdav', 'vnd.sun.star.webdavs', 'vnd.libreoffice.cmis'],
+];
+
+/** Some links escape the profile's settings, such as a style sheet in HTML saved as `.doc`. */
+async function forgetProtocols(connection: Connection) {
+  const broker = await service(connection, 'ucb.UniversalContentBroker');
+  const [noHandler, replacing] = [wire.id(''), wire.boolean(true)];
+  for (const scheme of remoteSchemes) {
+    const reply = await broker.call(
+      'registerContentProvider',
+      noHandler,
+      wire.string(scheme),
+      replacing,
+    );
+    // Read, or the connection would lose track of the sender's cache.
+    reply.object();
+  }
+}
 
 /** A headless LibreOffice with a profile of its own, listening on a socket only this user can open. */
 export function launchOffice(program: string, scratch: string): OfficeInstance {
@@ -42,7 +65,7 @@ export function launchOffice(program: string, scratch: string): OfficeInstance {
   async function listening() {
     while (alive) {
       const connection = await openConnection(socketPath).catch(() => sleep(connectEveryMs, null));
-      if (connection) return connection.close();
+      if (connection) return forgetProtocols(connection).finally(connection.close);
     }
     throw new Error('LibreOffice exited at start.');
   }

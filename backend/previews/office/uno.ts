@@ -5,6 +5,7 @@ import { wire, type AnyValue, type Properties } from './urp-values';
 /** Each method's interface and its position there, counting inherited methods. */
 const methods = {
   createInstance: ['lang.XMultiServiceFactory', 3],
+  registerContentProvider: ['ucb.XContentProviderManager', 3],
   loadComponentFromURL: ['frame.XComponentLoader', 3],
   storeToURL: ['frame.XStorable', 8],
   close: ['util.XCloseable', 5],
@@ -63,17 +64,21 @@ export class UnoObject {
   }
 }
 
+export async function service(connection: Connection, name: string): Promise<UnoObject> {
+  const manager = await connection.call('StarOffice.ServiceManager', 'uno.XInterface', 0, [
+    wire.interfaceType('uno.XInterface'),
+  ]);
+  return new UnoObject(connection, String(manager.any())).child(
+    'createInstance',
+    wire.string(`com.sun.star.${name}`),
+  );
+}
+
 /** LibreOffice refused to open a document. */
 export class Unreadable extends Error {}
 
 export async function loadDocument(connection: Connection, url: string, options: Properties) {
-  const services = await connection.call('StarOffice.ServiceManager', 'uno.XInterface', 0, [
-    wire.interfaceType('uno.XInterface'),
-  ]);
-  const desktop = await new UnoObject(connection, String(services.any())).child(
-    'createInstance',
-    wire.string('com.sun.star.frame.Desktop'),
-  );
+  const desktop = await service(connection, 'frame.Desktop');
   const inNewFrame = [wire.string('_blank'), wire.long(0)];
   return desktop
     .child('loadComponentFromURL', wire.string(url), ...inNewFrame, wire.properties(options))

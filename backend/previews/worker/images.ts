@@ -13,10 +13,14 @@ sharp.block({ operation: ['VipsForeignLoadSvgFile', 'VipsForeignLoadVips'] });
 
 const renditionSide = 8192;
 const drawingSide = 2048;
+const surelyDecodedHeicPixels = 64_000_000;
 const pointsPerInch = 72;
 const bySharp = /^image\/(jpeg|a?png|gif|webp|avif|tiff|svg\+xml)$/;
-// Like a browser, show what can be read of a file that is cut short.
-const leniently = { failOn: 'none', limitInputPixels: false } as const;
+// Warnings pass. Going on past an error would fill the gap from the worker's earlier images.
+const leniently = { failOn: 'error', limitInputPixels: false } as const;
+
+const needsTooMuchMemory = () =>
+  new SatchelError('preview_too_large', 'The image needs too much memory.');
 
 function checkPixels({ width, height }: { width: number; height: number }) {
   if (width * height <= limits.imagePixels) return;
@@ -38,8 +42,12 @@ async function openHeic(input: string) {
   const { default: decode } = await import('heic-decode');
   const images = await decode.all({ buffer: await readFile(input) });
   try {
-    checkPixels(images[0]!);
-    const decoded = await images[0]!.decode();
+    const image = images[0]!;
+    checkPixels(image);
+    const decoded = await image.decode().catch((error: unknown) => {
+      // The decoder does not say when it has run out of memory.
+      throw image.width * image.height > surelyDecodedHeicPixels ? needsTooMuchMemory() : error;
+    });
     return fromPixels(decoded.data, decoded);
   } finally {
     images.dispose();
@@ -87,8 +95,7 @@ async function decoding<Result>(work: () => Promise<Result>): Promise<Result> {
     return await work();
   } catch (error) {
     if (error instanceof SatchelError) throw error;
-    if (!/memory|alloc/i.test(String(error))) throw damaged('image', error);
-    throw new SatchelError('preview_too_large', 'The image needs too much memory.');
+    throw /memory|alloc/i.test(String(error)) ? needsTooMuchMemory() : damaged('image', error);
   }
 }
 
