@@ -56,6 +56,7 @@ export const deviceErrorCodes = [
   'passcode_needed',
   'biometrics_failed',
   'file_unreadable',
+  'player_unavailable',
 ] as const;
 
 export type ErrorCode = ServerErrorCode | (typeof deviceErrorCodes)[number];

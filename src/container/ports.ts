@@ -1,7 +1,8 @@
 // What the container needs from a platform. `src/platform/` has a phone and a browser side of each.
+import type { Bytes } from '../../contract/bytes';
 import type { DeviceReport, PlatformName } from '../../contract/devices';
 
-export type Bytes = Uint8Array<ArrayBuffer>;
+export type { Bytes };
 export type Unsubscribe = () => void;
 
 /** Bytes with random access. A read past the end is cut short. */
@@ -10,7 +11,15 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Bytes>;
 }
 
-export const areas = ['index', 'offline', 'cache', 'scratch', 'uploads', 'settings'] as const;
+export const areas = [
+  'index',
+  'choices',
+  'offline',
+  'cache',
+  'scratch',
+  'uploads',
+  'settings',
+] as const;
 export type Area = (typeof areas)[number];
 
 export interface ShelfRecord {

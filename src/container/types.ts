@@ -183,6 +183,8 @@ export interface OpenFile {
   extract(chunks: AsyncIterable<Bytes>): Promise<ByteSource & { checksum: string }>;
   /** Has the backend derive a part from an entry that it cannot reach itself. Online only. */
   derive(entry: ByteSource, name: string, part: DerivedPart): Promise<TypedSource>;
+  /** Throws the cause once this opening may no longer be shown. */
+  check(): void;
   close(): void;
 }
 

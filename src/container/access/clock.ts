@@ -1,0 +1,57 @@
+import type { Surroundings } from '../ports';
+import { ignoreFailure } from '../tasks';
+import type { ClockMark, StoredRecord } from './records';
+
+const toleratedSetBackMs = 5 * 60_000;
+const savedEveryMs = 30_000;
+
+export interface Clock {
+  /** Server time as far as the device can tell. Only the server can move it back. */
+  now(): number;
+  /** The wall clock is behind where it has been, so how much time has passed is unknown. */
+  setBack(): boolean;
+  correct(serverTime: number): void;
+  /** Stores the mark if it has moved, so that a restart cannot forget the time that has passed. */
+  keep(): Promise<void>;
+}
+
+export function createClock(
+  surroundings: Pick<Surroundings, 'now' | 'elapsed'>,
+  record: StoredRecord<ClockMark>,
+): Clock {
+  let mark: ClockMark | null = null;
+  let elapsedAtMark = 0;
+
+  function advance(): ClockMark | null {
+    const elapsed = surroundings.elapsed();
+    const before = mark ? { ...mark, wall: mark.wall + elapsed - elapsedAtMark } : record.value;
+    elapsedAtMark = elapsed;
+    mark = before && { ...before, wall: Math.max(before.wall, surroundings.now()) };
+    return mark;
+  }
+
+  return {
+    now() {
+      const current = advance();
+      return current ? Math.floor(current.wall + current.offset) : surroundings.now();
+    },
+    setBack() {
+      const current = advance();
+      return !current || surroundings.now() < current.wall - toleratedSetBackMs;
+    },
+    correct(serverTime) {
+      const wall = surroundings.now();
+      mark = { wall, offset: serverTime - wall };
+      elapsedAtMark = surroundings.elapsed();
+    },
+    async keep() {
+      const current = advance();
+      const saved = record.value;
+      if (!current) return;
+      const moved = saved
+        ? Math.abs(current.wall - saved.wall) + Math.abs(current.offset - saved.offset)
+        : Infinity;
+      if (moved >= savedEveryMs) await record.set(current).catch(ignoreFailure);
+    },
+  };
+}

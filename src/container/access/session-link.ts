@@ -1,0 +1,99 @@
+import type { Compliance, DeviceReport } from '../../../contract/devices';
+import { codeOf } from '../../../contract/errors';
+import { complianceReasons } from '../../../contract/protocol';
+import { deviceCalls } from '../../api/access-calls';
+import { scoped, type Send } from '../../api/client';
+import { coalesced, ignoreFailure } from '../tasks';
+import type { Clock } from './clock';
+import { keepListening } from './push';
+import type { Session, StoredRecord } from './records';
+import { createTokens } from './tokens';
+
+const recheckAfterMs = 15 * 60_000;
+const reportAfterMs = 24 * 60 * 60_000;
+
+export interface Verdicts {
+  compliant(): Promise<void>;
+  blocked(reason: string | null): Promise<void>;
+  wiped(): Promise<void>;
+  ended(): Promise<void>;
+  changed(): void;
+}
+
+interface Needs {
+  send: Send;
+  clock: Clock;
+  record: StoredRecord<Session>;
+  report(): Promise<DeviceReport>;
+  refreshProof(): string | undefined;
+  verdicts: Verdicts;
+}
+
+export type SessionLink = ReturnType<typeof linkSession>;
+
+/** One session's line to the backend: its tokens, compliance checks and pushes. */
+export function linkSession(needs: Needs, session: Session, sessionToken: string | null) {
+  const { clock, record, verdicts } = needs;
+  const life = new AbortController();
+  const shared = { baseURL: session.server, lifetime: life.signal };
+  let checkedAt = -Infinity;
+
+  function onFailure(error: unknown) {
+    if (life.signal.aborted) return;
+    const code = codeOf(error);
+    if (code === 'device_wiped') verdicts.wiped().catch(ignoreFailure);
+    if (code === 'session_ended') verdicts.ended().catch(ignoreFailure);
+    if (code === 'device_noncompliant') check().catch(ignoreFailure);
+  }
+
+  const calls = deviceCalls(scoped(needs.send, shared, onFailure), session.deviceToken);
+  const tokens = createTokens(calls, record, needs.refreshProof, sessionToken);
+
+  async function sendReport(report: DeviceReport) {
+    const answer = await calls.report(report);
+    await record.update({ reportedAt: clock.now() }).catch(ignoreFailure);
+    return answer;
+  }
+
+  async function ask(): Promise<Pick<Compliance, 'compliance' | 'reason'>> {
+    const report = await needs.report();
+    if (report.rooted) {
+      // Blocked even with no signal; the backend hears of it when it can.
+      sendReport(report).catch(ignoreFailure);
+      return { compliance: 'noncompliant', reason: complianceReasons.rooted };
+    }
+    const { reportedAt = null, blocked, ended } = record.value ?? {};
+    const reportDue = reportedAt === null || blocked || clock.now() - reportedAt >= reportAfterMs;
+    const answer = reportDue && !ended ? await sendReport(report) : await calls.compliance();
+    return answer.compliance === 'unknown' && !ended ? sendReport(report) : answer;
+  }
+
+  const check: () => Promise<void> = coalesced(async () => {
+    const { compliance, reason } = await ask();
+    if (life.signal.aborted) return;
+    checkedAt = clock.now();
+    if (compliance === 'noncompliant') await verdicts.blocked(reason);
+    if (compliance === 'compliant') await verdicts.compliant();
+  });
+
+  let stream: ReturnType<typeof keepListening> | undefined;
+
+  return {
+    tokens,
+    check,
+    checkIfDue: async () => (clock.now() - checkedAt >= recheckAfterMs ? check() : undefined),
+    /** Opens the event stream, or opens it afresh after the network changed. */
+    listen() {
+      if (stream) return stream.reconnect();
+      stream = keepListening(
+        calls,
+        (push) => (push === 'changes' ? verdicts.changed() : void check().catch(ignoreFailure)),
+        life.signal,
+      );
+    },
+    /** Calls with the bearer token, which end with `lifetime`. */
+    asUser: (lifetime: AbortSignal) =>
+      scoped(needs.send, { ...shared, lifetime, bearer: tokens }, onFailure),
+    close: () => life.abort(),
+  };
+}

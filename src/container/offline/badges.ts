@@ -1,0 +1,90 @@
+import type { FileView } from '../../../contract/model';
+import type { Lookup } from '../catalog/lookup';
+import type { Item, LocalFile, LocalState } from '../types';
+import type { Copies } from './copies';
+import type { Downloader } from './downloader';
+import type { Freshness } from './freshness';
+import type { Meter } from './meter';
+
+interface Needs {
+  lookup: Lookup;
+  freshness: Freshness;
+  downloader: Pick<Downloader, 'waiting'>;
+  meter: Pick<Meter, 'fractionOf'>;
+  isPinned(id: string): boolean;
+  pinnedFolders(): string[];
+  incompleteIn(folderId: string): boolean;
+  /** Null until the record of copies has been read. */
+  held(): { copies: Copies['copies']; wanted: ReadonlyMap<string, FileView> } | null;
+}
+
+/** A folder shows the most pressing state among the files below it. */
+const mostPressingFirst: LocalState[] = ['downloading', 'failed', 'stale', 'queued'];
+
+/** The state that each row shows. */
+export function createBadges({ lookup, freshness, downloader, meter, ...needs }: Needs) {
+  let folders: { tree: Set<string>; states: Map<string, LocalState> } | null = null;
+
+  function stateOfFile(id: string): Omit<LocalFile, 'keptBy'> {
+    const held = needs.held();
+    const file = held?.wanted.get(id);
+    if (!held || !file) return { state: 'none' };
+    const progress = meter.fractionOf(id);
+    if (progress !== undefined) return { state: 'downloading', progress };
+    const copy = held.copies.get(id);
+    if (copy && freshness.isStale(copy, file)) return { state: 'stale' };
+    const waiting = downloader.waiting.get(id);
+    if (waiting?.error) return { state: 'failed', error: waiting.error };
+    return { state: waiting || !copy ? 'queued' : 'available' };
+  }
+
+  function folderStates() {
+    const states = new Map<string, LocalState>();
+    const raise = (id: string, state: LocalState) => {
+      const rank = mostPressingFirst.indexOf(state);
+      if (
+        rank >= 0 &&
+        rank < mostPressingFirst.indexOf(states.get(id) ?? 'queued') + (states.has(id) ? 0 : 1)
+      )
+        states.set(id, state);
+    };
+    for (const { file } of downloader.waiting.values())
+      raise(file.folderId, stateOfFile(file.id).state);
+    for (const [id, state] of [...states]) {
+      const folder = lookup.knownFolders().get(id);
+      if (folder) for (const above of lookup.ancestors(folder)) raise(above.id, state);
+    }
+    return { tree: lookup.tree(needs.pinnedFolders()), states };
+  }
+
+  return {
+    /** Call when anything that a folder's state is made of has changed. */
+    forget() {
+      folders = null;
+    },
+
+    stateOf({ kind, id }: Item): LocalFile {
+      const chosen = needs.isPinned(id) ? 'itself' : null;
+      if (kind === 'file') {
+        const local = stateOfFile(id);
+        return { ...local, keptBy: chosen ?? (local.state === 'none' ? null : 'folder') };
+      }
+      folders ??= folderStates();
+      if (!folders.tree.has(id)) return { state: 'none', keptBy: null };
+      const settled = !needs.held() ? 'none' : needs.incompleteIn(id) ? 'queued' : 'available';
+      const state = freshness.indexIsStale() ? 'stale' : (folders.states.get(id) ?? settled);
+      return { state, keptBy: chosen ?? 'folder' };
+    },
+
+    staleWarning() {
+      const held = needs.held();
+      if (!held || held.copies.size === 0) return null;
+      let staleAt = freshness.indexStaleAt();
+      for (const { file } of downloader.waiting.values()) {
+        const copy = held.copies.get(file.id);
+        if (copy) staleAt = Math.min(staleAt, freshness.staleAt(copy, file));
+      }
+      return freshness.isNear(staleAt) ? { staleAt } : null;
+    },
+  };
+}

@@ -1,0 +1,225 @@
+import { Mutex } from 'async-mutex';
+import { SatchelError } from '../../../contract/errors';
+import type { FileView } from '../../../contract/model';
+import type { ContentCalls } from '../../api/content-calls';
+import type { Catalog } from '../catalog/catalog';
+import type { Lookup } from '../catalog/lookup';
+import type { Sync } from '../catalog/sync';
+import type { Platform } from '../ports';
+import type { SealedStore } from '../sealing/store';
+import { batched, ignoreFailure, lazily } from '../tasks';
+import type { Item, OfflineFiles } from '../types';
+import { createBadges } from './badges';
+import type { Choices } from './choices';
+import { openCopies, type Copies } from './copies';
+import { createDownloader } from './downloader';
+import { fetchCopies } from './fetch-copies';
+import type { Freshness } from './freshness';
+import { createMeter } from './meter';
+import { differences, wantedFiles } from './reconcile';
+
+const announceEveryMs = 200;
+
+interface Needs {
+  platform: Pick<Platform, 'crypto' | 'surroundings' | 'shelf'>;
+  store: SealedStore;
+  catalog: Catalog;
+  lookup: Lookup;
+  choices: Choices;
+  sync: Sync;
+  freshness: Freshness;
+  calls: ContentCalls;
+  lifetime: AbortSignal;
+  now(): number;
+  mayKeep(file: FileView): boolean;
+  /** Throws why nothing may be kept on this device, if that is so. */
+  assertMayKeepAny(): void;
+  makeRoom(): Promise<boolean>;
+  onChange(): void;
+}
+
+export type Offline = ReturnType<typeof createOffline>;
+
+/** Keeps a copy of each chosen file, and of no other. */
+export function createOffline(needs: Needs) {
+  const { platform, catalog, lookup, choices, sync, freshness, lifetime } = needs;
+  const turns = new Mutex();
+  let held: { copies: Copies['copies']; wanted: Map<string, FileView> } | null = null;
+
+  const announce = batched(needs.onChange, announceEveryMs, lifetime);
+  function changed() {
+    badges.forget();
+    announce();
+  }
+
+  // Read when first needed, so that the first screen does not wait for it.
+  const copies = lazily(async () => {
+    const opened = await openCopies(needs.store);
+    await opened.removeOrphans().catch(ignoreFailure);
+    return opened;
+  });
+
+  const meter = createMeter(() => platform.surroundings.elapsed(), changed);
+  const stillWanted = (file: FileView) =>
+    held?.wanted.get(file.id)?.currentVersionId === file.currentVersionId;
+  const downloader = createDownloader({
+    surroundings: platform.surroundings,
+    meter,
+    lifetime,
+    preferences: choices.preferences,
+    makeRoom: needs.makeRoom,
+    onChange: changed,
+    onBehindIndex: batched(
+      () => void sync.current().catch(ignoreFailure),
+      announceEveryMs,
+      lifetime,
+    ),
+    fetch: async (files, onOutcome, signal) =>
+      fetchCopies(
+        {
+          copies: await copies(),
+          crypto: platform.crypto,
+          calls: needs.calls,
+          meter,
+          now: needs.now,
+          stillWanted,
+          onOutcome,
+        },
+        files,
+        signal,
+      ),
+  });
+  const badges = createBadges({
+    lookup,
+    freshness,
+    downloader,
+    meter,
+    isPinned: choices.has,
+    pinnedFolders: () => choices.pinned('folder'),
+    incompleteIn: sync.incompleteIn,
+    held: () => held,
+  });
+
+  /** `released` are files that the user just gave up, which go even while the index has gaps. */
+  const reconcile = (released?: ReadonlyMap<string, unknown>) =>
+    turns.runExclusive(async () => {
+      const stored = await copies();
+      let generation;
+      do {
+        generation = catalog.generation();
+        await catalog.loadAll(lookup.tree(choices.pinned('folder')));
+      } while (generation !== catalog.generation());
+      const wanted = wantedFiles(needs);
+      const whole = sync.whole();
+      const { toFetch, superseded, toRemove } = differences(
+        needs,
+        stored,
+        wanted,
+        (id) => whole || released?.has(id) === true,
+      );
+      held = { copies: stored.copies, wanted };
+      const tidied = Promise.all([stored.amend(superseded), stored.remove(toRemove)]);
+      downloader.want(toFetch);
+      await tidied;
+    });
+
+  async function release(items: Item[], instead: FileView[] = []) {
+    if (!held) await reconcile();
+    const before = held?.wanted;
+    for (const file of instead) catalog.setFile(file.id, file, true);
+    choices.change(
+      instead.map(({ id }) => ({ kind: 'file', id })),
+      true,
+    );
+    choices.change(items, false);
+    await reconcile(before);
+    await catalog.save();
+    await choices.save();
+  }
+
+  const allPins = () =>
+    (['file', 'folder'] as const).flatMap((kind) =>
+      choices.pinned(kind).map((id) => ({ kind, id })),
+    );
+
+  async function prefer(preference: 'paused' | 'wifiOnly', on: boolean) {
+    const saved = choices.prefer(preference, on);
+    downloader.reconsider();
+    await saved;
+  }
+
+  const files: OfflineFiles = {
+    stateOf: badges.stateOf,
+    staleWarning: badges.staleWarning,
+    progress: downloader.progress,
+    wifiOnly: () => choices.preferences().wifiOnly,
+    setWifiOnly: (enabled) => prefer('wifiOnly', enabled),
+    pause: () => void prefer('paused', true).catch(ignoreFailure),
+    resume() {
+      prefer('paused', false).catch(ignoreFailure);
+      downloader.retry();
+      sync.fill().catch(ignoreFailure);
+    },
+    release: (item) => release([item]),
+
+    async keep(item) {
+      needs.assertMayKeepAny();
+      const file = item.kind === 'file' ? await lookup.file(item.id) : undefined;
+      if (file && !needs.mayKeep(file))
+        throw new SatchelError('forbidden', 'This file may not be kept offline.');
+      if (file && !catalog.files.has(file.id)) {
+        catalog.setFile(file.id, file, true);
+        await catalog.save();
+      }
+      await choices.pin(item);
+      sync.wake(item.id);
+      platform.shelf.persist().catch(ignoreFailure);
+      await reconcile();
+      sync.fill().catch(ignoreFailure);
+    },
+
+    async cancel() {
+      await reconcile();
+      const { copies: finished, wanted } = held!;
+      const unfinished = allPins().filter((item) =>
+        item.kind === 'file'
+          ? wanted.has(item.id) && !finished.has(item.id)
+          : !['available', 'stale'].includes(badges.stateOf(item).state),
+      );
+      // What a cancelled folder already has stays, as files chosen one by one.
+      const tree = lookup.tree(
+        unfinished.filter(({ kind }) => kind === 'folder').map(({ id }) => id),
+      );
+      await release(
+        unfinished,
+        [...wanted.values()].filter((file) => tree.has(file.folderId) && finished.has(file.id)),
+      );
+      // Only newer versions of kept files can be left, and those wait.
+      await prefer('paused', downloader.waiting.size > 0);
+    },
+
+    async chosen() {
+      return {
+        files: choices
+          .pinned('file')
+          .flatMap((id) => lookup.looseFiles().get(id) ?? [])
+          .filter(needs.mayKeep),
+        folders: choices.pinned('folder').flatMap((id) => lookup.knownFolders().get(id) ?? []),
+      };
+    },
+  };
+
+  return {
+    files,
+    copies,
+    downloader,
+    reconcile,
+    changed,
+    releaseAll: async () => (choices.any() ? release(allPins()) : undefined),
+    /** A damaged copy is dropped, which queues it again. */
+    async discard(id: string) {
+      await (await copies()).remove([id]);
+      await reconcile();
+    },
+  };
+}

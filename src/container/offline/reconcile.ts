@@ -1,0 +1,73 @@
+import type { FileView } from '../../../contract/model';
+import { passingRefusals } from '../../../contract/parts';
+import { viewIn, type Catalog } from '../catalog/catalog';
+import type { Lookup } from '../catalog/lookup';
+import type { Choices } from './choices';
+import type { Copies, Copy } from './copies';
+import type { Freshness } from './freshness';
+
+/** For a preview that failed for a reason that may pass. */
+const askAgainAfterMs = 60 * 60_000;
+
+interface Needs {
+  catalog: Catalog;
+  lookup: Lookup;
+  choices: Pick<Choices, 'pinned'>;
+  freshness: Pick<Freshness, 'confirmedAt'>;
+  now(): number;
+  mayKeep(file: FileView): boolean;
+}
+
+/** The files that should have a copy, as far as the loaded index shows. */
+export function wantedFiles({ catalog, lookup, choices, mayKeep }: Needs): Map<string, FileView> {
+  const wanted = new Map<string, FileView>();
+  for (const id of lookup.tree(choices.pinned('folder'))) {
+    const held = catalog.folders.get(id);
+    if (!held) continue;
+    for (const { item } of catalog.shards.filesIn(held.shards))
+      wanted.set(item.id, viewIn(held.folder, item));
+  }
+  for (const id of choices.pinned('file')) {
+    const file = lookup.looseFiles().get(id) ?? wanted.get(id);
+    if (file) wanted.set(id, file);
+  }
+  for (const [id, file] of wanted) if (!mayKeep(file)) wanted.delete(id);
+  return wanted;
+}
+
+/** What must change for the copies to match `wanted`. */
+export function differences(
+  { catalog, lookup, freshness, mayKeep, now }: Needs,
+  { copies, incoming }: Pick<Copies, 'copies' | 'incoming'>,
+  wanted: ReadonlyMap<string, FileView>,
+  /** Whether a file's absence from `wanted` is final, and not a gap in the index. */
+  isGivenUp: (id: string) => boolean,
+) {
+  const { confirmedAt } = catalog.head();
+  const justSynced = now() - confirmedAt < 60_000;
+  const mayNowBeMade = (copy: Copy) =>
+    justSynced &&
+    confirmedAt - copy.confirmedAt > askAgainAfterMs &&
+    copy.refusals.some(({ code }) => passingRefusals.includes(code));
+  const toFetch: FileView[] = [];
+  const superseded: [string, Copy][] = [];
+  for (const file of wanted.values()) {
+    const copy = copies.get(file.id);
+    const outdated = copy !== undefined && copy.file.currentVersionId !== file.currentVersionId;
+    if (!copy || outdated || copy.pending || mayNowBeMade(copy)) toFetch.push(file);
+    if (outdated && !copy.superseded) {
+      superseded.push([
+        file.id,
+        { ...copy, superseded: true, confirmedAt: freshness.confirmedAt(copy, file) },
+      ]);
+    }
+  }
+  const isBarred = (id: string) => {
+    const file = lookup.looseFiles().get(id);
+    return file !== undefined && !mayKeep(file);
+  };
+  const toRemove = [...new Set([...copies.keys(), ...incoming.keys()])].filter(
+    (id) => !wanted.has(id) && (isGivenUp(id) || isBarred(id)),
+  );
+  return { toFetch, superseded, toRemove };
+}

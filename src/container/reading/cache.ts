@@ -1,0 +1,144 @@
+import { Mutex } from 'async-mutex';
+import { hasCode } from '../../../contract/errors';
+import type { PartAddress, PartPiece } from '../../api/content-calls';
+import { partLabel } from '../offline/copies';
+import type { Bytes } from '../ports';
+import { blobSegments } from '../sealing/blob-reader';
+import { openJournal } from '../sealing/journal';
+import { lastSegment } from '../sealing/segments';
+import type { SealedStore } from '../sealing/store';
+import { ignoreFailure } from '../tasks';
+
+export const cacheLimitBytes = 512 * 1024 * 1024;
+const mostEntries = 10_000;
+
+export type PartFacts = Omit<PartPiece, 'bytes'>;
+
+export interface CacheEntry extends PartFacts {
+  fileId: string;
+  versionId: string;
+  folderId: string;
+  blob: string;
+  storedBytes: number;
+  usedAt: number;
+}
+
+const keyOf = ({ fileId, versionId, part }: PartAddress) => partLabel(fileId, versionId, part);
+
+export type Cache = Awaited<ReturnType<typeof openCache>>;
+
+/** Whichever segments of viewed files were read, sealed. The least recently used give way. */
+export async function openCache(
+  store: SealedStore,
+  now: () => number,
+  limitBytes = cacheLimitBytes,
+) {
+  const names = await store.names();
+  const journal = await openJournal<{ entries: CacheEntry }>(store, 'cache', names);
+  const entries = journal.table('entries');
+  await store.removeOrphans(names, new Set([...entries.values()].map(({ blob }) => blob)));
+  const writing = new Mutex();
+  const bytes = () => [...entries.values()].reduce((sum, entry) => sum + entry.storedBytes, 0);
+
+  async function evict(keys: string[]) {
+    const blobs = keys.flatMap((key) => entries.get(key)?.blob ?? []);
+    for (const key of keys) journal.set('entries', key, undefined);
+    await store.remove(blobs);
+    await journal.save().catch(ignoreFailure);
+  }
+
+  /** False if `needed` more bytes do not fit even with every other entry gone. */
+  async function makeRoom(key: string, needed: number) {
+    if ((entries.get(key)?.storedBytes ?? 0) + needed > limitBytes) return false;
+    let excessBytes = bytes() + needed - limitBytes;
+    let excessEntries = entries.size + 1 - mostEntries;
+    if (excessBytes <= 0 && excessEntries <= 0) return true;
+    const victims: string[] = [];
+    for (const [other, entry] of [...entries].sort(([, a], [, b]) => a.usedAt - b.usedAt)) {
+      if (excessBytes <= 0 && excessEntries <= 0) break;
+      if (other === key) continue;
+      victims.push(other);
+      excessBytes -= entry.storedBytes;
+      excessEntries--;
+    }
+    await evict(victims);
+    return true;
+  }
+
+  async function write(
+    address: PartAddress,
+    folderId: string,
+    facts: PartFacts,
+    segment: number,
+    plain: Bytes,
+  ) {
+    const key = keyOf(address);
+    if (entries.has(key) && (segment === 0 || entries.get(key)?.checksum !== facts.checksum))
+      await evict([key]);
+    const before = entries.get(key);
+    // The first segment holds the header that the others are sealed by.
+    const first = before && (await store.get(before.blob, 0));
+    if ((segment > 0 && !first) || !(await makeRoom(key, plain.length))) return;
+    const cipher = await (first ? store.sealing.resume(key, first) : store.sealing.begin(key));
+    const { fileId, versionId } = address;
+    const blob = before?.blob ?? store.newBlobName();
+    await store.put([
+      {
+        name: blob,
+        segment,
+        bytes: await cipher.seal(segment, segment === lastSegment(facts.sizeBytes), plain),
+      },
+    ]);
+    journal.set('entries', key, {
+      ...facts,
+      fileId,
+      versionId,
+      folderId,
+      blob,
+      storedBytes: (before?.storedBytes ?? 0) + plain.length,
+      usedAt: now(),
+    });
+    await journal.save();
+  }
+
+  return {
+    bytes,
+    folderIds: () => new Set([...entries.values()].map(({ folderId }) => folderId)),
+    isEmpty: () => entries.size === 0,
+    holdsContentOf: (id: string) =>
+      [...entries].some(([key, { fileId }]) => fileId === id && !key.endsWith('/thumbnail')),
+
+    use(address: PartAddress): PartFacts | undefined {
+      const entry = entries.get(keyOf(address));
+      if (entry) journal.set('entries', keyOf(address), { ...entry, usedAt: now() });
+      return entry;
+    },
+
+    /** Null for a segment that was never read, or is damaged. */
+    async segment(address: PartAddress, checksum: string, segment: number) {
+      const entry = entries.get(keyOf(address));
+      if (entry?.checksum !== checksum) return null;
+      return blobSegments(
+        store,
+        entry.blob,
+        keyOf(address),
+        entry.sizeBytes,
+      )(segment).catch((error: unknown) => {
+        if (hasCode(error, 'copy_damaged')) return null;
+        throw error;
+      });
+    },
+
+    /** Viewing goes on whether or not the disk takes it. */
+    keep(allowed: () => boolean, ...segment: Parameters<typeof write>) {
+      return writing
+        .runExclusive(async () => (allowed() ? write(...segment) : undefined))
+        .catch(ignoreFailure);
+    },
+
+    retain: (keep: (entry: CacheEntry) => boolean) =>
+      writing.runExclusive(() =>
+        evict([...entries].flatMap(([key, entry]) => (keep(entry) ? [] : [key]))),
+      ),
+  };
+}

@@ -1,0 +1,107 @@
+import { Semaphore } from 'async-mutex';
+import { SatchelError, hasCode } from '../../../contract/errors';
+import type { FileView } from '../../../contract/model';
+import type { Copy } from '../offline/copies';
+import type { Freshness } from '../offline/freshness';
+import { openFile, type Needs as OpenNeeds } from './open-file';
+
+/** How long a file with an older copy at hand waits to learn whether the newer can be had. */
+const probeMs = 3000;
+const thumbnailsAtOnce = 3;
+
+interface Needs extends OpenNeeds {
+  freshness: Freshness;
+  online(): boolean;
+  /** From the index, else the backend. Throws once access has ended. */
+  file(id: string): Promise<FileView>;
+  visibleFile(id: string): FileView | undefined;
+  askBackend(id: string, timeout?: number): Promise<FileView>;
+  sync(): Promise<void>;
+  onOpened(file: FileView): void;
+}
+
+/** Decides whether a file may open, and from where. */
+export function createReader(needs: Needs) {
+  const { freshness } = needs;
+  const thumbnails = new Semaphore(thumbnailsAtOnce);
+  const withoutThumbnail = new Set<string>();
+
+  const copyOf = async (file: FileView) =>
+    needs.mayKeep(file) ? (await needs.copies()).copies.get(file.id) : undefined;
+  const orOffline = (code: 'copy_stale' | 'not_available_offline') => (error: unknown) => {
+    throw hasCode(error, 'unreachable') ? new SatchelError(code) : error;
+  };
+
+  async function choose(id: string, mayRenew: boolean): Promise<[FileView, Copy?]> {
+    const file = await needs.file(id).catch(orOffline('not_available_offline'));
+    if (!needs.mayKeep(file)) {
+      return [await needs.askBackend(id).catch(orOffline('not_available_offline'))];
+    }
+    const copy = await copyOf(file);
+    const stale = copy ? freshness.isStale(copy, file) : freshness.indexIsStale();
+    if (stale && mayRenew) {
+      const wasHeld = copy ?? (await needs.cache()).holdsContentOf(id);
+      await needs.sync().catch(orOffline(wasHeld ? 'copy_stale' : 'not_available_offline'));
+      return choose(id, false);
+    }
+    if (stale || !copy) return [file];
+    const outdated = copy.file.currentVersionId !== file.currentVersionId;
+    const newer =
+      outdated &&
+      needs.online() &&
+      (await needs.askBackend(id, probeMs).catch((error: unknown) => {
+        if (hasCode(error, 'not_found', 'forbidden')) throw error;
+      }));
+    return newer ? [newer] : [file, copy];
+  }
+
+  return {
+    async open(id: string) {
+      const [file, copy] = await choose(id, true);
+      needs.onOpened(file);
+      const { copies } = await needs.copies();
+      function check() {
+        const latest = needs.visibleFile(id);
+        if (!latest) throw new SatchelError('not_found', 'Access to the file has ended.');
+        if (needs.online()) return;
+        if (!needs.mayKeep(latest)) throw new SatchelError('not_available_offline');
+        const held = copy && copies.get(id);
+        if (held ? freshness.isStale(held, latest) : freshness.indexIsStale())
+          throw new SatchelError('copy_stale');
+      }
+      return { ...openFile(needs, file, copy), check };
+    },
+
+    async thumbnail(file: FileView, signal?: AbortSignal) {
+      if (withoutThumbnail.has(file.currentVersionId) || freshness.indexIsStale()) return null;
+      const copy = await copyOf(file);
+      const current = copy?.file.currentVersionId === file.currentVersionId ? copy : undefined;
+      const isLocal =
+        current?.parts.some(({ part }) => part === 'thumbnail') ||
+        (await needs.cache()).use({
+          fileId: file.id,
+          versionId: file.currentVersionId,
+          part: 'thumbnail',
+        });
+      if (!isLocal && !needs.online()) return null;
+
+      async function read() {
+        if (signal?.aborted) return null;
+        const opened = openFile(needs, file, current);
+        signal?.addEventListener('abort', opened.close);
+        try {
+          const source = await opened.part('thumbnail');
+          return { bytes: await source.read(0, source.size), mimeType: source.mimeType };
+        } catch (error) {
+          if (!hasCode(error, 'not_available_offline', 'cancelled', 'container_closed', 'internal'))
+            withoutThumbnail.add(file.currentVersionId);
+          return null;
+        } finally {
+          signal?.removeEventListener('abort', opened.close);
+          opened.close();
+        }
+      }
+      return isLocal ? read() : thumbnails.runExclusive(read);
+    },
+  };
+}

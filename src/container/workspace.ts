@@ -1,0 +1,294 @@
+import type { Action } from '../../contract/actions';
+import type { Overview } from '../../contract/browsing';
+import type { FileView, Policy } from '../../contract/model';
+import type { Send } from '../api/client';
+import { contentCalls } from '../api/content-calls';
+import { fileCalls } from '../api/file-calls';
+import { uploadCalls } from '../api/upload-calls';
+import type { Clock } from './access/clock';
+import { createBrowsing } from './browsing';
+import { openCatalog } from './catalog/catalog';
+import { createLookup } from './catalog/lookup';
+import { createOutbox } from './catalog/outbox';
+import { createSync, type SyncOutcome } from './catalog/sync';
+import { openChoices } from './offline/choices';
+import { createFreshness } from './offline/freshness';
+import { createOffline } from './offline/offline-files';
+import type { Area, Bytes, Platform } from './ports';
+import { cacheLimitBytes, openCache } from './reading/cache';
+import { createExtraction } from './reading/extraction';
+import { createReader } from './reading/reader';
+import { createRights } from './rights';
+import { createStore } from './sealing/store';
+import { openSettings } from './settings';
+import { batched, every, ignoreFailure, lazily, pause } from './tasks';
+import type { Container, Workspace } from './types';
+import { openUploads } from './uploads/queue';
+
+const clockCheckMs = 2000;
+/** Lets the first screen draw before the index is read in full. */
+const firstScreenMs = 150;
+
+interface Needs {
+  platform: Platform;
+  key: Bytes;
+  send: Send;
+  clock: Clock;
+  events: Container['events'];
+  lifetime: AbortSignal;
+  online(): boolean;
+  passcodeSet(): boolean;
+  onPolicy(policy: Policy): void;
+}
+
+export interface OpenWorkspace extends Workspace {
+  /** Starts its background work. */
+  begin(): void;
+  /** Removes what may no longer be kept. */
+  review(): Promise<void>;
+  /** Settles when the transfers now under way have ended. */
+  idle(): Promise<void>;
+}
+
+/** Joins the parts that exist only while the container is open. All end with `lifetime`. */
+export async function openWorkspace({
+  platform,
+  key,
+  send,
+  clock,
+  events,
+  lifetime,
+  ...needs
+}: Needs): Promise<OpenWorkspace> {
+  const storeOf = (area: Area) => createStore(platform.shelf, area, platform.crypto, key);
+  const calls = { ...fileCalls(send), ...contentCalls(send) };
+  const { now } = clock;
+
+  const [catalog, choices, settings, queue] = await Promise.all([
+    openCatalog(storeOf('index'), now),
+    openChoices(storeOf('choices')),
+    openSettings(storeOf('settings')),
+    openUploads({
+      platform,
+      store: storeOf('uploads'),
+      calls: uploadCalls(send),
+      lifetime,
+      maxUploadMb: (): number => policy().maxUploadMb,
+      onUploaded: (): Promise<void> => sync.current(),
+      onRefused: (folderId) => refuse(folderId, 'upload'),
+      onChange: () => events.emit('uploads'),
+    }),
+  ]);
+  if (!catalog.ready()) {
+    const [first, overview] = await Promise.all([calls.policy(), calls.overview()]);
+    catalog.setHead({ cursor: 0, policy: first, confirmedAt: now(), confirmedBefore: 0 });
+    catalog.setOverview(overview);
+    await catalog.save().catch(ignoreFailure);
+  }
+
+  const policy = (): Policy => catalog.head().policy;
+  const keyIsGuarded = () => platform.name !== 'web' || needs.passcodeSet();
+  const rights = createRights({ policy, now, keyIsGuarded });
+  const { mayKeep, mayView } = rights;
+  const lookup = createLookup(catalog);
+  const outbox = createOutbox(catalog, calls);
+  const freshness = createFreshness(catalog.head, clock);
+  const cache = lazily(() => openCache(storeOf('cache'), now));
+  const sync = createSync({
+    catalog,
+    lookup,
+    outbox,
+    calls,
+    now,
+    pinned: choices.pinned,
+    onPolicy: adoptPolicy,
+    onApplied,
+  });
+  const offline = createOffline({
+    ...rights,
+    platform,
+    store: storeOf('offline'),
+    catalog,
+    lookup,
+    choices,
+    sync,
+    freshness,
+    calls,
+    lifetime,
+    now,
+    makeRoom: async () => !(await cache()).isEmpty() && clearCache().then(() => true),
+    onChange: () => events.emit('offline'),
+  });
+  const browsing = createBrowsing({
+    catalog,
+    lookup,
+    outbox,
+    sync,
+    rights,
+    calls,
+    events,
+    online: needs.online,
+    syncAll,
+    onRefused: refuse,
+  });
+  const syncSoon = batched(() => void sync.current().catch(ignoreFailure), 1000, lifetime);
+  const reader = createReader({
+    calls,
+    cache,
+    freshness,
+    lifetime,
+    mayKeep,
+    copies: offline.copies,
+    discardCopy: offline.discard,
+    extract: createExtraction(platform),
+    online: needs.online,
+    file: browsing.file,
+    visibleFile: (id) => [lookup.looseFiles().get(id)].find((file) => file && mayView(file)),
+    askBackend: calls.file,
+    sync: sync.current,
+    onOpened(file: FileView) {
+      if (!catalog.files.has(file.id)) catalog.setFile(file.id, file, true);
+      outbox.opened(file, now());
+      events.emit('overview');
+      catalog.save().catch(ignoreFailure);
+      syncSoon();
+    },
+  });
+
+  let shown: { generation: number; overview: Overview } | null = null;
+  function overview(): Overview {
+    if (shown?.generation !== catalog.generation()) {
+      const all = outbox.overlay(catalog.overview());
+      const live = (files: FileView[]) => files.filter(mayView);
+      shown = {
+        generation: catalog.generation(),
+        overview: {
+          ...all,
+          recent: live(all.recent),
+          favourites: live(all.favourites),
+          shared: live(all.shared),
+          new: live(all.new),
+        },
+      };
+    }
+    return shown.overview;
+  }
+
+  function refuse(id: string, action: Action) {
+    rights.refuse(id, action);
+    events.emit('policy');
+  }
+
+  async function clearCache() {
+    await (await cache()).retain(() => false);
+  }
+
+  async function review() {
+    if (!policy().allowOffline || !keyIsGuarded()) await offline.releaseAll().catch(ignoreFailure);
+    await offline.reconcile();
+    const cached = await cache();
+    await catalog.loadAll(cached.folderIds());
+    await cached.retain(({ fileId, versionId, folderId }) => {
+      const file = lookup.loadedFile(fileId, folderId);
+      return file?.currentVersionId === versionId && mayKeep(file);
+    });
+  }
+
+  async function adoptPolicy(next: Policy) {
+    if (JSON.stringify(next) === JSON.stringify(policy())) return;
+    catalog.setHead({ ...catalog.head(), policy: next });
+    rights.forgetRefusals();
+    events.emit('policy');
+    offline.changed();
+    await catalog.save().catch(ignoreFailure);
+    await review().finally(() => needs.onPolicy(next));
+  }
+
+  async function onApplied({ changed, folderIds, overview: overviewChanged }: SyncOutcome) {
+    if (changed) {
+      rights.forgetRefusals();
+      events.emit('index', folderIds);
+    }
+    if (overviewChanged) events.emit('overview');
+    if (changed) await review();
+    offline.downloader.networkReturned();
+    queue.networkReturned();
+  }
+
+  async function syncAll() {
+    await sync.current();
+    await sync.fill();
+  }
+
+  /** Time alone ends shares and makes copies stale, so nothing announces it but this. */
+  function watchClock() {
+    const expiries = lookup.perGeneration(() =>
+      [...lookup.looseFiles().values()].flatMap(({ shares }) =>
+        shares.flatMap(({ expiresAt }) => (expiresAt ? Date.parse(expiresAt) : [])),
+      ),
+    );
+    let checkedAt = now();
+    let staleness = '';
+    every(
+      clockCheckMs,
+      () => {
+        const [from, to] = [checkedAt, (checkedAt = now())];
+        if (expiries().some((at) => from < at !== to < at)) {
+          shown = null;
+          events.emit('overview');
+          events.emit('index', []);
+          review().catch(ignoreFailure);
+        }
+        const warning = offline.files.staleWarning();
+        const next = `${freshness.indexIsStale()} ${warning && freshness.isPast(warning.staleAt)}`;
+        if (next !== staleness) offline.changed();
+        staleness = next;
+      },
+      lifetime,
+    );
+  }
+
+  return {
+    ...browsing,
+    ...reader,
+    policy,
+    now,
+    overview,
+    settings,
+    clearCache,
+    review,
+    user: () => catalog.overview().user,
+    actions: rights.actions,
+    sync: syncAll,
+    offline: offline.files,
+    uploads: queue.uploads,
+    idle: async () => void (await Promise.all([offline.downloader.idle(), queue.idle()])),
+
+    async storageUse() {
+      const [copies, cached, persistent] = await Promise.all([
+        offline.copies(),
+        cache(),
+        platform.shelf.persist(),
+      ]);
+      return {
+        offlineBytes: copies.bytes(),
+        cacheBytes: cached.bytes(),
+        cacheLimitBytes,
+        uploadBytes: queue.bytes(),
+        persistent,
+      };
+    },
+
+    begin() {
+      const stop = platform.surroundings.onConnection((connection) => {
+        offline.downloader.reconsider(connection);
+        queue.networkReturned();
+      });
+      lifetime.addEventListener('abort', stop);
+      watchClock();
+      queue.run();
+      syncAll().catch(ignoreFailure);
+      pause(firstScreenMs, lifetime).then(review).then(catalog.removeOrphans).catch(ignoreFailure);
+    },
+  };
+}
