@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { hasCode, SatchelError } from '../../../contract/errors';
+import { hasCode } from '../../../contract/errors';
 import type { FileView } from '../../../contract/model';
 import type { OpenFile, Workspace } from '../../container/types';
 import { useContainer } from '../container';
@@ -18,14 +18,11 @@ export interface Opening {
 
 /** The file's present details. Throws if what was opened may no longer be shown. */
 async function recheck(workspace: Workspace, opened: OpenFile, last: FileView): Promise<FileView> {
-  const file = await workspace.file(last.id).catch((error: unknown) => {
+  opened.check();
+  return workspace.file(last.id).catch((error: unknown) => {
     if (hasCode(error, 'not_found', 'forbidden')) throw error;
     return last;
   });
-  if (!workspace.actions(file).view) throw new SatchelError('not_found');
-  const { state } = workspace.offline.stateOf({ kind: 'file', id: file.id });
-  if (opened.fromOfflineCopy && state === 'stale') throw new SatchelError('copy_stale');
-  return file;
 }
 
 /** Opens a file for as long as the component is mounted and the user may see it. */

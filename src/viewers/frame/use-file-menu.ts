@@ -12,14 +12,14 @@ export function useFileMenu(file: FileView, allowed: ViewerProps['allowed']): Vi
   const menu: ViewerTool[] = [
     {
       icon: favourite ? 'star' : 'star-outline',
-      label: favourite ? t('viewer.unfavourite') : t('viewer.favourite'),
+      label: favourite ? t('actions.unfavourite') : t('actions.favourite'),
       onPress: () => setFavourite([file], !favourite),
     },
   ];
   if (allowed.offline && keptBy !== 'folder') {
     menu.push({
       icon: keptBy ? 'remove-circle-outline' : 'arrow-down-circle-outline',
-      label: keptBy ? t('viewer.removeOffline') : t('viewer.keepOffline'),
+      label: keptBy ? t('actions.releaseOffline') : t('actions.keepOffline'),
       onPress: () => setOffline([file], !keptBy),
     });
   }
