@@ -28,7 +28,7 @@ export async function enterOrganisation(page: Page, code: string) {
 export async function enterCredentials(page: Page, account: { email: string; password: string }) {
   await page.locator('input[name=email]').fill(account.email);
   await page.locator('input[type=password]').fill(account.password);
-  await page.locator('[type=submit]').click();
+  await page.locator('form button').click();
 }
 
 export async function setPasscode(page: Page, passcode = testPasscode) {

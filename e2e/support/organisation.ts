@@ -33,12 +33,12 @@ export async function forEachRole(make: (role: Role) => Promise<Account>): Promi
 }
 
 async function createOrganisation(data: string): Promise<Accounts> {
-  await satchel(data, 'add-organisation', testOrganisation, 'Example Ltd');
+  await satchel(data, 'org', 'create', testOrganisation, 'Example Ltd');
   return forEachRole(async (role) => {
     const email = `${role}@example.test`;
     const details = ['--org', testOrganisation, '--name', `Test ${role}`];
     if (role === 'admin') details.push('--admin');
-    const password = await satchel(data, 'add-user', email, ...details);
+    const password = await satchel(data, 'user', 'add', email, ...details);
     return { email, password, token: await satchel(data, 'token', email) };
   });
 }
