@@ -10,7 +10,7 @@ import { createDiskStore } from './storage/disk-store';
 interface Events {
   logged: [];
   versionAdded: [version: StoredBlob & { mimeType: string }];
-  /** The last versions with these checksums are gone, so what was derived from them can go. */
+  /** Versions with these checksums are gone for good, so what was derived from them can go. */
   contentPurged: [checksums: string[]];
 }
 
@@ -30,10 +30,12 @@ export interface ContextOptions {
   now?: () => number;
 }
 
+export const databaseFile = (dataDir: string) => join(dataDir, 'satchel.db');
+
 export async function openContext(options: ContextOptions): Promise<Context> {
   const { dataDir, inMemory, now = Date.now } = options;
   const blobDir = join(dataDir, 'blobs');
   await mkdir(blobDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(inMemory ? ':memory:' : join(dataDir, 'satchel.db'));
+  const db = await openDatabase(inMemory ? ':memory:' : databaseFile(dataDir));
   return { db, blobs: createDiskStore(blobDir), dataDir, now, events: new EventEmitter() };
 }

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import { atLeast, highest } from '../../contract/actions';
 import type { Permission, Policy, User } from '../../contract/model';
 import type { Db, FolderRow } from '../db/schema';
@@ -71,4 +72,16 @@ export async function requireFolder(
   if (!folder) throw notFound('folder');
   requireGrant(folder.grant, needed);
   return folder;
+}
+
+/** A query for the live folders on which the user holds at least `needed`. */
+export function foldersHeld({ db, grants }: Access, needed: Permission) {
+  const granted = [...grants].flatMap(([id, held]) => (atLeast(held, needed) ? [id] : []));
+  return db
+    .selectFrom('folders as granted')
+    .crossJoin('folders')
+    .where('granted.id', 'in', ['', ...granted])
+    .where(sql<SqlBool>`folders.path >= granted.path and folders.path < granted.path || '~'`)
+    .where('folders.deletedWith', 'is', null)
+    .select('folders.id');
 }

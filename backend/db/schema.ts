@@ -6,6 +6,7 @@ import type { Permission, ShareTerms, User } from '../../contract/model';
 export type Flag = 0 | 1;
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 export const isoTime = (moment: number) => new Date(moment).toISOString();
+export const isoTimeOrNull = (moment: number | null) => (moment === null ? null : isoTime(moment));
 
 export interface PolicyRow {
   id: string;

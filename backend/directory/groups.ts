@@ -3,6 +3,7 @@ import { SatchelError } from '../../contract/errors';
 import { duplicateKey } from '../../contract/names';
 import { accessChanged, usersOf } from '../access/audience';
 import { notFound } from '../access/refusals';
+import type { Db } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { requirePrincipal } from '../folders/members';
 
@@ -45,4 +46,17 @@ export async function removeGroup(change: Write, id: string): Promise<void> {
   await db.deleteFrom('groups').where('id', '=', id).execute();
   await db.updateTable('shares').set({ revoked: 1 }).where('recipientId', '=', id).execute();
   await accessChanged(change, members);
+}
+
+export async function listGroups(db: Db, orgId: string) {
+  const rows = await db
+    .selectFrom('groups')
+    .leftJoin('groupMembers', 'groupId', 'id')
+    .select(['id', 'name', 'userId'])
+    .where('orgId', '=', orgId)
+    .orderBy('nameKey')
+    .execute();
+  const groups = new Map(rows.map(({ id, name }) => [id, { id, name, userIds: [] as string[] }]));
+  for (const { id, userId } of rows) if (userId) groups.get(id)?.userIds.push(userId);
+  return [...groups.values()];
 }

@@ -1,5 +1,5 @@
 import type { FileItem, ShareTerms } from '../../contract/model';
-import { isoTime, type FileRow, type ShareRow } from '../db/schema';
+import { isoTime, isoTimeOrNull, type FileRow, type ShareRow } from '../db/schema';
 
 export const fileItemColumns = [
   'id',
@@ -35,6 +35,6 @@ export function presentShareTerms(row: ShareRow): ShareTerms {
   return {
     permission: row.permission,
     allowDownload: row.allowDownload === 1,
-    expiresAt: row.expiresAt === null ? null : isoTime(row.expiresAt),
+    expiresAt: isoTimeOrNull(row.expiresAt),
   };
 }

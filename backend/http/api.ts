@@ -23,12 +23,14 @@ export type Api = FastifyInstance<
 
 /**
  * Who gets as far as a route's handler. A route that names none admits `compliant` devices only.
- * `signedIn` takes a session token whatever the compliance, and `device` a device token too.
+ * `device` takes a session token or a device token, whatever the compliance.
  */
-export type Admission = 'anyone' | 'device' | 'signedIn' | 'compliant' | 'admin';
+export type Admission = 'anyone' | 'device' | 'compliant' | 'admin';
 
 export interface Caller extends Actor {
-  device: DeviceRow;
+  device: Pick<DeviceRow, 'id' | 'platform' | 'compliance' | 'reason'>;
+  /** A later sign-in on the device has replaced the session that this token is from. */
+  superseded: boolean;
 }
 
 declare module 'fastify' {

@@ -22,7 +22,8 @@ export function clientHas(request: FastifyRequest, etag: string): boolean {
 
 /** Null means the whole blob, which is also the answer to several ranges or a malformed one. */
 function wantedRange({ headers }: FastifyRequest, sizeBytes: number, etag: string) {
-  if (!headers.range?.startsWith('bytes=') || (headers['if-range'] ?? etag) !== etag) return null;
+  if (sizeBytes === 0 || (headers['if-range'] ?? etag) !== etag) return null;
+  if (!headers.range?.startsWith('bytes=')) return null;
   // The parser refuses a suffix longer than the blob, which HTTP reads as all of it.
   const range = headers.range.replace(/(?<==-)\d+$/, (last) => `${Math.min(+last, sizeBytes)}`);
   const ranges = parseRange(sizeBytes, range, { combine: true });

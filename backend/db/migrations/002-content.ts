@@ -64,10 +64,10 @@ create table files (
 );
 create unique index "fileNames" on files ("folderId", "nameKey") where "deletedAt" is null;
 create index "filesByName" on files ("folderId", "sortKey", id) where "deletedAt" is null;
-create index "filesByDate" on files ("folderId", "updatedAt", id) where "deletedAt" is null;
+create index "filesByDate" on files ("folderId", "updatedAt", id, "updatedBy")
+  where "deletedAt" is null;
 create index "filesBySize" on files ("folderId", "sizeBytes", id) where "deletedAt" is null;
 create index "filesByRevision" on files ("folderId", revision);
-create index "latestFiles" on files ("orgId", "updatedAt") where "deletedAt" is null;
 create index "deletedFiles" on files ("orgId", "deletedAt", id) where "deletedAt" is not null;
 
 create table "fileVersions" (

@@ -13,7 +13,7 @@ const leave = `
   delete from "searchPlaces" where "fileId" = old.id;`;
 
 export const sqliteSearch = `
-create index "filesInSearchOrder" on files ("orgId", "sortKey", id, "searchText", "deletedAt")
+create index "filesInSearchOrder" on files ("orgId", "sortKey", id, "searchText")
   where "deletedAt" is null;
 
 create table "searchPlaces" (place integer primary key, "fileId" text not null unique);

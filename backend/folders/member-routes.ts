@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { id, permission, type Permission } from '../../contract/model';
+import { requireFolder, type Access } from '../access/grants';
+import type { Context } from '../context';
+import { idParams, noContent, readAs, writeAs, type Api, type Caller } from '../http/api';
+import { forbidden } from '../access/refusals';
+import { setMember } from './members';
+
+const member = z.object({
+  folderId: id,
+  userId: id.nullable(),
+  groupId: id.nullable(),
+  permission,
+});
+const memberParams = idParams.extend({ principalId: id.describe('A user or a group') });
+
+/** Owners manage members, and so do administrators, though never in personal folders. */
+async function requireManager(access: Access, folderId: string): Promise<void> {
+  const { db, user } = access;
+  const companyFolder = db
+    .selectFrom('folders')
+    .innerJoin('repositories', 'repositories.id', 'folders.repositoryId')
+    .select('folders.id')
+    .where('folders.id', '=', folderId)
+    .where('folders.orgId', '=', user.orgId)
+    .where('deletedWith', 'is', null)
+    .where('personal', '=', 0);
+  if (user.role === 'admin' && (await companyFolder.executeTakeFirst())) return;
+  await requireFolder(access, folderId, 'owner');
+}
+
+export function memberRoutes(api: Api, context: Context) {
+  function assign(caller: Caller, params: z.infer<typeof memberParams>, held: Permission | null) {
+    return writeAs(context, caller, async (change, access) => {
+      await requireManager(access, params.id);
+      const theirHome = change.db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', params.principalId)
+        .where('homeFolderId', '=', params.id);
+      if (held !== 'owner' && (await theirHome.executeTakeFirst())) {
+        throw forbidden('A user always owns their personal folder.');
+      }
+      await setMember(change, params.id, params.principalId, held);
+    });
+  }
+
+  api.get(
+    '/folders/:id/members',
+    {
+      schema: {
+        summary: 'List the grants made on a folder itself',
+        params: idParams,
+        response: { 200: z.object({ members: z.array(member) }) },
+      },
+    },
+    ({ caller, params }) =>
+      readAs(context, caller, async (access) => {
+        await requireManager(access, params.id);
+        const members = access.db.selectFrom('folderMembers').where('folderId', '=', params.id);
+        return { members: await members.selectAll().execute() };
+      }),
+  );
+
+  api.put(
+    '/folders/:id/members/:principalId',
+    {
+      schema: {
+        summary: 'Grant a user or group access to a folder and all below it',
+        params: memberParams,
+        body: z.object({ permission }),
+        response: noContent,
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      await assign(caller, params, body.permission);
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/folders/:id/members/:principalId',
+    { schema: { summary: 'Take a grant away', params: memberParams, response: noContent } },
+    async ({ caller, params }, reply) => {
+      await assign(caller, params, null);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import type { FastifyReply } from 'fastify';
+import { promisify } from 'node:util';
+import { constants, crc32, deflateRaw, gzip } from 'node:zlib';
+import { acceptsGzip } from './headers';
+
+/** The first fields of a JSON object, encoded once for many replies that end differently. */
+export interface ReusableStart {
+  bytes: Buffer;
+  compressed?: Promise<{ stream: Buffer; crc: number }>;
+}
+
+export function reusableStart(fields: object): ReusableStart {
+  return { bytes: Buffer.from(JSON.stringify(fields)).subarray(0, -1) };
+}
+
+/** A flush in place of the finish leaves a gzip stream that more deflate blocks may follow. */
+async function compressOpenEnded(bytes: Buffer) {
+  const options = { level: 1, chunkSize: 1024 * 1024, finishFlush: constants.Z_SYNC_FLUSH };
+  const compressing = promisify(gzip)(bytes, options);
+  const crc = crc32(bytes);
+  // A copy, so that the cache does not hold on to the whole output chunk.
+  return { crc, stream: Buffer.from(await compressing) };
+}
+
+async function gzipPieces(start: ReusableStart, end: Buffer): Promise<Buffer[]> {
+  const { stream, crc } = await (start.compressed ??= compressOpenEnded(start.bytes));
+  const trailer = Buffer.alloc(8);
+  trailer.writeUInt32LE(crc32(end, crc), 0);
+  trailer.writeUInt32LE(start.bytes.length + end.length, 4);
+  return [stream, await promisify(deflateRaw)(end), trailer];
+}
+
+/** Sends the object made of `start` and then `fields`. */
+export async function sendSpliced(reply: FastifyReply, start: ReusableStart, fields: object) {
+  const end = Buffer.from(`,${JSON.stringify(fields).slice(1)}`);
+  reply.type('application/json; charset=utf-8');
+  if (!acceptsGzip(reply.request)) return reply.send(Buffer.concat([start.bytes, end]));
+  const pieces = await gzipPieces(start, end);
+  return reply.header('content-encoding', 'gzip').send(Buffer.concat(pieces));
+}

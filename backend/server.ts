@@ -1,0 +1,112 @@
+import Fastify, { type RouteOptions } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { limits } from '../contract/protocol';
+import { notFound } from './access/refusals';
+import { changeRoutes } from './changes/routes';
+import type { Context } from './context';
+import { deviceRoutes } from './devices/routes';
+import { groupRoutes } from './directory/group-routes';
+import { directoryRoutes } from './directory/routes';
+import { fileRoutes } from './files/routes';
+import { memberRoutes } from './folders/member-routes';
+import { folderRoutes } from './folders/routes';
+import type { Api } from './http/api';
+import { answerError } from './http/errors';
+import { compressText, forgetTypeOfAbsentBody, stampReply } from './http/headers';
+import { describeRoutes } from './http/openapi';
+import { registerPreviews } from './previews/register';
+import { searchRoutes } from './search/routes';
+import { shareRoutes } from './sharing/routes';
+import { admit } from './sign-in/admission';
+import { signInPageRoutes } from './sign-in/page-routes';
+import { tokenRoutes } from './sign-in/token-routes';
+import { uploadRoutes } from './uploads/routes';
+import { viewRoutes } from './views/routes';
+import { webRoutes } from './web/routes';
+
+export interface ServerOptions {
+  /** Where users reach the server, if not on loopback. */
+  publicUrl?: URL;
+  /** The built web app. */
+  webDir?: string;
+  /** Addresses of proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string;
+  /** Told of every route, whether or not the OpenAPI document shows it. */
+  onRoute?: (route: RouteOptions) => void;
+}
+
+function healthRoute(api: Api, { db }: Context) {
+  const schema = {
+    summary: 'Check that the server and its database answer',
+    response: { 200: z.object({ status: z.literal('ok') }) },
+  };
+  api.get('/health', { config: { admits: 'anyone' }, schema }, async () => {
+    await db.selectFrom('organisations').select('id').limit(1).execute();
+    return { status: 'ok' as const };
+  });
+}
+
+const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
+  healthRoute,
+  directoryRoutes,
+  signInPageRoutes,
+  tokenRoutes,
+  deviceRoutes,
+  groupRoutes,
+  folderRoutes,
+  memberRoutes,
+  fileRoutes,
+  uploadRoutes,
+  shareRoutes,
+  viewRoutes,
+  searchRoutes,
+  changeRoutes,
+  registerPreviews,
+];
+
+export async function createServer(context: Context, options: ServerOptions = {}): Promise<Api> {
+  const { publicUrl, webDir, trustProxy, onRoute } = options;
+  const api: Api = Fastify({
+    // Requests are not logged: their addresses hold search words and sign-in codes.
+    logger: { level: 'warn', stream: process.stderr },
+    bodyLimit: limits.jsonBytes,
+    routerOptions: { maxParamLength: 4096 },
+    forceCloseConnections: true,
+    return503OnClosing: false,
+    trustProxy,
+    frameworkErrors: (error, request, reply) =>
+      void answerError(error, request, stampReply(reply, context.now())),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => Promise.reject(notFound('route')));
+  api.decorateRequest('caller');
+  if (onRoute) api.addHook('onRoute', onRoute);
+  api.addHook('onRequest', async (request, reply) => {
+    stampReply(reply, context.now());
+    if (publicUrl?.protocol === 'https:') {
+      reply.header('strict-transport-security', 'max-age=31536000');
+    }
+    forgetTypeOfAbsentBody(request);
+    const { admits = 'compliant' } = request.routeOptions.config;
+    if (admits !== 'anyone' && !request.is404)
+      request.caller = await admit(context, request, admits);
+  });
+  api.addHook('onSend', compressText);
+
+  await describeRoutes(api);
+  // Each subject gets a scope of its own, so that its body parsers and hooks stay there.
+  for (const routes of subjects) {
+    api.register(async (scope: Api) => void (await routes(scope, context, publicUrl)));
+  }
+  if (webDir) api.register((scope: Api) => webRoutes(scope, webDir));
+  await api.ready();
+  return api;
+}

@@ -1,0 +1,60 @@
+import type { FastifyRequest } from 'fastify';
+import { SatchelError } from '../../contract/errors';
+import { headers } from '../../contract/protocol';
+import { forbidden } from '../access/refusals';
+import type { Context } from '../context';
+import type { Db } from '../db/schema';
+import { loadPolicy } from '../directory/policy';
+import { userColumns } from '../directory/users';
+import type { Admission, Caller } from '../http/api';
+import { findToken, isUsable, refuseIfWiped, type FoundToken } from './tokens';
+
+export const unauthenticated = () =>
+  new SatchelError('unauthenticated', 'Send a valid bearer token, or sign in.');
+
+/** The token that a request carries. The device token comes first where it counts. */
+export function credentialOf(request: FastifyRequest, deviceTokenCounts: boolean) {
+  const deviceToken = request.headers[headers.deviceToken];
+  if (deviceTokenCounts && typeof deviceToken === 'string') {
+    return { kind: 'device', secret: deviceToken } as const;
+  }
+  const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!secret) throw unauthenticated();
+  return { kind: 'session', secret } as const;
+}
+
+async function callerOf(db: Db, token: FoundToken): Promise<Caller> {
+  const { deviceId: id, platform, compliance, reason } = token;
+  const user = await db
+    .selectFrom('users')
+    .select(userColumns)
+    .where('id', '=', token.userId)
+    .executeTakeFirstOrThrow();
+  return {
+    user,
+    policy: await loadPolicy(db, user.orgId),
+    device: { id, platform, compliance, reason },
+    superseded: token.sessionId !== token.latestSessionId,
+  };
+}
+
+/** Runs before any route's body is read. */
+export async function admit(
+  { db, now }: Context,
+  request: FastifyRequest,
+  admits: Exclude<Admission, 'anyone'>,
+): Promise<Caller> {
+  const { kind, secret } = credentialOf(request, admits === 'device');
+  const token = await findToken(db, kind, secret);
+  refuseIfWiped(token);
+  if (!token || (kind === 'session' && !isUsable(token, now()))) throw unauthenticated();
+  if (admits !== 'device' && token.compliance !== 'compliant') {
+    const reason = token.reason ?? 'This device has not sent its report yet.';
+    throw new SatchelError('device_noncompliant', reason);
+  }
+  const caller = await callerOf(db, token);
+  if (admits === 'admin' && caller.user.role !== 'admin') {
+    throw forbidden('Only an administrator may do this.');
+  }
+  return caller;
+}

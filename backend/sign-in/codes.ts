@@ -1,0 +1,46 @@
+import { SatchelError } from '../../contract/errors';
+import type { AuthorizeQuery, CodeExchange } from '../../contract/sign-in';
+import type { Context } from '../context';
+import { write } from '../db/transactions';
+import { startSession } from './sessions';
+import { digestOf, lifetimes, newSecret } from './tokens';
+
+export async function issueCode({ db, now }: Context, userId: string, query: AuthorizeQuery) {
+  const code = newSecret();
+  await db
+    .insertInto('signInCodes')
+    .values({
+      hash: digestOf(code),
+      userId,
+      challenge: query.code_challenge,
+      redirectUri: query.redirect_uri,
+      expiresAt: now() + lifetimes.code,
+    })
+    .execute();
+  return code;
+}
+
+/** A code serves one try, right or wrong. */
+export async function redeemCode(context: Context, exchange: CodeExchange) {
+  const { db, now } = context;
+  const issued = await db
+    .deleteFrom('signInCodes')
+    .where('hash', '=', digestOf(exchange.code))
+    .returningAll()
+    .executeTakeFirst();
+  if (
+    issued?.challenge !== digestOf(exchange.codeVerifier) ||
+    issued.redirectUri !== exchange.redirectUri ||
+    issued.expiresAt <= now()
+  ) {
+    throw new SatchelError('sign_in_failed', 'The sign-in code is wrong, used or expired.');
+  }
+  const { userId } = issued;
+  const { orgId } = await db
+    .selectFrom('users')
+    .select('orgId')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const { deviceUid, platform } = exchange;
+  return write(context, orgId, (change) => startSession(change, { userId, deviceUid, platform }));
+}

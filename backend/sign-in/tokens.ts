@@ -1,0 +1,52 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { SatchelError } from '../../contract/errors';
+import type { Db, TokenRow } from '../db/schema';
+import { days, minutes } from '../durations';
+
+export const lifetimes = {
+  code: minutes(5),
+  sessionToken: minutes(15),
+  /** Renewed by each refresh, and longer than any offline copy stays fresh. */
+  refreshToken: days(60),
+  scriptToken: days(365),
+};
+
+export const newSecret = () => randomBytes(32).toString('base64url');
+
+/** Only this is stored, so a copy of the database signs nobody in. It is also PKCE's S256. */
+export const digestOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+
+export async function issueToken(db: Db, token: Omit<TokenRow, 'hash'>): Promise<string> {
+  const secret = newSecret();
+  await db
+    .insertInto('tokens')
+    .values({ ...token, hash: digestOf(secret) })
+    .execute();
+  return secret;
+}
+
+/** Finds a token whatever has become of its session. */
+export function findToken(db: Db, kind: TokenRow['kind'], secret: string) {
+  return db
+    .selectFrom('tokens')
+    .innerJoin('sessions', 'sessions.id', 'tokens.sessionId')
+    .innerJoin('devices', 'devices.id', 'sessions.deviceId')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select(['sessionId', 'expiresAt', 'tokens.generation', 'state', 'proofHash', 'deviceId'])
+    .select(['sessions.generation as usedGeneration', 'userId', 'orgId', 'platform'])
+    .select(['compliance', 'reason', 'latestSessionId'])
+    .where('hash', '=', digestOf(secret))
+    .where('kind', '=', kind)
+    .executeTakeFirst();
+}
+
+export type FoundToken = NonNullable<Awaited<ReturnType<typeof findToken>>>;
+
+export function isUsable(token: FoundToken, now: number): boolean {
+  return token.state === 'live' && (token.expiresAt === null || token.expiresAt > now);
+}
+
+export function refuseIfWiped(token: FoundToken | undefined): void {
+  if (token?.state !== 'wiped') return;
+  throw new SatchelError('device_wiped', 'An administrator has wiped this device.');
+}

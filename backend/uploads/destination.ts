@@ -1,0 +1,54 @@
+import { Metadata } from '@tus/server';
+import { z } from 'zod';
+import { SatchelError } from '../../contract/errors';
+import { id } from '../../contract/model';
+import { bytesPerMb } from '../../contract/protocol';
+import { requireFolder, type Access } from '../access/grants';
+import { requireFile } from '../access/held-files';
+import { storedName } from '../folders/naming';
+
+export type Destination =
+  { folderId: string; name: string } | { fileId: string; baseVersion: number };
+
+const metadata = z.union([
+  z.object({ fileId: id, baseVersion: z.coerce.number().int().min(1), uploadId: id.optional() }),
+  // tus sends an empty value as none.
+  z.object({ folderId: id, name: z.string().nullable(), uploadId: id.optional() }),
+]);
+
+function parseMetadata(header: string) {
+  try {
+    return metadata.parse(Metadata.parse(header));
+  } catch {
+    throw new SatchelError(
+      'invalid_request',
+      'Upload-Metadata needs folderId and name, or fileId and baseVersion, each in base64.',
+    );
+  }
+}
+
+export function readMetadata(header: string): { destination: Destination; clientId?: string } {
+  const { uploadId: clientId, ...target } = parseMetadata(header);
+  if ('fileId' in target) return { destination: target, clientId };
+  return { destination: { ...target, name: storedName(target.name ?? '') }, clientId };
+}
+
+/** Run when an upload is created, and again when it ends. Gives the file it replaces, if any. */
+export async function checkDestination(
+  access: Access,
+  destination: Destination,
+  sizeBytes: number,
+) {
+  const target =
+    'fileId' in destination
+      ? { replaces: (await requireFile(access, destination.fileId, 'edit')).row, ...destination }
+      : { into: await requireFolder(access, destination.folderId, 'edit'), ...destination };
+  if (sizeBytes > access.policy.maxUploadMb * bytesPerMb) {
+    throw new SatchelError('file_too_large', 'File exceeds the size limit.');
+  }
+  if ('replaces' in target && target.replaces.version !== target.baseVersion) {
+    const { version } = target.replaces;
+    throw new SatchelError('version_conflict', `The file is now at version ${version}.`);
+  }
+  return target;
+}

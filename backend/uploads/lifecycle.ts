@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { SatchelError } from '../../contract/errors';
+import type { Actor } from '../access/grants';
+import { notFound } from '../access/refusals';
+import type { Context } from '../context';
+import type { Db, UploadRow } from '../db/schema';
+import { loadPolicy } from '../directory/policy';
+import { inspectBlob } from '../files/inspect';
+import { addFile, addVersion } from '../files/records';
+import { writeAs } from '../http/api';
+import { removeDiscardedBlobs } from '../storage/discard';
+import { checkDestination, readMetadata, type Destination } from './destination';
+
+export async function requireUpload(db: Db, id: string): Promise<UploadRow> {
+  const upload = await db.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!upload) throw notFound('upload');
+  return upload;
+}
+
+/** Creates an upload, or finds the one that this user already created with the same `uploadId`. */
+export function openUpload(context: Context, actor: Actor, metadata: string, sizeBytes: number) {
+  const { destination, clientId = randomUUID() } = readMetadata(metadata);
+  const identity = { userId: actor.user.id, clientId };
+  const plan = { destination: JSON.stringify(destination), sizeBytes };
+  return writeAs(context, actor, async ({ db, now }, access) => {
+    const earlier = db.selectFrom('uploads').where((eb) => eb.and(identity));
+    const known = await earlier.selectAll().executeTakeFirst();
+    if (known?.destination === plan.destination && known.sizeBytes === sizeBytes) return known;
+    if (known) throw new SatchelError('already_exists', 'That uploadId belongs to another file.');
+    await checkDestination(access, destination, sizeBytes);
+    const fresh = { id: randomUUID(), storageKey: randomUUID(), receivedBytes: 0, touchedAt: now };
+    return db
+      .insertInto('uploads')
+      .values({ ...identity, ...plan, ...fresh })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** Drops an upload and its bytes, unless it has become a version. */
+export async function abandonUpload(context: Context, id: string): Promise<void> {
+  await context.db.transaction().execute(async (db) => {
+    const blob = await db
+      .deleteFrom('uploads')
+      .where('id', '=', id)
+      .where('fileId', 'is', null)
+      .returning('storageKey')
+      .executeTakeFirst();
+    if (blob) await db.insertInto('discardedBlobs').values(blob).execute();
+  });
+  await removeDiscardedBlobs(context);
+}
+
+async function nameOf(db: Db, destination: Destination): Promise<string> {
+  if ('name' in destination) return destination.name;
+  const file = db.selectFrom('files').select('name').where('id', '=', destination.fileId);
+  return (await file.executeTakeFirst())?.name ?? '';
+}
+
+async function commitUpload(context: Context, { user }: Actor, upload: UploadRow) {
+  const destination: Destination = JSON.parse(upload.destination);
+  if (upload.sizeBytes === 0) await context.blobs.append(upload.storageKey, 0, []);
+  const content = await inspectBlob(context, upload, await nameOf(context.db, destination));
+  const actor = { user, policy: await loadPolicy(context.db, user.orgId) };
+  const fileId = await writeAs(context, actor, async (change, access) => {
+    const finished = (await requireUpload(change.db, upload.id)).fileId;
+    if (finished) return finished;
+    const target = await checkDestination(access, destination, upload.sizeBytes);
+    const { id } =
+      'replaces' in target
+        ? await addVersion(change, target.replaces, user.id, content)
+        : await addFile(change, { ...target, createdBy: user.id }, content);
+    await change.db
+      .updateTable('uploads')
+      .set({ fileId: id })
+      .where('id', '=', upload.id)
+      .execute();
+    return id;
+  });
+  context.events.emit('versionAdded', content);
+  return fileId;
+}
+
+/** Gives the file's id once all bytes are in, making the version if that is still to do. */
+export async function settleUpload(context: Context, actor: Actor, upload: UploadRow) {
+  if (upload.fileId !== null || upload.receivedBytes < upload.sizeBytes) return upload.fileId;
+  try {
+    return await commitUpload(context, actor, upload);
+  } catch (error) {
+    // A refusal is final. After any other failure the bytes stay for another try.
+    if (error instanceof SatchelError) await abandonUpload(context, upload.id);
+    throw error;
+  }
+}

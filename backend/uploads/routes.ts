@@ -1,0 +1,70 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { headers } from '../../contract/protocol';
+import { notFound } from '../access/refusals';
+import type { Context } from '../context';
+import { idParams, type Api } from '../http/api';
+import { openUpload, requireUpload, settleUpload } from './lifecycle';
+import { createTus, uploadPath } from './tus';
+
+const creationHeaders = z.looseObject({
+  'tus-resumable': z.literal('1.0.0'),
+  'upload-length': z.string().regex(/^\d{1,15}$/),
+  'upload-metadata': z.string(),
+});
+
+const summaries = {
+  HEAD: 'Ask how much of an upload has arrived',
+  PATCH: 'Send more of an upload',
+  DELETE: 'Abandon an upload',
+} as const;
+
+export function uploadRoutes(api: Api, context: Context) {
+  const tus = createTus(context);
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', (_request, _body, done) => done(null));
+  api.addHook('onSend', async (_request, reply) => void reply.header('tus-resumable', '1.0.0'));
+
+  async function serve(request: FastifyRequest, reply: FastifyReply, id: string) {
+    const answer = await tus(request, id);
+    if (request.method !== 'DELETE') {
+      const upload = await requireUpload(context.db, id);
+      const fileId = await settleUpload(context, request.caller, upload);
+      reply.header('upload-offset', upload.receivedBytes);
+      if (fileId) reply.header(headers.fileId, fileId);
+    }
+    return reply.code(answer.status).headers(answer.headers).send();
+  }
+
+  api.options(
+    '/files',
+    { schema: { summary: 'Ask which tus extensions are served' } },
+    async (request, reply) => {
+      const answer = await tus(request, '');
+      return reply.code(answer.status).headers(answer.headers).send();
+    },
+  );
+
+  api.post(
+    '/files',
+    { schema: { summary: 'Upload a file or a new version, by tus 1.0', headers: creationHeaders } },
+    async (request, reply) => {
+      const { 'upload-metadata': metadata, 'upload-length': length } = request.headers;
+      const { id } = await openUpload(context, request.caller, metadata, Number(length));
+      return serve(request, reply, id);
+    },
+  );
+
+  for (const [method, summary] of Object.entries(summaries)) {
+    api.route({
+      method,
+      url: `${uploadPath}/:id`,
+      schema: { summary, params: idParams },
+      async handler(request, reply) {
+        const { id, userId } = await requireUpload(context.db, request.params.id);
+        if (userId !== request.caller.user.id) throw notFound('upload');
+        return serve(request, reply, id);
+      },
+    });
+  }
+}
