@@ -1,4 +1,7 @@
+import type { Actor } from '../access/grants';
+import { requireVersion } from '../access/held-files';
 import type { Context } from '../context';
+import { readAs } from '../http/api';
 import { detectType } from '../previews/detect-type';
 import type { Content } from './records';
 
@@ -17,4 +20,21 @@ export async function inspectBlob(
     typeOfBlob(context, storageKey, name),
   ]);
   return { storageKey, sizeBytes, checksum, mimeType };
+}
+
+/** The content of a version that the user may view; the current one unless another is named. */
+export async function requireContent(
+  context: Context,
+  actor: Actor,
+  fileId: string,
+  versionId?: string,
+) {
+  const { row, version } = await readAs(context, actor, (access) =>
+    requireVersion(access, fileId, versionId),
+  );
+  const isCurrent = version.id === row.currentVersionId;
+  const mimeType = isCurrent
+    ? row.mimeType
+    : await typeOfBlob(context, version.storageKey, row.name);
+  return { ...version, mimeType };
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { filePatch } from '../../contract/browsing';
 import { fileView, id } from '../../contract/model';
-import { requireFile, requireVersion } from '../access/held-files';
+import { requireFile } from '../access/held-files';
 import type { Context } from '../context';
 import { idParams, noContent, readAs, writeAs, type Api } from '../http/api';
 import { sendBlob } from '../http/send-blob';
 import { deleteFile, restoreFile, updateFile } from './edit';
-import { typeOfBlob } from './inspect';
+import { requireContent } from './inspect';
 
 export function fileRoutes(api: Api, context: Context) {
   api.get(
@@ -26,13 +26,8 @@ export function fileRoutes(api: Api, context: Context) {
       },
     },
     async ({ caller, params, query }, reply) => {
-      const { row, version } = await readAs(context, caller, (access) =>
-        requireVersion(access, params.id, query.version),
-      );
-      const { storageKey } = version;
-      const isCurrent = version.id === row.currentVersionId;
-      const mimeType = isCurrent ? row.mimeType : await typeOfBlob(context, storageKey, row.name);
-      return sendBlob(reply, { ...version, mimeType, source: context.blobs.source(storageKey) });
+      const content = await requireContent(context, caller, params.id, query.version);
+      return sendBlob(reply, { ...content, source: context.blobs.source(content.storageKey) });
     },
   );
 
