@@ -1,17 +1,13 @@
 // What the container may count on from every platform. The same checks run in Chromium and under
 // both phone presets, so they use no test runner.
+import { fromHex, fromUtf8, toHex, utf8 } from '../contract/bytes';
 import type { Bytes, KeyValueStore, Platform } from '../src/container/ports';
 
-const hex = (bytes: Uint8Array) =>
-  Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-const unhex = (text: string) =>
-  Uint8Array.from(text.match(/../g) ?? [], (pair) => parseInt(pair, 16));
-const utf8 = (text: string) => new Uint8Array(new TextEncoder().encode(text));
 const counting = (length: number) => Uint8Array.from({ length }, (_, index) => index % 251);
 
 function same(actual: unknown, expected: unknown): void {
   const show = (value: unknown) =>
-    ArrayBuffer.isView(value) ? hex(value as Bytes) : JSON.stringify(value);
+    ArrayBuffer.isView(value) ? toHex(value as Bytes) : JSON.stringify(value);
   if (show(actual) === show(expected)) return;
   throw new Error(`Expected ${show(expected).slice(0, 200)}, got ${show(actual)?.slice(0, 200)}`);
 }
@@ -42,8 +38,8 @@ export const platformContract: Record<string, Check> = {
       { name: 'a-1', segment: 0, bytes: new Uint8Array(0) },
     ]);
     same(await shelf.get('offline', 'a', 0), large);
-    same(await shelf.get('offline', 'a', 10), unhex('05060708'));
-    same(await shelf.get('offline', 'a-1', 0), unhex(''));
+    same(await shelf.get('offline', 'a', 10), fromHex('05060708'));
+    same(await shelf.get('offline', 'a-1', 0), fromHex(''));
     same([await shelf.get('offline', 'a', 1), await shelf.get('cache', 'a', 0)], [null, null]);
   },
 
@@ -79,24 +75,24 @@ export const platformContract: Record<string, Check> = {
   async 'the cipher is AES-256-GCM under an HKDF-SHA256 key'({ crypto }) {
     const cipher = await crypto.deriveCipher(counting(32), utf8('salt'), utf8('info'));
     const sealed = await cipher.encrypt(counting(12), utf8('-Satchel-').subarray(1, 8));
-    same(sealed, unhex('5105a4ebcba345f19ebd3e77b184d924eb78de81a13050'));
+    same(sealed, fromHex('5105a4ebcba345f19ebd3e77b184d924eb78de81a13050'));
     same(
-      await cipher.decrypt(counting(12), unhex(`00${hex(sealed)}`).subarray(1)),
+      await cipher.decrypt(counting(12), fromHex(`00${toHex(sealed)}`).subarray(1)),
       utf8('Satchel'),
     );
-    const empty = await cipher.encrypt(counting(12), unhex(''));
-    same(await cipher.decrypt(counting(12), empty), unhex(''));
+    const empty = await cipher.encrypt(counting(12), fromHex(''));
+    same(await cipher.decrypt(counting(12), empty), fromHex(''));
   },
 
   async 'the cipher refuses a changed byte, a short tag and another nonce'({ crypto }) {
-    const cipher = await crypto.deriveCipher(crypto.random(32), utf8('salt'), unhex(''));
+    const cipher = await crypto.deriveCipher(crypto.random(32), utf8('salt'), fromHex(''));
     const nonce = counting(12);
     const sealed = await cipher.encrypt(nonce, counting(5));
     for (const [at] of sealed.entries()) {
       const changed = sealed.map((byte, index) => (index === at ? byte ^ 1 : byte));
       await refused(cipher.decrypt(nonce, changed));
     }
-    await refused(cipher.decrypt(nonce, (await cipher.encrypt(nonce, unhex(''))).slice(0, 12)));
+    await refused(cipher.decrypt(nonce, (await cipher.encrypt(nonce, fromHex(''))).slice(0, 12)));
     await refused(cipher.decrypt(new Uint8Array(12), sealed));
   },
 
@@ -110,7 +106,7 @@ export const platformContract: Record<string, Check> = {
     }
     await second.update(utf8('abc'));
     same([await first.hex(), await second.hex()], [await crypto.sha256(large), abc]);
-    same(await (await crypto.startSha256()).hex(), await crypto.sha256(unhex('')));
+    same(await (await crypto.startSha256()).hex(), await crypto.sha256(fromHex('')));
   },
 
   async 'a passcode is stretched by Argon2id with one lane'({ crypto }) {
@@ -118,14 +114,14 @@ export const platformContract: Record<string, Check> = {
     const cost = { memoryKiB: 65_536, passes: 2 };
     same(
       await crypto.stretchPasscode(utf8('password'), utf8('somesalt'), cost),
-      unhex('09316115d5cf24ed5a15a31a3ba326e5cf32edc24702987c02b6566f61913cf7'),
+      fromHex('09316115d5cf24ed5a15a31a3ba326e5cf32edc24702987c02b6566f61913cf7'),
     );
   },
 
   async 'random bytes fill any length and do not repeat'({ crypto }) {
     const bytes = crypto.random(70_000);
     same(bytes.length, 70_000);
-    same(new Set([bytes.slice(0, 16), bytes.slice(-16), new Uint8Array(16)].map(hex)).size, 3);
+    same(new Set([bytes.slice(0, 16), bytes.slice(-16), new Uint8Array(16)].map(toHex)).size, 3);
   },
 
   async 'fetch sends exactly the bytes of a view'({ fetch }, origin) {
@@ -139,7 +135,7 @@ export const platformContract: Record<string, Check> = {
     const abort = new AbortController();
     const reader = (await fetch(`${origin}/endless`, { signal: abort.signal })).body!.getReader();
     let text = '';
-    while (!text) text = new TextDecoder().decode((await reader.read()).value);
+    while (!text) text = fromUtf8((await reader.read()).value!);
     same(text, 'begun');
     const next = reader.read();
     abort.abort();

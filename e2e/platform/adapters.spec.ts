@@ -10,19 +10,23 @@ const test = base.extend({
   origin: [
     async ({}, use) => {
       const { outputFiles } = await build({
-        entryPoints: [path.join(__dirname, 'page.ts')],
+        entryPoints: ['page.ts', '../../src/platform/hashing-worker.ts'],
+        absWorkingDir: __dirname,
+        outdir: 'bundles',
         resolveExtensions: ['.web.ts', '.ts', '.js'],
         bundle: true,
         write: false,
       });
       const server = await startEchoServer(({ url, method }, reply) => {
-        if (url === '/page.js') return reply.end(outputFiles[0].contents);
+        const script = outputFiles.find((file) => url.endsWith(path.parse(file.path).name));
+        if (script)
+          return reply.writeHead(200, { 'content-type': 'text/javascript' }).end(script.contents);
         if (method === 'POST')
           return reply.writeHead(303, { location: '/app/signed-in?code=1' }).end();
         const body =
           url === '/sign-in'
             ? '<form method="post"><button>Go</button></form>'
-            : '<script src="/page.js"></script>';
+            : '<script src="/page"></script>';
         reply.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(body);
       });
       await use(server.origin);
@@ -46,6 +50,14 @@ for (const name of Object.keys(platformContract)) {
     await page.evaluate((check) => window.platformContract[check](platform, location.origin), name);
   });
 }
+
+test('a hashing worker that does not load is an error, and is tried again', async ({ page }) => {
+  await page.goto('/app/');
+  const digest = () => page.evaluate(async () => (await platform.crypto.startSha256()).hex());
+  await page.route('**/hashing-worker', (route) => route.abort(), { times: 1 });
+  await expect(digest()).rejects.toThrow('could not be loaded');
+  expect(await digest()).toMatch(/^e3b0c442/);
+});
 
 test('what was acknowledged survives a kill', async ({ device }) => {
   await device.page.evaluate(async () => {

@@ -1,9 +1,8 @@
+import { toHex } from '../../contract/bytes';
 import type { Bytes, Cryptography } from '../container/ports';
+import { openJob } from './hashing-jobs';
 
 const randomBytesPerCall = 65_536;
-
-const hex = (bytes: ArrayBuffer) =>
-  Array.from(new Uint8Array(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 export const cryptography = {
   random(length) {
@@ -31,22 +30,23 @@ export const cryptography = {
     };
   },
 
-  sha256: async (bytes) => hex(await crypto.subtle.digest('SHA-256', bytes)),
+  sha256: async (bytes) => toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))),
 
   async startSha256() {
-    const hasher = await (await import('hash-wasm')).createSHA256();
-    return { update: (bytes) => void hasher.update(bytes), hex: async () => hasher.digest() };
+    const ask = openJob({ kind: 'sha256' });
+    let previous: Promise<unknown> = Promise.resolve();
+    return {
+      // Waits for the piece before, so the worker hashes this one while the caller seals it.
+      async update(bytes) {
+        const earlier = previous;
+        previous = ask(bytes.slice());
+        previous.catch(() => {});
+        await earlier;
+      },
+      hex: () => ask<string>(null),
+    };
   },
 
-  async stretchPasscode(password, salt, { memoryKiB, passes }) {
-    const { argon2id } = await import('hash-wasm');
-    const cost = { memorySize: memoryKiB, iterations: passes, parallelism: 1 };
-    return (await argon2id({
-      password,
-      salt,
-      ...cost,
-      hashLength: 32,
-      outputType: 'binary',
-    })) as Bytes;
-  },
+  stretchPasscode: (passcode, salt, cost) =>
+    openJob({ kind: 'argon2id', salt, cost })<Bytes>(passcode.slice()),
 } satisfies Cryptography;

@@ -1,5 +1,6 @@
 // The one place where plaintext touches a phone's disk, for libraries that take only a path.
 import { Directory, File, Paths } from 'expo-file-system';
+import { toHex, utf8 } from '../../contract/bytes';
 import { SatchelError } from '../../contract/errors';
 import type { ByteSource } from '../container/ports';
 import { cryptography } from './cryptography';
@@ -19,8 +20,7 @@ const nameBytes = 255;
 const root = new Directory(Paths.cache, 'hand-over');
 
 function newFolder(): Directory {
-  const name = Array.from(cryptography.random(12), (byte) => byte.toString(16)).join('');
-  const folder = new Directory(root, name);
+  const folder = new Directory(root, toHex(cryptography.random(12)));
   folder.create({ intermediates: true });
   return folder;
 }
@@ -34,8 +34,7 @@ const describe = ({ uri }: File | Directory, folder: Directory): HandedOver => (
 /** One path segment that fits the file system, with the extension kept. */
 function storable(fileName: string): string {
   const letters = Array.from(fileName.replace(/[/\\\p{Cc}]|^\.+$/gu, '_') || '_');
-  const fits = () =>
-    new TextEncoder().encode(letters.join('').normalize('NFD')).length <= nameBytes;
+  const fits = () => utf8(letters.join('').normalize('NFD')).length <= nameBytes;
   while (!fits()) letters.splice(letters.length >> 1, 1);
   return letters.join('');
 }
