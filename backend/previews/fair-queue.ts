@@ -12,9 +12,9 @@ export const moreUrgent = (one: Demand, other: Demand) =>
   urgencies.indexOf(one.urgency) < urgencies.indexOf(other.urgency);
 
 /** A job starts while fewer than this many run, which leaves room for more urgent ones. */
-const room: Record<Urgency, number> = { viewing: 4, wanted: 3, ahead: 2 };
+const room: Record<Urgency, number> = { viewing: 6, wanted: 3, ahead: 2 };
 /** Up to here a user with nothing running goes first, so that others' hung jobs delay nobody. */
-const roomForNewcomers = 8;
+const roomForNewcomers = 10;
 
 export type FairQueue = ReturnType<typeof createFairQueue>;
 

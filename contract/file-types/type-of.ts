@@ -83,7 +83,7 @@ function typeOfText(head: string, named: string): string | null {
   if (/[\0-\x06\x0e-\x19\x1c-\x1f]/.test(text)) return null;
   if (svgStart.test(text)) return 'image/svg+xml';
   // Many systems export HTML or XML under a .doc or .xls name, and Office opens it.
-  if (isOffice(named) && /^\s*(<|MIME-Version:)/.test(text)) return named;
+  if (isOffice(named) && /^\s*</.test(text)) return named;
   return kindOf(named) === 'text' ? named : 'text/plain';
 }
 

@@ -1,35 +1,22 @@
 import { constants } from 'node:fs';
-import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import mime from 'mime';
 import { SatchelError } from '../../../contract/errors';
-import { compoundSignature } from '../../../contract/file-types/compound-file';
 import { bytesPerMb, limits } from '../../../contract/protocol';
 import type { Conversion } from '../conversion';
 import { createWarmPool } from '../processes/warm-pool';
 import { damaged, passwordProtected, toolMissing } from '../refusals';
 import type { PreviewSettings } from '../settings';
-import { withFile } from '../with-file';
 import { exportPdf, rehearse } from './convert';
 import { hasPassword } from './diagnose';
 import { launchOffice } from './instance';
 import { Unreadable } from './uno';
 
-// LibreOffice would show anything else as pages of garbled text. Old Word and Excel come last.
-const knownStart = new RegExp(
-  `^(${compoundSignature}|PK\\x03\\x04|[\\xef\\xbb\\xbf\\xfe\\xff\\0\\s]*(<|\\{\\\\rtf|MIME-)|\\xdb\\xa5|\\x09[\\0\\x02\\x04\\x08])`,
-);
-
-function checkInput(input: string) {
-  return withFile(input, async ({ size, read }) => {
-    if (size > limits.officeBytes) {
-      const limit = `${limits.officeBytes / bytesPerMb} MB`;
-      throw new SatchelError('preview_too_large', `Office files over ${limit} get no preview.`);
-    }
-    if (!knownStart.test(Buffer.from(await read(0, 1024)).toString('latin1'))) {
-      throw damaged('document');
-    }
-  });
+async function checkSize(input: string) {
+  if ((await stat(input)).size <= limits.officeBytes) return;
+  const limit = `${limits.officeBytes / bytesPerMb} MB`;
+  throw new SatchelError('preview_too_large', `Office files over ${limit} get no preview.`);
 }
 
 /** The RTF filter loads this field's file whatever the settings say. Renamed, it shows its saved result. */
@@ -56,7 +43,7 @@ export function createOfficeConverter(settings: PreviewSettings, scratch: string
     warm: () => pool?.warm(),
     close: async () => pool?.close(),
     async toPdf({ input, mimeType, output }: Conversion): Promise<string> {
-      await checkInput(input);
+      await checkSize(input);
       if (!pool) throw toolMissing('LibreOffice');
       await pool.run(officeSeconds, async (office) => {
         // A copy, so that nothing is beside it and nothing can write to the stored file.

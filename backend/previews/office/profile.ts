@@ -1,7 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const settings: Record<string, Record<string, boolean | number>> = {
+const settings: Record<string, Record<string, boolean | number | string>> = {
+  // Or a damaged file would pass for plain text, and be shown as pages of garbage.
+  'TypeDetection.Types/Types/generic_Text': { DetectService: '' },
   'Office.Common/Security/Scripting': {
     BlockUntrustedRefererLinks: true,
     DisableMacrosExecution: true,
