@@ -94,7 +94,7 @@ test('a selection is moved, but no folder into itself', async ({
   await button(page, 'Close').click();
 
   await row(page, 'a.txt').click({ delay: 900 });
-  await page.getByRole('checkbox', { name: /^c\.txt/ }).click();
+  await row(page, 'c.txt').click();
   await expect(heading(page, '2 selected')).toBeVisible();
   await button(page, 'Actions for the selection').click();
   await button(dialog(page), 'Move').click();

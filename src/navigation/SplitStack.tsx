@@ -23,6 +23,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { FileView } from '../../contract/model';
 import { PlaceContext, type Place, type Routes } from '../screens/routes';
 import { browserOnly } from '../ui/browser-only';
+import { palettes } from '../ui/palettes';
 import { useReducedMotion, useWide } from '../ui/theme';
 import { idOf } from './addresses';
 import { SiblingsContext } from './Viewer';
@@ -104,6 +105,12 @@ export const Stack: TypedNavigator<NativeStackTypeBag<Routes>> =
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  column: { width: '36%', minWidth: 340, maxWidth: 480 },
+  column: {
+    width: '36%',
+    minWidth: 340,
+    maxWidth: 480,
+    borderEndWidth: 1,
+    borderColor: palettes.viewer.outline,
+  },
   covered: browserOnly({ visibility: 'hidden' }),
 });

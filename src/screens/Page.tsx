@@ -11,7 +11,7 @@ export function useBottomClearance(): number {
 }
 
 /** A column that keeps clear of the status bar and of a notch at either side. */
-export function Page({ maxWidth = 1040, children }: { maxWidth?: number; children: ReactNode }) {
+export function Page({ maxWidth, children }: { maxWidth?: number; children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const paddingHorizontal = useWide() ? 0 : Math.max(left, right);
   return (

@@ -10,6 +10,17 @@ export function useFolderName() {
   return (id: string, name: string) => (id === homeFolderId ? t('home.myFiles') : name);
 }
 
+/** The repository that holds the personal folder goes by the same translated name. */
+export function useRepositories(): { id: string; name: string }[] {
+  const { t } = useTranslation();
+  const { roots, repositories, user } = useOverview();
+  const personal = roots.find(({ id }) => id === user.homeFolderId)?.repositoryId;
+  return repositories.map(({ id, name }) => ({
+    id,
+    name: id === personal ? t('home.myFiles') : name,
+  }));
+}
+
 export interface Root {
   folder: Folder;
   name: string;

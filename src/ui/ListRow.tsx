@@ -43,13 +43,15 @@ interface Props extends SummaryProps, Omit<TouchProps, 'children' | 'style'> {
   /** Leaves out the hairline above the row. */
   first?: boolean;
   chevron?: boolean;
+  /** Shows a tick or an empty ring, while a list is selecting. */
+  checked?: boolean;
   /** Controls of their own at the row's end. */
   trailing?: ReactNode;
 }
 
 export function ListRow(props: Props) {
   const { tile, name, detail, detailTone, starred, ...row } = props;
-  const { highlighted, first, chevron, trailing, ...touch } = row;
+  const { highlighted, first, chevron, checked, trailing, ...touch } = row;
   const styles = useStyles();
   const summary = <Summary {...{ tile, name, detail, detailTone, starred }} />;
   return (
@@ -58,6 +60,8 @@ export function ListRow(props: Props) {
         <Touch style={[styles.main, Boolean(trailing) && styles.beforeControl]} {...touch}>
           {summary}
           {chevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
+          {checked === true && <Icon name="checkmark-circle" size={24} tone="accent" />}
+          {checked === false && <Icon name="ellipse-outline" size={24} tone="secondary" />}
         </Touch>
       ) : (
         <View style={styles.main}>{summary}</View>

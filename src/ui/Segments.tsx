@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import type { Choices } from './Chip';
 import { Text } from './Text';
-import { makeStyles, metrics } from './theme';
+import { makeStyles, metrics, useWide } from './theme';
 import { Touch } from './Touch';
 
 type Props<Value> = Choices<Value> & { label: string };
@@ -9,14 +9,16 @@ type Props<Value> = Choices<Value> & { label: string };
 /** A strip with the chosen segment raised. It scrolls when the labels need more room. */
 export function Segments<Value>({ label, choices, chosen, onChoose }: Props<Value>) {
   const styles = useStyles();
+  // A mouse cannot drag the strip, so beside the Viewer it takes a second line.
+  const wraps = useWide();
   return (
     <View style={styles.strip}>
       <ScrollView
-        horizontal
+        horizontal={!wraps}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.grow}
       >
-        <View role="tablist" aria-label={label} style={styles.row}>
+        <View role="tablist" aria-label={label} style={[styles.row, wraps && styles.wrapping]}>
           {choices.map((segment) => {
             const selected = segment.value === chosen;
             return (
@@ -28,7 +30,11 @@ export function Segments<Value>({ label, choices, chosen, onChoose }: Props<Valu
                 style={styles.segment}
               >
                 <View style={[styles.face, selected && styles.raised]}>
-                  <Text variant="label" tone={selected ? 'text' : 'secondary'} numberOfLines={1}>
+                  <Text
+                    variant="caption"
+                    tone={selected ? 'text' : 'secondary'}
+                    style={styles.label}
+                  >
                     {segment.label}
                   </Text>
                 </View>
@@ -53,8 +59,10 @@ const useStyles = makeStyles((palette) => ({
   },
   grow: { flexGrow: 1 },
   row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 3 },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
+    minWidth: metrics.target,
     minHeight: metrics.target,
     paddingVertical: 3,
     borderRadius: 12,
@@ -64,9 +72,10 @@ const useStyles = makeStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 7,
     borderRadius: 11,
   },
+  label: { fontWeight: '600' },
   raised: {
     backgroundColor: palette.scheme === 'dark' ? palette.tile : palette.card,
     boxShadow: `0 1px 2px ${palette.shadow}`,

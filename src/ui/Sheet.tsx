@@ -1,8 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import {
+  Animated,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRightToLeft } from '../lib/translation';
+import { browserOnly } from './browser-only';
+import { useDragToClose } from './drag-to-close';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Text } from './Text';
@@ -49,9 +57,14 @@ export function Sheet({ title, header, anchor, tall, footer, onClose, children }
   const popover = wide && anchor;
   const within = (wanted: number, room: number) =>
     Math.max(margin, Math.min(wanted, room - margin));
-  const fromStart = anchor && (rightToLeft ? window.width - anchor.x : anchor.x);
+  const fromStart = (rightToLeft ? window.width - (anchor?.x ?? 0) : anchor?.x) ?? 0;
+  const fitsAfter = fromStart + popoverWidth < window.width;
+  const drag = useDragToClose(onClose);
   const place = popover && {
-    start: within((fromStart ?? 0) - 24, window.width - popoverWidth),
+    start: within(
+      fitsAfter ? fromStart - 22 : fromStart + 22 - popoverWidth,
+      window.width - popoverWidth,
+    ),
     top: within(anchor.y, window.height - insets.bottom - height),
   };
   return (
@@ -61,17 +74,18 @@ export function Sheet({ title, header, anchor, tall, footer, onClose, children }
       dimmed={!popover}
       style={[wide ? styles.centred : styles.low, { paddingTop: insets.top + 24 }]}
     >
-      <View
+      <Animated.View
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         style={[
           styles.panel,
           wide ? styles.floating : [styles.docked, { paddingBottom: insets.bottom + 8 }],
           place && [styles.popover, place],
           tall && styles.tall,
+          { transform: [{ translateY: drag.offset }] },
         ]}
       >
-        {!wide && <View style={styles.handle} />}
-        <View style={styles.head}>
+        <View style={[styles.head, !wide && styles.grip]} {...(!wide && drag.handlers)}>
+          {!wide && <View style={styles.handle} />}
           <View style={styles.grow}>
             {header ?? (
               <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
@@ -93,7 +107,7 @@ export function Sheet({ title, header, anchor, tall, footer, onClose, children }
           <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </Animated.View>
     </Layer>
   );
 }
@@ -124,10 +138,12 @@ const useStyles = makeStyles((palette) => ({
   popover: { position: 'absolute', width: popoverWidth, maxHeight: '94%' },
   tall: { height: 600 },
   handle: {
-    alignSelf: 'center',
+    position: 'absolute',
+    top: 8,
+    start: '50%',
+    marginStart: -20,
     width: 40,
     height: 4,
-    marginTop: 8,
     borderRadius: 2,
     backgroundColor: palette.track,
   },
@@ -138,6 +154,7 @@ const useStyles = makeStyles((palette) => ({
     paddingEnd: 6,
     paddingVertical: 6,
   },
+  grip: { paddingTop: 18, userSelect: 'none', ...browserOnly({ touchAction: 'none' }) },
   grow: { flex: 1 },
   footer: { gap: 8, paddingHorizontal: metrics.gutter, paddingTop: 12, paddingBottom: 8 },
 }));

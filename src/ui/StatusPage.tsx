@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -18,12 +24,27 @@ interface Props {
   children?: ReactNode;
 }
 
+function useKeyboardOpen(): boolean {
+  const [open, setOpen] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const listening = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listening.forEach((each) => each.remove());
+  }, []);
+  return open;
+}
+
 /** A whole page with one message or one question. It fills its parent. */
 export function StatusPage({ icon, tone = 'accent', title, lines, actions, children }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const handheld = useWindowDimensions().width < 600;
+  const { width, height } = useWindowDimensions();
+  const handheld = width < 600;
+  // A number pad has no Enter key, so the button must stay above it.
+  const cramped = useKeyboardOpen() || height < 480;
   const tint = { backgroundColor: palette[`${tone}Tint`], borderColor: palette[tone] };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -35,9 +56,11 @@ export function StatusPage({ icon, tone = 'accent', title, lines, actions, child
         ]}
       >
         <View style={[styles.message, handheld && styles.grow]}>
-          <View style={[styles.tile, tint]}>
-            <Icon name={icon} size={56} tone={tone} />
-          </View>
+          {!cramped && (
+            <View style={[styles.tile, tint]}>
+              <Icon name={icon} size={56} tone={tone} />
+            </View>
+          )}
           <Text role="heading" variant="headline" centred>
             {title}
           </Text>

@@ -30,6 +30,9 @@ const alignments = StyleSheet.create({
   center: { textAlign: 'center' },
 });
 
+// Without it a browser lets one long word push a row wider than its parent.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
+
 /** The side on which the interface's lines begin. Phones mirror `left` by themselves. */
 export function useLeadingSide(): 'left' | 'right' {
   return useRightToLeft() && Platform.OS === 'web' ? 'right' : 'left';
@@ -47,7 +50,14 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[variants[variant], alignments[centred ? 'center' : side], { color }, style]}
+      aria-level={rest.role === 'heading' ? 1 : undefined}
+      style={[
+        styles.text,
+        variants[variant],
+        alignments[centred ? 'center' : side],
+        { color },
+        style,
+      ]}
       {...rest}
     />
   );

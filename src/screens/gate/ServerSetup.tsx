@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { SetupCode } from '../../lib/setup-code';
 import { codeText } from '../../lib/translation';
 import { canScanCodes } from '../../platform/CodeScanner';
@@ -60,6 +61,7 @@ export function ServerSetup({ asksForServer }: { asksForServer: boolean }) {
       )}
       <Field
         label={t('setup.code')}
+        autoFocus={Platform.OS === 'web'}
         enterKeyHint="go"
         value={code}
         error={aboutServer ? null : problem}

@@ -120,10 +120,11 @@ export function EntryList({ listing, header, children, task, onTask }: Props) {
     >
       {selecting ? (
         <SelectionBar
-          count={selected.length}
+          selected={selected}
+          commands={commands}
           onAll={selection.all}
           onClear={selection.clear}
-          onActions={(anchor) => onTask({ kind: 'menu', entries: selected, anchor })}
+          onMore={(anchor) => onTask({ kind: 'menu', entries: selected, anchor })}
         />
       ) : (
         header

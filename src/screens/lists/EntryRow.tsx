@@ -8,7 +8,6 @@ import { browserOnly } from '../../ui/browser-only';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
-import { Tile } from '../../ui/Tile';
 import { useFolderName } from '../roots';
 import { EntryTile } from './EntryTile';
 import { badges, localStatusText } from './local-status';
@@ -59,16 +58,16 @@ export const EntryRow = memo(function EntryRow(props: Props) {
 
   return (
     <ListRow
-      role={selecting ? 'checkbox' : 'button'}
-      aria-checked={selected}
+      accessibilityState={{ selected }}
       aria-label={[name, facts, starred && t('actions.favourite'), status]
         .filter(Boolean)
         .join(', ')}
-      tile={selected ? <Tile icon="checkmark-circle" /> : <EntryTile entry={entry} badge={badge} />}
+      tile={<EntryTile entry={entry} badge={badge} />}
       name={name}
       detail={unsettled ? (status ?? facts) : facts}
       detailTone={unsettled ? badge.tone : 'secondary'}
       starred={starred}
+      checked={selected}
       first={first}
       highlighted={selected ?? viewed}
       onPress={(event) => events.press(entry, event)}
@@ -76,6 +75,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
       {...browserOnly({
         onContextMenu,
         dataSet: { row: index },
+        'aria-pressed': selected,
         'aria-current': viewed || undefined,
       })}
       trailing={

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { fileKinds } from '../../../contract/file-kinds';
 import type { Filters } from '../../state/search';
-import { useOverview } from '../../state/workspace';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
 import { Sheet, type Anchor } from '../../ui/Sheet';
+import { useRepositories } from '../roots';
 
 interface Props {
   filters: Filters;
@@ -16,7 +16,7 @@ interface Props {
 
 export function FilterSheet({ filters, byRepository, anchor, onFilter, onClose }: Props) {
   const { t } = useTranslation();
-  const { repositories } = useOverview();
+  const repositories = useRepositories();
   return (
     <Sheet
       title={t('filter.title')}

@@ -5,7 +5,7 @@ import { browserOnly } from '../../ui/browser-only';
 
 interface KeyTarget {
   count: number;
-  /** Resolves once the row is rendered. */
+  /** Scrolls to a row, which is rendered some frames later. */
   reveal(index: number): Promise<void> | undefined;
   toggle(index: number): void;
   rename(index: number): void;
@@ -45,6 +45,7 @@ function onListKey(event: KeyboardEvent<HTMLElement>, list: KeyTarget): void {
     const target = Math.max(0, Math.min(wanted, list.count - 1));
     const find = () => page.querySelector<HTMLElement>(`[data-row="${target}"]`);
     if (!find()) await list.reveal(target);
+    for (let frame = 0; !find() && frame < 120; frame++) await new Promise(requestAnimationFrame);
     find()?.focus();
   }
 

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type Ref } from 'react';
 import { browserOnly } from '../../ui/browser-only';
+import { ListCell } from '../../ui/ListCell';
 import { showFailure } from '../../ui/toasts';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -29,6 +30,7 @@ export function RowList<Row extends { id: string }>({ onRefresh, clearance, ...l
   return (
     <FlashList
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       // Rows that arrive above keep the reader's place, but at the top they should come into view.

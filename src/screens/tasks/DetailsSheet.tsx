@@ -3,17 +3,16 @@ import { kindOf } from '../../../contract/file-kinds';
 import { dateTimeText, dotted, numberText, sizeText } from '../../lib/format';
 import { isFile, type Entry } from '../../state/entries';
 import { useLocalState } from '../../state/marks';
-import { useOverview } from '../../state/workspace';
 import { Facts } from '../../ui/Facts';
 import { Sheet } from '../../ui/Sheet';
 import { localStatusText } from '../lists/local-status';
-import { useFolderName } from '../roots';
+import { useFolderName, useRepositories } from '../roots';
 
 export function DetailsSheet({ entry, onClose }: { entry: Entry; onClose(): void }) {
   const { t } = useTranslation();
   const folderName = useFolderName();
   const local = useLocalState(entry);
-  const repository = useOverview().repositories.find(({ id }) => id === entry.repositoryId);
+  const repository = useRepositories().find(({ id }) => id === entry.repositoryId);
   const file = isFile(entry) && entry;
   return (
     <Sheet title={t('actions.details')} onClose={onClose}>
