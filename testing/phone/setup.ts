@@ -3,6 +3,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 import fs from 'node:fs';
 import { runInThisContext } from 'node:vm';
+import 'react-native-gesture-handler/jestSetup';
 import { phone } from './index';
 
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
@@ -48,6 +49,8 @@ jest.mock('react-native-zip-archive', () => require('./modules/zip-archive'));
 
 // Expo has put its own `fetch` here. Tests need Node's, which airplane mode does not cut.
 globalThis.fetch = runInThisContext('fetch') as typeof fetch;
+// Stops Expo from putting it back each time the app is launched again.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const wallClock = Date.now;
 Date.now = () => wallClock() + phone.clockOffsetMs;
