@@ -9,10 +9,10 @@ import { isOffice } from '../../contract/file-kinds';
 import { id } from '../../contract/model';
 import { derivedParts, type DerivedPart } from '../../contract/parts';
 import { bytesPerMb } from '../../contract/protocol';
-import { requireFile, requireVersion } from '../access/held-files';
+import { requireFile } from '../access/held-files';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
-import { typeOfBlob } from '../files/inspect';
+import { requireContent } from '../files/inspect';
 import { idParams, readAs, type Api } from '../http/api';
 import { sendBlob } from '../http/send-blob';
 import { fileSource } from '../storage/file-source';
@@ -53,17 +53,6 @@ async function sendWhenMade(reply: FastifyReply, making: Promise<Outcome>) {
 }
 
 export function previewRoutes(api: Api, context: Context, previews: Previews): void {
-  async function contentFor(request: FastifyRequest, fileId: string, versionId?: string) {
-    const { row, version } = await readAs(context, request.caller, (access) =>
-      requireVersion(access, fileId, versionId),
-    );
-    const mimeType =
-      version.id === row.currentVersionId
-        ? row.mimeType
-        : await typeOfBlob(context, version.storageKey, row.name);
-    return { ...version, mimeType };
-  }
-
   for (const part of derivedParts) {
     const schema = {
       summary: summaries[part],
@@ -72,7 +61,12 @@ export function previewRoutes(api: Api, context: Context, previews: Previews): v
       querystring: versionQuery,
     };
     api.get(`/files/:id/${part}`, { schema }, async (request, reply) => {
-      const content = await contentFor(request, request.params.id, request.query.version);
+      const content = await requireContent(
+        context,
+        request.caller,
+        request.params.id,
+        request.query.version,
+      );
       const { mimeType, sizeBytes, storageKey } = content;
       const asPdf = part === 'preview.pdf' || part === 'rendition';
       if (asPdf && mimeType === 'application/pdf' && sizeBytes > 0) {
@@ -98,7 +92,9 @@ export function previewRoutes(api: Api, context: Context, previews: Previews): v
     },
     async (request, reply) => {
       const { id: fileId, checksum, part } = request.params;
-      const zip = previews.originalOf(await contentFor(request, fileId, request.query.version));
+      const zip = previews.originalOf(
+        await requireContent(context, request.caller, fileId, request.query.version),
+      );
       const demand = demandOf(request, part);
       const making = previews.make(zip, 'entries', demand).then((list) => {
         const entry = entriesIn(zip, madeOrThrow(list)).get(checksum);

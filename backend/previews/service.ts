@@ -47,7 +47,14 @@ export function createPreviews(
   const scratch = join(root, 'scratch');
   rmSync(scratch, { recursive: true, force: true, maxRetries: 5 });
   const recipes = createRecipes(settings, scratch);
-  const maker = createMaker({ recipes, scratch, now: context.now, report });
+  let closed = false;
+  const maker = createMaker({
+    recipes,
+    scratch,
+    now: context.now,
+    // Stopping fails every queued job, which is no news.
+    report: (error) => closed || report(error),
+  });
   const folderOf = (checksum: string) => join(root, cacheFormat, checksum.slice(0, 2), checksum);
 
   const originalOf = ({ storageKey, checksum, sizeBytes, mimeType }: Content): Original => ({
@@ -91,6 +98,7 @@ export function createPreviews(
     },
 
     async close(): Promise<void> {
+      closed = true;
       await recipes.close();
       await maker.settled();
     },

@@ -31,6 +31,22 @@ export function probe(bytes: Uint8Array) {
   return JSON.parse(execFileSync('ffprobe', [...args, onDisk('probed', bytes)]).toString());
 }
 
+/** The OOXML filters ignore `Password`, and want it as a sequence of named values. */
+function encryptingOoxml(filter: string, password: string) {
+  const type = [Buffer.of(0x94, 0xff, 0xff), wire.string('[]com.sun.star.beans.NamedValue')];
+  const named = Object.entries({ OOXPassword: password, CryptoType: 'Standard' });
+  const values = [
+    Buffer.of(named.length),
+    ...named.flatMap(([name, value]) => [wire.string(name), wire.any(value)]),
+  ];
+  const property = [wire.string('EncryptionData'), wire.long(0), ...type, ...values, wire.long(0)];
+  return Buffer.concat([
+    Buffer.of(2),
+    wire.properties({ FilterName: filter }).subarray(1),
+    ...property,
+  ]);
+}
+
 /** Has LibreOffice save files in other formats. */
 export async function savedAs<Name extends string>(
   files: Record<Name, { from: Uint8Array; filter: string; password?: string }>,
@@ -44,10 +60,10 @@ export async function savedAs<Name extends string>(
       const connection = await openConnection(office.socketPath);
       const source = pathToFileURL(onDisk(`source of ${name}.bin`, from)).href;
       const document = await loadDocument(connection, source, { Hidden: true });
-      const options = wire.properties({
-        FilterName: filter,
-        ...(password && { Password: password }),
-      });
+      const options =
+        password && filter.endsWith('XML')
+          ? encryptingOoxml(filter, password)
+          : wire.properties({ FilterName: filter, ...(password && { Password: password }) });
       await document.call(
         'storeToURL',
         wire.string(pathToFileURL(join(folder, name)).href),

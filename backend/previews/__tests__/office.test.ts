@@ -3,9 +3,10 @@ import { createHash } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 import { before, test } from 'node:test';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { limits } from '../../../contract/protocol';
-import { sampleDocx, samplePdf, samplePptx, sampleXlsx } from '../../demo/samples';
+import { sampleDocx, samplePdf, samplePptx, sampleXlsx, sampleZip } from '../../demo/samples';
 import { createOfficeConverter } from '../office/converter';
 import { previewSettings } from '../settings';
 import { fetchPart, previewBackend } from './harness';
@@ -29,7 +30,7 @@ const formats = {
 };
 const password = 'open sesame';
 const locked = {
-  'locked.docx': { from: docx, filter: 'MS Word 2007 XML', password },
+  'locked.xlsx': { from: xlsx, filter: 'Calc MS Excel 2007 XML', password },
   'locked.doc': { ...formats['a.doc'], password },
   'locked.xls': { ...formats['a.xls'], password },
   'locked.odt': { ...formats['a.odt'], password },
@@ -94,6 +95,19 @@ test('a wide sheet keeps each row on one page, at its own size', async () => {
   const pdf = await PDFDocument.load((await part(id, 'preview.pdf')).bytes);
   const [wide, narrow] = pdf.getPages().map((page) => page.getWidth());
   assert.ok(wide > 4 * narrow);
+});
+
+test('a preview shows cells outside the print area, and no hidden sheet', async () => {
+  const parts = unzipSync(
+    sampleXlsx({ One: [['inside', 'outside']], Two: [['unprinted']], Three: [['hidden']] }),
+  );
+  const printArea =
+    '<definedNames><definedName name="_xlnm.Print_Area" localSheetId="0">One!$A$1</definedName></definedNames>';
+  const workbook = strFromU8(parts['xl/workbook.xml'])
+    .replace('name="Three"', '$& state="hidden"')
+    .replace('</sheets>', (end) => end + printArea);
+  const id = await upload('areas.xlsx', sampleZip({ ...parts, 'xl/workbook.xml': workbook }));
+  assert.deepEqual(await pages(id), ['inside outside', 'unprinted']);
 });
 
 test('Calibri is set in a font with the same metrics', async () => {

@@ -12,7 +12,7 @@ export async function fitSheets(workbook: UnoObject): Promise<void> {
   const count = (await sheets.call('getCount')).long();
   for (let index = 0; index < count; index++) {
     const sheet = await sheets.child('getByIndex', wire.long(index));
-    // A reader expects every cell, not only those chosen for paper.
+    // Every cell is printed only once no sheet at all says what to print.
     await sheet.call('setPrintAreas', wire.emptySequence);
     if (!(await sheet.get('IsVisible'))) continue;
     const used = await sheet.child('createCursor');

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -23,6 +23,15 @@ const remoteSchemes = [
   ...['vnd.sun.star.webdav', 'vnd.sun.star.webdavs', 'vnd.libreoffice.cmis'],
 ];
 
+/** LibreOffice chooses the place itself, whatever TMPDIR says. */
+const socketNamed = (name: string) => `/tmp/OSL_PIPE_${process.getuid?.()}_${name}`;
+
+/** Where LibreOffice listens for a second start with its profile. Stopping leaves it behind. */
+function ownSocketOf(profile: string): string {
+  const digest = [...createHash('md5').update(profile, 'utf16le').digest()];
+  return socketNamed(`SingleOfficeIPC_${digest.map((byte) => byte.toString(16)).join('')}`);
+}
+
 /** Some links escape the profile's settings, such as a style sheet in HTML saved as `.doc`. */
 async function forgetProtocols(connection: Connection) {
   const broker = await service(connection, 'ucb.UniversalContentBroker');
@@ -43,23 +52,25 @@ async function forgetProtocols(connection: Connection) {
 export function launchOffice(program: string, scratch: string): OfficeInstance {
   const name = `satchel-${randomUUID()}`;
   const folder = join(scratch, name);
-  // LibreOffice chooses this place itself, whatever TMPDIR says.
-  const socketPath = `/tmp/OSL_PIPE_${process.getuid?.()}_${name}`;
+  const profile = pathToFileURL(folder).href;
+  const socketPath = socketNamed(name);
   writeProfile(folder);
   const office = confine(
     [
       program,
-      `-env:UserInstallation=${pathToFileURL(folder).href}`,
+      `-env:UserInstallation=${profile}`,
       `--accept=pipe,name=${name};urp;`,
       ...['--headless', '--invisible', '--nodefault', '--nologo', '--norestore', '--nolockcheck'],
     ],
-    { env: { TMPDIR: folder, SAL_DISABLE_OPENCL: '1' } },
+    // A thread for each core of a large machine would use up the memory cap in stacks.
+    { env: { TMPDIR: folder, SAL_DISABLE_OPENCL: '1', MAX_CONCURRENCY: '4' } },
   );
   let alive = true;
   const tidied = office.exited.then(async () => {
     alive = false;
     const everything = { force: true, recursive: true, maxRetries: 10 };
-    await Promise.allSettled([rm(socketPath, everything), rm(folder, everything)]);
+    const leftovers = [socketPath, ownSocketOf(profile), folder];
+    await Promise.allSettled(leftovers.map((path) => rm(path, everything)));
   });
 
   async function listening() {
