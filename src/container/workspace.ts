@@ -19,6 +19,7 @@ import { cacheLimitBytes, openCache } from './reading/cache';
 import { createExtraction } from './reading/extraction';
 import { createReader } from './reading/reader';
 import { createRights } from './rights';
+import { whileOpen } from './sealing/fence';
 import { createStore } from './sealing/store';
 import { openSettings } from './settings';
 import { batched, every, ignoreFailure, lazily, pause } from './tasks';
@@ -194,6 +195,8 @@ export async function openWorkspace({
     });
   }
 
+  const firstReview = lazily(review);
+
   async function adoptPolicy(next: Policy) {
     if (JSON.stringify(next) === JSON.stringify(policy())) return;
     catalog.setHead({ ...catalog.head(), policy: next });
@@ -210,7 +213,7 @@ export async function openWorkspace({
       events.emit('index', folderIds);
     }
     if (overviewChanged) events.emit('overview');
-    if (changed) await review();
+    await (changed ? review() : firstReview());
     offline.downloader.networkReturned();
     queue.networkReturned();
   }
@@ -250,7 +253,11 @@ export async function openWorkspace({
 
   return {
     ...browsing,
-    ...reader,
+    folder: whileOpen(lifetime, browsing.folder),
+    file: whileOpen(lifetime, browsing.file),
+    search: whileOpen(lifetime, browsing.search),
+    open: whileOpen(lifetime, reader.open),
+    thumbnail: reader.thumbnail,
     policy,
     now,
     overview,
@@ -288,7 +295,7 @@ export async function openWorkspace({
       watchClock();
       queue.run();
       syncAll().catch(ignoreFailure);
-      pause(firstScreenMs, lifetime).then(review).then(catalog.removeOrphans).catch(ignoreFailure);
+      pause(firstScreenMs, lifetime).then(firstReview).then(catalog.removeOrphans).catch(ignoreFailure);
     },
   };
 }

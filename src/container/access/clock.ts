@@ -30,28 +30,37 @@ export function createClock(
     return mark;
   }
 
+  async function keep(current = advance()) {
+    if (!current) return;
+    const saved = record.value;
+    const moved = saved
+      ? Math.abs(current.wall - saved.wall) + Math.abs(current.offset - saved.offset)
+      : Infinity;
+    if (moved >= savedEveryMs) await record.set(current).catch(ignoreFailure);
+  }
+
+  /** A time that anything was decided by is stored, so that a restart cannot take it back. */
+  function read() {
+    const current = advance();
+    void keep(current);
+    return current;
+  }
+
   return {
+    keep: () => keep(),
     now() {
-      const current = advance();
+      const current = read();
       return current ? Math.floor(current.wall + current.offset) : surroundings.now();
     },
     setBack() {
-      const current = advance();
+      const current = read();
       return !current || surroundings.now() < current.wall - toleratedSetBackMs;
     },
     correct(serverTime) {
       const wall = surroundings.now();
       mark = { wall, offset: serverTime - wall };
       elapsedAtMark = surroundings.elapsed();
-    },
-    async keep() {
-      const current = advance();
-      const saved = record.value;
-      if (!current) return;
-      const moved = saved
-        ? Math.abs(current.wall - saved.wall) + Math.abs(current.offset - saved.offset)
-        : Infinity;
-      if (moved >= savedEveryMs) await record.set(current).catch(ignoreFailure);
+      void keep(mark);
     },
   };
 }

@@ -49,7 +49,6 @@ export function createGate(platform: Platform) {
   const send = createClient((...request) => platform.fetch(...request), {
     answered(serverTime) {
       clock.correct(serverTime);
-      void clock.keep();
       setOnline(true);
     },
     unreachable: () => setOnline(false),

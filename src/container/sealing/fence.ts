@@ -5,6 +5,19 @@ export function assertOpen(lifetime: AbortSignal): void {
   if (lifetime.aborted) throw new SatchelError('container_closed', 'The container has closed.');
 }
 
+/** `task`, but its result is withheld if `lifetime` ends first. */
+export function whileOpen<Args extends unknown[], Result>(
+  lifetime: AbortSignal,
+  task: (...args: Args) => Promise<Result>,
+) {
+  return async (...args: Args) => {
+    assertOpen(lifetime);
+    const result = await task(...args);
+    assertOpen(lifetime);
+    return result;
+  };
+}
+
 /**
  * A shelf that refuses everything once `lifetime` ends, so that a late reply writes nothing.
  * `drained` waits for the writes already begun, which a wipe must outlast.
