@@ -14,6 +14,13 @@ const compiled = [
   'p-limit',
   'yocto-queue',
   'mime/',
+  'file-type',
+  'strtok3',
+  'token-types',
+  '@tokenizer',
+  '@borewit',
+  'uint8array-extras',
+  'image-meta',
 ];
 
 const shared = {
@@ -34,6 +41,7 @@ function phoneProject(platform) {
     ...preset,
     ...shared,
     displayName: platform,
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     testMatch: ['**/*.phone.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'].filter(() =>
       fs.existsSync('testing/phone/setup.ts'),

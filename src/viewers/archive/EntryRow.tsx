@@ -14,12 +14,14 @@ import type { Extraction } from './use-extraction';
 
 export function InnerFolderRow({ folder, onPress }: { folder: ZipFolder; onPress(): void }) {
   const { t } = useTranslation();
+  const detail = t('archive.items', { count: folder.files.length + (folder.folders?.size ?? 0) });
   return (
     <ListRow
       testID="archive-folder"
+      aria-label={`${folder.name}, ${detail}`}
       tile={<Tile icon="folder-outline" />}
       name={folder.name}
-      detail={t('archive.items', { count: folder.files.length + (folder.folders?.size ?? 0) })}
+      detail={detail}
       chevron
       onPress={onPress}
     />
@@ -61,6 +63,7 @@ export function EntryRow({ zip, file, extraction, onPress, onCancel }: Props) {
   return (
     <ListRow
       testID="archive-file"
+      aria-label={`${file.name}, ${line.detail}`}
       aria-live={extraction?.state === 'failed' ? 'polite' : undefined}
       tile={
         <Tile badge={entry.encrypted ? { icon: 'lock-closed', tone: 'secondary' } : null}>

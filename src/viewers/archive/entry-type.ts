@@ -1,4 +1,4 @@
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromBuffer } from 'file-type/core';
 import mime from 'mime';
 import { entryPaths } from '../../../contract/archive/entry-paths';
 import { openZip } from '../../../contract/archive/open-zip';

@@ -44,9 +44,11 @@ export function ZoomStage({ picture, drawing, ref, onTap, left, right, children 
   const [chosen, setZoom] = useState(unzoomed);
   const [swipe, setSwipe] = useState(0);
   const [pinchedFrom, setPinchedFrom] = useState<number | null>(null);
+  // A pinch that ends on the whole picture must not count as a swipe.
+  const [pinched, setPinched] = useState(false);
   const fit = fitInto(stage, picture ?? stage, drawing);
   const zoom = confined(chosen, fit);
-  const whole = zoom.scale === 1 && pinchedFrom === null;
+  const whole = zoom.scale === 1;
 
   const fromCentre = (x: number, y: number) => ({
     x: x - stage.width / 2,
@@ -76,20 +78,24 @@ export function ZoomStage({ picture, drawing, ref, onTap, left, right, children 
   const pinch = Gesture.Pinch()
     .withTestId('image-pinch')
     .runOnJS(true)
-    .onStart(() => setPinchedFrom(zoom.scale))
+    .onStart(() => {
+      setPinchedFrom(zoom.scale);
+      setPinched(true);
+    })
     .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, fromCentre(focalX, focalY)))
     .onFinalize(() => setPinchedFrom(null));
   const drag = Gesture.Pan()
     .withTestId('image-drag')
     .runOnJS(true)
     .averageTouches(true)
-    .onChange(({ changeX, changeY, numberOfPointers }) => {
-      if (whole && numberOfPointers === 1) setSwipe((now) => now + changeX);
+    .onBegin(() => setPinched(false))
+    .onChange(({ changeX, changeY }) => {
+      if (whole && !pinched) setSwipe((now) => now + changeX);
       else moveBy(changeX, changeY);
     })
     .onEnd(({ translationX, translationY }, completed) => {
       const across = Math.abs(translationX) > Math.max(swipeDistance, Math.abs(translationY));
-      if (completed && whole && across && swipe !== 0) (translationX > 0 ? left : right)?.();
+      if (completed && whole && !pinched && across) (translationX > 0 ? left : right)?.();
     })
     .onFinalize(() => setSwipe(0));
   const doubleTap = Gesture.Tap()
@@ -111,6 +117,7 @@ export function ZoomStage({ picture, drawing, ref, onTap, left, right, children 
     <GestureDetector gesture={gestures}>
       <View
         ref={view}
+        testID="image-stage"
         collapsable={false}
         style={styles.stage}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -118,6 +125,7 @@ export function ZoomStage({ picture, drawing, ref, onTap, left, right, children 
         }
       >
         <View
+          testID="image-drawn"
           style={{
             width: fit.shown.width * detail,
             height: fit.shown.height * detail,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
@@ -20,6 +20,9 @@ import { usePlayback } from './use-playback';
 import { useStream } from './use-stream';
 import { VideoPlayer } from './VideoPlayer';
 
+// A player that has run dry would go on asking for half a minute.
+const starvedMs = 2000;
+
 export default function MediaViewer({ document, frame }: ViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,6 +35,13 @@ export default function MediaViewer({ document, frame }: ViewerProps) {
   const isVideo = kindOf(stream.mimeType) === 'video';
   const Player = isVideo ? VideoPlayer : SoundPlayer;
   const enlarge = hasPicture ? fullScreen : null;
+
+  const starvedBy = playback.waiting ? stream.cutOff : null;
+  useEffect(() => {
+    if (!starvedBy) return;
+    const patience = setTimeout(frame.fail, starvedMs, starvedBy);
+    return () => clearTimeout(patience);
+  }, [frame, starvedBy]);
 
   useKeys({ f: enlarge?.toggle ?? null });
   useChrome(frame, {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '../../ui/Text';
 import { makeStyles, metrics } from '../../ui/theme';
@@ -70,6 +70,7 @@ export function SeekBar({ position, duration, step, onSeek, onHold }: Props) {
           style={styles.target}
         >
           <View style={styles.track}>
+            <View style={styles.rail} />
             <View style={[styles.played, { width: percent }]}>
               <View style={styles.thumb} />
             </View>
@@ -90,7 +91,13 @@ export function SeekBar({ position, duration, step, onSeek, onHold }: Props) {
 
 const useStyles = makeStyles((palette) => ({
   target: { height: metrics.target, justifyContent: 'center', cursor: 'pointer' },
-  track: { height: 4, borderRadius: 2, backgroundColor: palette.secondary, pointerEvents: 'none' },
+  track: { height: 4, pointerEvents: 'none' },
+  rail: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: 2,
+    opacity: 0.35,
+    backgroundColor: palette.text,
+  },
   played: {
     height: 4,
     alignItems: 'flex-end',

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { hasCode, SatchelError } from '../../../contract/errors';
 import type { Traits } from '../../../contract/parts';
 import { serveMedia } from '../../platform/media-url';
@@ -13,7 +13,8 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
   const [refused, setRefused] = useState(false);
   const [converting, setConverting] = useState(false);
   const [address, setAddress] = useState<{ of: unknown; url: string | null } | null>(null);
-  const lastReadFailure = useRef<unknown>(null);
+  /** Why the last read failed, until one succeeds. */
+  const [cutOff, setCutOff] = useState<unknown>(null);
 
   const load = useCallback(async () => {
     const part = refused ? 'rendition' : await shownPartOf(document);
@@ -29,7 +30,7 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
     const { source, mimeType } = loaded;
     async function read(offset: number, length: number) {
       const bytes = await source.read(offset, length);
-      lastReadFailure.current = null;
+      setCutOff(null);
       return bytes;
     }
     return serveMedia(
@@ -37,16 +38,17 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
       {
         onUrl: (url) => setAddress({ of: loaded, url }),
         onError(error) {
-          lastReadFailure.current = error;
           // Through a short cut in the network a player goes on from its buffer, and asks again.
-          if (!hasCode(error, 'unreachable')) frame.fail(error);
+          if (hasCode(error, 'unreachable', 'not_available_offline'))
+            setCutOff((first: unknown) => first ?? error);
+          else frame.fail(error);
         },
       },
     );
   }, [frame, loaded]);
 
   function onFailure() {
-    if (lastReadFailure.current) frame.fail(lastReadFailure.current);
+    if (cutOff) frame.fail(cutOff);
     else if (loaded?.part === 'content') setRefused(true);
     else frame.fail(unplayable());
   }
@@ -62,6 +64,7 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
     url: address?.of === loaded ? (address?.url ?? null) : null,
     mimeType: loaded?.mimeType ?? document.mimeType,
     preparing: converting && !loaded,
+    cutOff,
     onFailure,
     hidesPicture,
   };

@@ -22,6 +22,7 @@ class FakePlayer {
   currentTime = 0;
   duration = 0;
   rate = 1;
+  codecs: string[] = [];
   allowsExternalPlayback = true;
   error: string | null = null;
 
@@ -56,6 +57,7 @@ class FakePlayer {
         }
         const { format, streams } = JSON.parse(json) as Probe;
         this.duration = Number(format.duration);
+        this.codecs = streams.map((stream) => stream.codec_name);
         const availableVideoTracks = streams
           .filter((stream) => stream.codec_type === 'video')
           .map((stream) => ({ isSupported: !players.lacking.has(stream.codec_name) }));
