@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ListCell } from '../../ui/ListCell';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import type { Chrome, ViewerFrame } from '../types';
@@ -37,6 +38,7 @@ export function TableView({ table: { rows, widths }, frame, chrome, selectable }
       <View role="table" style={{ width }}>
         <FlashList
           data={rows}
+          CellRendererComponent={ListCell}
           extraData={selectable}
           indicatorStyle="white"
           contentContainerStyle={{ paddingBottom: bottom }}

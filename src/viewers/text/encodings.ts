@@ -1,6 +1,3 @@
-import { Buffer } from 'buffer';
-import iconv from 'iconv-lite';
-
 /** By the names that people know from their editors, which iconv-lite takes as they are. */
 export const encodings = [
   'UTF-8',
@@ -31,10 +28,6 @@ const windowsEncodings: Record<string, Encoding> = {
   'zh-Hant': 'Big5',
 };
 
-export function decode(bytes: Uint8Array, encoding: Encoding): string {
-  return iconv.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), encoding);
-}
-
 /** UTF-16 shows in the first two bytes: by its mark, or by the zero half of a Latin letter. */
 export function wideEncodingOf([first, second]: Uint8Array): Encoding | null {
   if ((first === 0xff && second === 0xfe) || (first && second === 0)) return 'UTF-16LE';
@@ -42,10 +35,19 @@ export function wideEncodingOf([first, second]: Uint8Array): Encoding | null {
   return null;
 }
 
+function isMostlyValid(text: string): boolean {
+  if (!text.includes('\ufffd')) return true;
+  const beyondAscii = text.replace(/[\0-\x7f]+/g, '');
+  return beyondAscii.replace(/\ufffd/g, '').length >= beyondAscii.length * 0.8;
+}
+
 /** What is not UTF-8, a stray byte aside, is taken for what Windows saves in the user's language. */
-export function narrowEncodingOf(bytes: Uint8Array, language: string): Encoding {
-  const beyondAscii = decode(bytes, 'UTF-8').replace(/[\0-\x7f]+/g, '');
-  const valid = beyondAscii.replace(/\ufffd/g, '');
-  if (valid.length >= beyondAscii.length * 0.8) return 'UTF-8';
-  return windowsEncodings[language] ?? 'Windows-1252';
+export async function decode(bytes: Uint8Array, known: Encoding | null, language: string) {
+  if (!known || known === 'UTF-8') {
+    const text = new TextDecoder().decode(bytes);
+    if (known || isMostlyValid(text)) return { text, encoding: 'UTF-8' as Encoding };
+  }
+  const encoding = known ?? windowsEncodings[language] ?? 'Windows-1252';
+  const { decodeLegacy } = await import('../code-pages');
+  return { text: decodeLegacy(bytes, encoding), encoding };
 }

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../container/ports';
-import { decode, narrowEncodingOf, wideEncodingOf, type Encoding } from './encodings';
+import { decode, wideEncodingOf, type Encoding } from './encodings';
 
 /** Up to this size a file is one block, so that all of it can be selected and searched. */
 const wholeUpTo = 128 * 1024;
@@ -39,15 +39,15 @@ export async function openText(
   const head = await source.read(0, wholeUpTo);
   const fixed = chosen ?? wideEncodingOf(head);
   // Judged block by block, since a log can be ASCII for megabytes before its first accent.
-  const encodingOf = (bytes: Uint8Array) => fixed ?? narrowEncodingOf(bytes, language);
-  const textOf = (bytes: Uint8Array) => decode(bytes, encodingOf(bytes));
+  const textOf = async (bytes: Uint8Array) => (await decode(bytes, fixed, language)).text;
+  const opening = await decode(head, fixed, language);
   const blockCount = source.size <= wholeUpTo ? 1 : Math.ceil(source.size / blockBytes);
   return {
-    encoding: encodingOf(head),
+    encoding: opening.encoding,
     blockCount,
     whole: async () => textOf(await source.read(0, source.size)),
     async block(index) {
-      if (blockCount === 1) return textOf(head);
+      if (blockCount === 1) return opening.text;
       const bytes = await source.read(index * blockBytes, blockBytes + reach);
       const start = index === 0 ? 0 : firstBoundary(bytes.subarray(0, reach), fixed);
       const end = blockBytes + firstBoundary(bytes.subarray(blockBytes), fixed);
