@@ -143,7 +143,11 @@ export function createContainer(platform: Platform): Container {
     start: () => start(false),
     takeOver: () => start(true),
     stop,
-    retry: () => (state.link ? gate.checkAndOpen({ rethrow: true }) : start(false)),
+    retry() {
+      if (!state.link) return start(false);
+      const needsVerdict = state.awaitingVerdict || records.session.value?.blocked;
+      return needsVerdict ? state.link.check() : gate.inTurn(gate.open);
+    },
     countUnsentUploads: () => countQueued(platform.shelf),
     whileAway: autoLock.whileAway,
     deviceReport: gate.deviceReport,

@@ -1,5 +1,4 @@
 import type { Action } from '../../contract/actions';
-import type { Overview } from '../../contract/browsing';
 import type { FileView, Policy } from '../../contract/model';
 import type { Send } from '../api/client';
 import { contentCalls } from '../api/content-calls';
@@ -10,7 +9,9 @@ import { createBrowsing } from './browsing';
 import { openCatalog } from './catalog/catalog';
 import { createLookup } from './catalog/lookup';
 import { createOutbox } from './catalog/outbox';
+import { createSmartViews } from './catalog/smart-views';
 import { createSync, type SyncOutcome } from './catalog/sync';
+import { watchDeadlines } from './deadlines';
 import { openChoices } from './offline/choices';
 import { createFreshness } from './offline/freshness';
 import { createOffline } from './offline/offline-files';
@@ -22,11 +23,10 @@ import { createRights } from './rights';
 import { whileOpen } from './sealing/fence';
 import { createStore } from './sealing/store';
 import { openSettings } from './settings';
-import { batched, every, ignoreFailure, lazily, pause } from './tasks';
+import { batched, ignoreFailure, lazily, pause } from './tasks';
 import type { Container, Workspace } from './types';
 import { openUploads } from './uploads/queue';
 
-const clockCheckMs = 2000;
 /** Lets the first screen draw before the index is read in full. */
 const firstScreenMs = 150;
 
@@ -93,6 +93,7 @@ export async function openWorkspace({
   const { mayKeep, mayView } = rights;
   const lookup = createLookup(catalog);
   const outbox = createOutbox(catalog, calls);
+  const smartViews = createSmartViews(catalog, outbox, mayView);
   const freshness = createFreshness(catalog.head, clock);
   const cache = lazily(() => openCache(storeOf('cache'), now));
   const sync = createSync({
@@ -156,25 +157,6 @@ export async function openWorkspace({
     },
   });
 
-  let shown: { generation: number; overview: Overview } | null = null;
-  function overview(): Overview {
-    if (shown?.generation !== catalog.generation()) {
-      const all = outbox.overlay(catalog.overview());
-      const live = (files: FileView[]) => files.filter(mayView);
-      shown = {
-        generation: catalog.generation(),
-        overview: {
-          ...all,
-          recent: live(all.recent),
-          favourites: live(all.favourites),
-          shared: live(all.shared),
-          new: live(all.new),
-        },
-      };
-    }
-    return shown.overview;
-  }
-
   function refuse(id: string, action: Action) {
     rights.refuse(id, action);
     events.emit('policy');
@@ -215,7 +197,6 @@ export async function openWorkspace({
     if (overviewChanged) events.emit('overview');
     await (changed ? review() : firstReview());
     offline.downloader.networkReturned();
-    queue.networkReturned();
   }
 
   async function syncAll() {
@@ -223,32 +204,11 @@ export async function openWorkspace({
     await sync.fill();
   }
 
-  /** Time alone ends shares and makes copies stale, so nothing announces it but this. */
-  function watchClock() {
-    const expiries = lookup.perGeneration(() =>
-      [...lookup.looseFiles().values()].flatMap(({ shares }) =>
-        shares.flatMap(({ expiresAt }) => (expiresAt ? Date.parse(expiresAt) : [])),
-      ),
-    );
-    let checkedAt = now();
-    let staleness = '';
-    every(
-      clockCheckMs,
-      () => {
-        const [from, to] = [checkedAt, (checkedAt = now())];
-        if (expiries().some((at) => from < at !== to < at)) {
-          shown = null;
-          events.emit('overview');
-          events.emit('index', []);
-          review().catch(ignoreFailure);
-        }
-        const warning = offline.files.staleWarning();
-        const next = `${freshness.indexIsStale()} ${warning && freshness.isPast(warning.staleAt)}`;
-        if (next !== staleness) offline.changed();
-        staleness = next;
-      },
-      lifetime,
-    );
+  function onShareExpiry() {
+    smartViews.forget();
+    events.emit('overview');
+    events.emit('index', []);
+    review().catch(ignoreFailure);
   }
 
   return {
@@ -260,7 +220,7 @@ export async function openWorkspace({
     thumbnail: reader.thumbnail,
     policy,
     now,
-    overview,
+    overview: smartViews.overview,
     settings,
     clearCache,
     review,
@@ -292,10 +252,22 @@ export async function openWorkspace({
         queue.networkReturned();
       });
       lifetime.addEventListener('abort', stop);
-      watchClock();
+      const { staleWarning } = offline.files;
+      watchDeadlines({
+        lookup,
+        freshness,
+        staleWarning,
+        lifetime,
+        now,
+        onShareExpiry,
+        onStaleness: offline.changed,
+      });
       queue.run();
       syncAll().catch(ignoreFailure);
-      pause(firstScreenMs, lifetime).then(firstReview).then(catalog.removeOrphans).catch(ignoreFailure);
+      pause(firstScreenMs, lifetime)
+        .then(firstReview)
+        .then(catalog.removeOrphans)
+        .catch(ignoreFailure);
     },
   };
 }

@@ -1,21 +1,21 @@
 import { Mutex } from 'async-mutex';
 import { EventEmitter } from 'eventemitter3';
 import type { DeviceReport } from '../../../contract/devices';
-import { SatchelError, codeOf, hasCode, type ErrorCode } from '../../../contract/errors';
+import { SatchelError, codeOf, hasCode } from '../../../contract/errors';
 import type { Policy } from '../../../contract/model';
 import { createClient } from '../../api/client';
 import type { Platform } from '../ports';
 import { fenceShelf } from '../sealing/fence';
 import { ignoreFailure } from '../tasks';
-import type { ContainerEvents, SignOutCause, Status } from '../types';
-import { openWorkspace, type OpenWorkspace } from '../workspace';
-import { accessOf } from './access-state';
+import type { ContainerEvents, SignOutCause } from '../types';
+import { openWorkspace } from '../workspace';
 import { createClock } from './clock';
 import { eraseContainer, eraseContent } from './erase';
 import { createFarewells } from './farewells';
-import { createKeys, type Released } from './keys';
+import { createKeys } from './keys';
 import { createRecords, type Session } from './records';
 import { linkSession, type SessionLink } from './session-link';
+import { newRunState, statusOf } from './status';
 
 export type Gate = ReturnType<typeof createGate>;
 
@@ -27,21 +27,7 @@ export function createGate(platform: Platform) {
   const keys = createKeys(platform, records.keyring);
   const turns = new Mutex();
 
-  const state = {
-    started: false,
-    tenant: true,
-    online: true,
-    presetServer: null as string | null,
-    biometricsAvailable: false,
-    signInError: null as ErrorCode | null,
-    failure: null as ErrorCode | null,
-    passcodeWanted: false,
-    /** Between a sign-in and its first compliance check. */
-    awaitingVerdict: false,
-    released: null as Released | null,
-    link: null as SessionLink | null,
-    workspace: null as OpenWorkspace | null,
-  };
+  const state = newRunState();
   let life = new AbortController();
   let fence: ReturnType<typeof fenceShelf> | null = null;
   let drained: Promise<unknown> = Promise.resolve();
@@ -55,33 +41,7 @@ export function createGate(platform: Platform) {
   });
   const farewells = createFarewells(send, records);
 
-  function describe(): Status {
-    const installation = records.installation.value;
-    const session = records.session.value;
-    const keyring = records.keyring.value;
-    const passcodeSet = keyring?.passcode !== undefined;
-    return {
-      access: accessOf({
-        ...state,
-        organisationChosen: Boolean(installation?.organisation),
-        serverPreset: state.presetServer !== null,
-        session: !session || !keyring ? 'none' : session.ended ? 'ended' : 'live',
-        signOutCause: installation?.signOutCause ?? null,
-        blocked: (keyring && session?.blocked) ?? null,
-        passcodeSet,
-        attemptsLeft: keys.attemptsLeft(),
-        workspaceOpen: state.workspace !== null,
-      }),
-      server: installation?.server ?? state.presetServer,
-      organisation: installation?.organisation ?? null,
-      online: state.online,
-      signInError: state.signInError,
-      passcodeSet,
-      biometrics: !state.biometricsAvailable ? 'unavailable' : keyring?.biometric ? 'on' : 'off',
-      autoLockSeconds: keyring?.autoLockSeconds ?? 0,
-    };
-  }
-
+  const describe = () => statusOf(state, records, keys.attemptsLeft());
   let status = describe();
   function publish() {
     const next = describe();
@@ -93,6 +53,7 @@ export function createGate(platform: Platform) {
   function setOnline(online: boolean) {
     if (state.online === online) return;
     state.online = online;
+    if (!online) state.link?.probe();
     // Only this field: a move under way publishes the rest when it is whole.
     status = { ...status, online };
     events.emit('status');
@@ -144,15 +105,8 @@ export function createGate(platform: Platform) {
     const { link } = state;
     const session = records.session.value;
     state.failure = null;
-    if (
-      !link ||
-      !session ||
-      session.ended ||
-      session.blocked ||
-      state.workspace ||
-      state.passcodeWanted
-    )
-      return;
+    if (!link || !session || session.ended || session.blocked) return;
+    if (state.workspace || state.passcodeWanted) return;
     if (!state.released && records.keyring.value?.passcode) return;
     const { signal } = (life = new AbortController());
     try {
@@ -237,6 +191,7 @@ export function createGate(platform: Platform) {
         clock,
         record: records.session,
         report: deviceReport,
+        online: () => state.online,
         refreshProof: () => state.released?.refreshProof,
         verdicts: {
           blocked: (reason) => verdict(() => block(reason)),
@@ -262,20 +217,7 @@ export function createGate(platform: Platform) {
     return (state.link = link);
   }
 
-  /** For a sign-in and for Retry. A check that cannot be made leaves its cause in the status. */
-  async function checkAndOpen({ rethrow = false } = {}) {
-    try {
-      await state.link?.check();
-    } catch (error) {
-      await inTurn(async () => {
-        if (state.link && !records.session.value?.blocked) state.failure = codeOf(error);
-      });
-      if (rethrow) throw error;
-    }
-  }
-
   return {
-    checkAndOpen,
     platform,
     events,
     records,

@@ -3,13 +3,14 @@ import { codeOf } from '../../../contract/errors';
 import { complianceReasons } from '../../../contract/protocol';
 import { deviceCalls } from '../../api/access-calls';
 import { scoped, type Send } from '../../api/client';
-import { coalesced, ignoreFailure } from '../tasks';
+import { batched, coalesced, ignoreFailure } from '../tasks';
 import type { Clock } from './clock';
 import { keepListening } from './push';
 import type { Session, StoredRecord } from './records';
 import { createTokens } from './tokens';
 
 const recheckAfterMs = 15 * 60_000;
+const probeAfterMs = 3000;
 const reportAfterMs = 24 * 60 * 60_000;
 
 export interface Verdicts {
@@ -25,6 +26,7 @@ interface Needs {
   clock: Clock;
   record: StoredRecord<Session>;
   report(): Promise<DeviceReport>;
+  online(): boolean;
   refreshProof(): string | undefined;
   verdicts: Verdicts;
 }
@@ -91,6 +93,8 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
         life.signal,
       );
     },
+    /** One call can fail while the stream lives on, and only a new reply says "online" again. */
+    probe: batched(() => needs.online() || stream?.reconnect(), probeAfterMs, life.signal),
     /** Calls with the bearer token, which end with `lifetime`. */
     asUser: (lifetime: AbortSignal) =>
       scoped(needs.send, { ...shared, lifetime, bearer: tokens }, onFailure),

@@ -68,7 +68,11 @@ export function signInMoves(gate: Gate) {
         throw error;
       }),
     );
-    await gate.checkAndOpen();
+    await link.check().catch((error: unknown) =>
+      gate.inTurn(async () => {
+        if (state.awaitingVerdict) state.failure = codeOf(error);
+      }),
+    );
     link.listen();
     gate.farewells.deliver().catch(ignoreFailure);
   }

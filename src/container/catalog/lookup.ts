@@ -51,6 +51,17 @@ export function createLookup(catalog: Catalog) {
     return itemsById.get(held)?.get(id);
   }
 
+  const views = new WeakMap<HeldFolder, FileView[]>();
+  /** The files of a loaded folder, in no order and without their shares. */
+  function viewsIn(held: HeldFolder) {
+    if (!views.has(held))
+      views.set(
+        held,
+        catalog.shards.filesIn(held.shards).map(({ item }) => viewIn(held.folder, item)),
+      );
+    return views.get(held)!;
+  }
+
   const view = (folder: Folder, item: FileItem) =>
     viewIn(folder, item, looseFiles().get(item.id)?.shares);
 
@@ -82,6 +93,7 @@ export function createLookup(catalog: Catalog) {
     looseFiles,
     knownFolders,
     view,
+    viewsIn,
     loadedFile,
     ancestors,
 

@@ -1,6 +1,6 @@
 import type { FileView } from '../../../contract/model';
 import { passingRefusals } from '../../../contract/parts';
-import { viewIn, type Catalog } from '../catalog/catalog';
+import type { Catalog } from '../catalog/catalog';
 import type { Lookup } from '../catalog/lookup';
 import type { Choices } from './choices';
 import type { Copies, Copy } from './copies';
@@ -23,15 +23,14 @@ export function wantedFiles({ catalog, lookup, choices, mayKeep }: Needs): Map<s
   const wanted = new Map<string, FileView>();
   for (const id of lookup.tree(choices.pinned('folder'))) {
     const held = catalog.folders.get(id);
-    if (!held) continue;
-    for (const { item } of catalog.shards.filesIn(held.shards))
-      wanted.set(item.id, viewIn(held.folder, item));
+    const files = held ? lookup.viewsIn(held) : [];
+    // All the files of a folder are held by the same grant.
+    if (files[0] && mayKeep(files[0])) for (const file of files) wanted.set(file.id, file);
   }
   for (const id of choices.pinned('file')) {
-    const file = lookup.looseFiles().get(id) ?? wanted.get(id);
-    if (file) wanted.set(id, file);
+    const file = lookup.looseFiles().get(id);
+    if (file && mayKeep(file)) wanted.set(id, file);
   }
-  for (const [id, file] of wanted) if (!mayKeep(file)) wanted.delete(id);
   return wanted;
 }
 

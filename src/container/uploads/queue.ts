@@ -216,7 +216,7 @@ export async function openUploads(needs: Needs) {
     run,
     idle: () => underWay,
     bytes: () => [...queue.values()].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-    /** The backend has answered, so there is no point in waiting out a delay meant for its absence. */
+    /** The network has changed, so there is no point in waiting out a delay meant for the last one. */
     networkReturned() {
       for (const { id, error } of queue.values()) if (error === 'unreachable') notBefore.delete(id);
       run();
