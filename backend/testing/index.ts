@@ -11,6 +11,7 @@ import { issueScriptToken } from '../sign-in/sessions';
 import { clientOf } from './client';
 
 export { clientOf, creationHeaders, tusHeaders, type Client } from './client';
+export { addBareFiles } from './many-files';
 export { authorizeUrl, obtainCode, signIn, submitSignIn } from './sign-in';
 
 export interface BackendOptions extends ServerOptions {

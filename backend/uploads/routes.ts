@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { SatchelError } from '../../contract/errors';
 import { headers } from '../../contract/protocol';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
@@ -50,6 +51,9 @@ export function uploadRoutes(api: Api, context: Context) {
     { schema: { summary: 'Upload a file or a new version, by tus 1.0', headers: creationHeaders } },
     async (request, reply) => {
       const { 'upload-metadata': metadata, 'upload-length': length } = request.headers;
+      if (Number(request.headers['content-length']) > Number(length)) {
+        throw new SatchelError('request_too_large', 'The body is longer than Upload-Length.');
+      }
       const { id } = await openUpload(context, request.caller, metadata, Number(length));
       return serve(request, reply, id);
     },
@@ -59,6 +63,7 @@ export function uploadRoutes(api: Api, context: Context) {
     api.route({
       method,
       url: `${uploadPath}/:id`,
+      config: { swagger: { exposeHeadRoute: true } },
       schema: { summary, params: idParams },
       async handler(request, reply) {
         const { id, userId } = await requireUpload(context.db, request.params.id);

@@ -1,6 +1,7 @@
 import { DataStore, Server, Upload } from '@tus/server';
 import type { FastifyRequest } from 'fastify';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
 import { SatchelError, type ServerErrorCode } from '../../contract/errors';
 import type { Context } from '../context';
 import { abandonUpload, requireUpload } from './lifecycle';
@@ -72,13 +73,16 @@ export function createTus(context: Context) {
   });
 
   return async function handle({ method, headers, raw }: FastifyRequest, uploadId: string) {
+    const chunks = raw.iterator({ destroyOnReturn: false });
     const hasBody = method === 'POST' || method === 'PATCH';
     const request = new Request(`http://satchel${uploadPath}/${uploadId}`, {
       method,
       headers: headers as Record<string, string>,
-      ...(hasBody && { body: Readable.toWeb(raw) as ReadableStream, duplex: 'half' }),
+      ...(hasBody && { body: ReadableStream.from(chunks) as BodyInit, duplex: 'half' }),
     });
     const response = await server.handleWeb(request);
+    // A client that is still sending hears a refusal only if the rest of its body is read.
+    void chunks.return?.().then(() => raw.resume());
     if (failures.has(request)) throw failures.get(request);
     if (!response.ok) {
       const code = codeByStatus[response.status] ?? 'invalid_request';
