@@ -7,7 +7,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 /** What ffmpeg writes, given these arguments, to a file with this extension. */
-export async function madeByFfmpeg(extension: string, args: string): Promise<Buffer> {
+async function madeByFfmpeg(extension: string, args: string): Promise<Buffer> {
   const folder = await mkdtemp(path.join(tmpdir(), 'satchel-media-'));
   const file = path.join(folder, `made.${extension}`);
   try {
@@ -25,6 +25,13 @@ export const h264 = '-c:v libx264 -preset ultrafast -g 10';
 
 export const madeVideo = (extension: string, seconds: number, codecs = h264) =>
   madeByFfmpeg(extension, `${pattern('320x180')} ${tone} -t ${seconds} ${codecs}`);
+
+/** Ten minutes, padded to about 60 MB, with its index at the end. It costs little to encode. */
+export function madeLongVideo(title = 'Long') {
+  const padded = '-b:v 800k -maxrate 800k -bufsize 1600k -x264-params nal-hrd=cbr';
+  const source = '-f lavfi -i testsrc2=s=160x90:r=2 -t 600';
+  return madeByFfmpeg('mp4', `${source} ${h264} ${padded} -metadata title=${title}`);
+}
 
 export const madeSound = (extension: string, seconds: number, codec = '') =>
   madeByFfmpeg(extension, `${tone} -t ${seconds} ${codec}`);

@@ -1,5 +1,5 @@
-import { h264, madeByFfmpeg, madeSound, madeVideo } from '../../testing/made-media';
-import { button, openPath, unlock, untilInstalled } from '../support/app';
+import { madeLongVideo, madeSound, madeVideo } from '../../testing/made-media';
+import { button, goOffline, goOnline, openPath, unlock, untilInstalled } from '../support/app';
 import { findPlaintext, newMarker } from '../support/plaintext-scan';
 import { expect, failure, test } from './support/my-files';
 import { goBack, status } from './support/viewer';
@@ -8,10 +8,6 @@ const player = (page) => page.getByTestId('viewer-media').locator('video');
 const read = (page, property) => player(page).evaluate((video, key) => video[key], property);
 const playsPast = (page, seconds) =>
   expect.poll(() => read(page, 'currentTime')).toBeGreaterThan(seconds);
-
-/** Ten minutes and about 60 MB, with its index at the end. */
-const longFilm = () =>
-  madeByFfmpeg('mp4', `-f lavfi -i nullsrc=s=32x32:r=1,geq=random(1)*255,scale=320:180:flags=neighbor,noise=alls=100:allf=t -t 600 ${h264} -qp 10 -pix_fmt yuv420p`); // prettier-ignore
 
 for (const place of ['show', 'showOffline'] as const) {
   test(`each format plays, itself or as a rendition (${place})`, async ({
@@ -44,7 +40,7 @@ for (const place of ['show', 'showOffline'] as const) {
 }
 
 test('a long video seeks without being read whole, and resumes', async ({ page, show }) => {
-  const film = await longFilm();
+  const film = await madeLongVideo();
   await show({ 'long.mp4': film });
   let fetched = 0;
   page.on('response', (reply) => {
@@ -67,7 +63,7 @@ test('a long video seeks without being read whole, and resumes', async ({ page, 
 });
 
 test('keys and buttons work, and the controls fade only during play', async ({ page, show }) => {
-  await show({ 'a.mp4': madeVideo('mp4', 200) });
+  await show({ 'a.mp4': madeLongVideo() });
   await openPath(page, 'a.mp4');
   const controls = page.getByTestId('media-controls');
   await expect(controls).toHaveCSS('opacity', '0');
@@ -89,7 +85,7 @@ test('keys and buttons work, and the controls fade only during play', async ({ p
 test('the browser offers no way to take the video out', async ({ page, device, show }) => {
   const marker = newMarker();
   await page.setViewportSize({ width: 1280, height: 800 });
-  await show({ 'a.mp4': madeVideo('mp4', 200, `${h264} -metadata title=${marker}`) });
+  await show({ 'a.mp4': madeLongVideo(marker) });
   await openPath(page, 'a.mp4');
   await playsPast(page, 0);
   await page.keyboard.press('k');
@@ -122,7 +118,7 @@ test('the browser offers no way to take the video out', async ({ page, device, s
 });
 
 test('it plays after a hard reload, and after the worker is stopped', async ({ page, show }) => {
-  await show({ 'long.mp4': longFilm() });
+  await show({ 'long.mp4': madeLongVideo() });
   await untilInstalled(page);
   const session = await page.context().newCDPSession(page);
   await Promise.all([
@@ -137,6 +133,21 @@ test('it plays after a hard reload, and after the worker is stopped', async ({ p
   await session.send('ServiceWorker.stopAllWorkers');
   await player(page).evaluate((video) => (video.currentTime = 400));
   await playsPast(page, 400.5);
+});
+
+test('with the server gone it says so, and goes on once it is back', async ({
+  page,
+  backend,
+  show,
+}) => {
+  await show({ 'long.mp4': madeLongVideo() });
+  await openPath(page, 'long.mp4');
+  await playsPast(page, 0);
+  await goOffline(page, backend);
+  await player(page).evaluate((video) => (video.currentTime = 400));
+  await expect(failure(page)).toContainText('not available offline');
+  await goOnline(page, backend);
+  await playsPast(page, 400);
 });
 
 test('a file that cannot be played says why', async ({ page, show }) => {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { folderRows, type ZipFolder } from '../../../contract/archive/folder-tree';
 import { dotted } from '../../lib/format';
 import { EmptyList } from '../../ui/EmptyList';
+import { ListCell } from '../../ui/ListCell';
 import { Text } from '../../ui/Text';
 import { metrics } from '../../ui/theme';
 import { PasswordPrompt } from '../parts/PasswordPrompt';
@@ -65,6 +66,7 @@ export default function ArchiveViewer({ document, frame }: ViewerProps) {
         <FlashList
           key={place}
           data={rows}
+          CellRendererComponent={ListCell}
           extraData={extraction}
           getItemType={(row) => ('index' in row ? 'file' : 'folder')}
           contentContainerStyle={{ paddingBottom: bottom + metrics.gutter }}

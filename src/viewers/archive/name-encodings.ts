@@ -36,6 +36,6 @@ export const usualEncoding = (language: string): NameEncoding => byLanguage[lang
 /** No TextDecoder knows the DOS code pages, and Hermes's knows only UTF-8. */
 export async function nameDecoder(encoding: NameEncoding): Promise<DecodeName | undefined> {
   if (encoding === 'utf-8') return undefined;
-  const { decodeLegacy } = await import('./legacy-names');
+  const { decodeLegacy } = await import('../code-pages');
   return (bytes) => decodeLegacy(bytes, encoding);
 }
