@@ -66,7 +66,7 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   viewRoutes,
   searchRoutes,
   changeRoutes,
-  registerPreviews,
+  (api, context) => registerPreviews(api, context),
 ];
 
 export async function createServer(context: Context, options: ServerOptions = {}): Promise<Api> {
