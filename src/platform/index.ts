@@ -1,4 +1,5 @@
 import './globals';
+import './fast-text';
 import type { Platform } from '../container/ports';
 import { biometrics } from './biometrics';
 import { cryptography } from './cryptography';

@@ -17,6 +17,12 @@ export const { createCipheriv, createDecipheriv, createHash, randomFillSync } = 
 export const hkdfSync = (...args: Parameters<typeof crypto.hkdfSync>) =>
   Buffer.from(crypto.hkdfSync(...args));
 
+/** Makes no promise for damaged text, so here it drops what it cannot read. */
+export const bufferToString = (buffer: ArrayBuffer, encoding: 'utf8', start: number, end: number) =>
+  Buffer.from(buffer)
+    .toString(encoding, start, end)
+    .replace(/\ufffd+$/, '');
+
 export function argon2(
   algorithm: string,
   { message, nonce, memory, passes, parallelism, tagLength }: Argon2Parameters,
