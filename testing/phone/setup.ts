@@ -1,6 +1,5 @@
 // Each fake follows its library's Swift and Kotlin. Where the path is inside a package, only the
 // native side is faked and the library's own JavaScript runs.
-/* eslint-disable @typescript-eslint/no-require-imports */
 import fs from 'node:fs';
 import { runInThisContext } from 'node:vm';
 import 'react-native-gesture-handler/jestSetup';
@@ -38,7 +37,10 @@ jest.mock('expo-task-manager', () => require('./modules/background-tasks'));
 jest.mock('expo-video', () => require('./modules/players').expoVideo);
 jest.mock('expo-web-browser', () => require('./modules/web-browser'));
 jest.mock('react-native-blob-util', () => require('./modules/system').blobUtil);
-jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () => require('./modules/pdf'));
+jest.mock(
+  'react-native-pdf/fabric/RNPDFPdfNativeComponent',
+  () => require('./modules/pdf').nativePdf,
+);
 jest.mock('react-native-quick-base64', () => require('base64-js'));
 jest.mock('react-native-quick-crypto', () => require('./modules/quick-crypto'));
 jest.mock('react-native-tcp-socket', () => {
@@ -56,9 +58,23 @@ const wallClock = Date.now;
 Date.now = () => wallClock() + phone.clockOffsetMs;
 performance.now = () => process.uptime() * 1000 + phone.elapsedOffsetMs;
 
+// A killed app cannot finish stopping, and its timers would keep Jest from exiting.
+const timers = new Set<NodeJS.Timeout>();
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const start = new Proxy(globalThis[name], {
+    apply(original, self, args) {
+      const timer = Reflect.apply(original, self, args);
+      timers.add(timer);
+      return timer;
+    },
+  });
+  Object.assign(globalThis, { [name]: start });
+}
+
 phone.reset();
 beforeEach(() => phone.reset());
 afterAll(() => {
+  timers.forEach((timer) => timer.unref());
   phone.events.emit('cut');
   fs.rmSync(phone.root, { recursive: true, force: true });
 });

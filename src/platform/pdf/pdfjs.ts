@@ -10,6 +10,8 @@ export type PdfComponents = typeof Components;
 export const pdfjsAsset = (path: string) => new URL(`/pdfjs/${path}`, location.href).href;
 
 const rangeBytes = 256 * 1024;
+/** The start and the end of a file cost two sealed segments in any case. */
+const wholeUpTo = 3 * 1024 * 1024;
 
 export async function loadCore(): Promise<PdfCore> {
   const core: PdfCore = await import(/* @metro-ignore */ pdfjsAsset('pdf.min.mjs'));
@@ -56,20 +58,48 @@ interface Opening {
   onReadError(error: unknown): void;
 }
 
-/** Reads only the ranges that pdf.js asks for. Scripts in the file never run. */
-export async function openPdf({ source, password, signal, onReadError }: Opening) {
-  const core = await loadCore();
-  signal.throwIfAborted();
+/** A large file is read only in the ranges that pdf.js asks for. */
+async function feed(core: PdfCore, { source, signal, onReadError }: Opening) {
+  // Copies, because pdf.js moves each buffer to its worker.
+  const read = async (begin: number, end: number) =>
+    (await source.read(begin, end - begin)).slice();
+  if (source.size <= wholeUpTo) return { data: await read(0, source.size) };
   const range = new core.PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {
-    source.read(begin, end - begin).then(
-      // A copy, because pdf.js moves the buffer to its worker.
-      (bytes) => signal.aborted || range.onDataRange(begin, bytes.slice()),
+    read(begin, end).then(
+      (bytes) => signal.aborted || range.onDataRange(begin, bytes),
       (error: unknown) => signal.aborted || onReadError(error),
     );
   };
-  const task = core.getDocument({
-    range,
+  return { range };
+}
+
+/** A worker serves one file, so that its plaintext goes with it. The next one is started ahead. */
+let spareWorker: Core.PDFWorker | undefined;
+
+function takeWorker(core: PdfCore, signal: AbortSignal): Core.PDFWorker {
+  const start = () => core.PDFWorker.create({ verbosity: core.VerbosityLevel.ERRORS });
+  const worker = spareWorker ?? start();
+  spareWorker = undefined;
+  signal.addEventListener('abort', () => (spareWorker ??= start()));
+  return worker;
+}
+
+/** Scripts in the file never run. */
+export async function openPdf(opening: Opening) {
+  const { password, signal } = opening;
+  const core = await loadCore();
+  signal.throwIfAborted();
+  const worker = takeWorker(core, signal);
+  let task: Core.PDFDocumentLoadingTask | undefined;
+  signal.addEventListener('abort', () => {
+    void Promise.resolve(task?.destroy()).finally(() => worker.destroy());
+  });
+  const bytes = await feed(core, opening);
+  signal.throwIfAborted();
+  task = core.getDocument({
+    ...bytes,
+    worker,
     password,
     rangeChunkSize: rangeBytes,
     disableAutoFetch: true,
@@ -80,7 +110,6 @@ export async function openPdf({ source, password, signal, onReadError }: Opening
     standardFontDataUrl: pdfjsAsset('standard_fonts/'),
     wasmUrl: pdfjsAsset('wasm/'),
   });
-  signal.addEventListener('abort', () => void task.destroy());
   try {
     return await task.promise;
   } catch (cause) {

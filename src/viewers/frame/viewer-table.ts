@@ -7,14 +7,16 @@ import type { ViewedDocument, ViewerProps } from '../types';
 type Load = () => Promise<{ default: ComponentType<ViewerProps> }>;
 
 const pages: Load = () => import('../pdf/PdfViewer');
-const player: Load = () => import('../media/MediaViewer');
+const gestured = () => import('../gesture-viewers');
+const picture: Load = async () => ({ default: (await gestured()).ImageViewer });
+const player: Load = async () => ({ default: (await gestured()).MediaViewer });
 
 const viewers: Record<FileKind, Load> = {
   pdf: pages,
   document: pages,
   spreadsheet: pages,
   presentation: pages,
-  image: () => import('../image/ImageViewer'),
+  image: picture,
   audio: player,
   video: player,
   archive: () => import('../archive/ArchiveViewer'),
@@ -28,6 +30,7 @@ export async function loadViewer(document: ViewedDocument) {
   // A scan of several pages is read like a document.
   const paged = kind === 'image' && (await shownPartOf(document)) === 'preview.pdf';
   return (paged ? pages : viewers[kind])().catch((cause: unknown) => {
-    throw new SatchelError('unreachable', 'The viewer could not be loaded.', { cause });
+    const notFetched = cause instanceof Error && cause.name === 'AsyncRequireError';
+    throw notFetched ? new SatchelError('unreachable', cause.message, { cause }) : cause;
   });
 }

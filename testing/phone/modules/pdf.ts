@@ -49,9 +49,7 @@ async function messagesFor({ path, page, password }: Props): Promise<string[]> {
   }
 }
 
-export const Commands = { setNativePage: (view: NativeView, page: number) => view.setPage(page) };
-
-export default function NativePdf({ ref, ...props }: Props) {
+function NativePdf({ ref, ...props }: Props) {
   const send = (message: string) => props.onChange({ nativeEvent: { message } });
   useImperativeHandle(ref, () => ({ setPage: (page) => send(`pageChanged|${page}|0`) }));
   const load = useEffectEvent(() => messagesFor({ ref, ...props }));
@@ -64,3 +62,9 @@ export default function NativePdf({ ref, ...props }: Props) {
   }, [props.path]);
   return createElement(View, { ...props, testID: 'native-pdf' });
 }
+
+export const nativePdf = {
+  __esModule: true,
+  default: NativePdf,
+  Commands: { setNativePage: (view: NativeView, page: number) => view.setPage(page) },
+};

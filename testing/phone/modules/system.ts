@@ -27,6 +27,8 @@ export const management = asDefault({
 });
 
 export const blobUtil = asDefault({
+  // react-native-pdf clears a cache file of its own, which it never wrote for a local path.
+  fs: { dirs: { CacheDir: 'cache' }, unlink: async () => {} },
   ios: {
     excludeFromBackupKey: nativeCall((path: string) => hardware.excludedFromBackup.push(path)),
   },
