@@ -8,7 +8,7 @@ test('the scan finds a marker in each kind of storage and encoding', async ({ de
     cache: newMarker(),
     file: newMarker(),
   };
-  await page.goto('/health');
+  await page.goto('/manifest.webmanifest');
   await page.evaluate(async ({ local, database, cache, file }) => {
     localStorage.setItem('planted', btoa(`x${local}y`));
     await (await caches.open('planted')).put('/planted', new Response(cache));
@@ -49,7 +49,7 @@ test('the guard notes an uncaught error and a request to another origin', async 
   page,
 }) => {
   // The same server under another name is another origin.
-  await page.goto(`http://localhost:${backend.port}/health`);
+  await page.goto(`http://localhost:${backend.port}/manifest.webmanifest`);
   await page.evaluate(() => void setTimeout(() => reportError(new Error('planted'))));
 
   await expect.poll(() => device.problems.join()).toMatch(/another origin.*Uncaught: .*planted/s);
