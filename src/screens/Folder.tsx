@@ -107,6 +107,7 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
         <EntryList
           listing={search.active ? searchListing(search) : listing}
           header={header}
+          above={contents ? [...contents.path, contents.folder] : []}
           task={task}
           onTask={setTask}
         >

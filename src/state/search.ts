@@ -11,6 +11,8 @@ export interface Filters {
   repositoryId?: string;
 }
 
+export const searchable = (typed: string) => [...typed.trim()].length >= minQueryLength;
+
 const nothing: SearchPage = { files: [], next: null, local: false };
 
 /** Searches as the user types, and again when files change or the network comes or goes. */
@@ -22,7 +24,7 @@ export function useSearch(typed: string, { kind, repositoryId }: Filters, folder
   const { online } = useStatus();
   const fetchPage = useCallback(
     async (cursor: string | undefined, signal: AbortSignal) =>
-      q.length < minQueryLength
+      !searchable(q)
         ? nothing
         : workspace.search({ q, kind, repositoryId, folderId, cursor }, signal),
     [workspace, q, kind, repositoryId, folderId],
@@ -33,7 +35,7 @@ export function useSearch(typed: string, { kind, repositoryId }: Filters, folder
     ...paging,
     query,
     files,
-    active: query.length >= minQueryLength,
+    active: searchable(query),
     answeredQuery: q,
     answered: current && q === query,
     local: pages?.[0]?.local ?? false,

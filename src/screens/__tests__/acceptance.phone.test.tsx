@@ -93,7 +93,9 @@ test('acceptance check 6: a copy past its days is stale and does not open offlin
   await app.unlock();
   await app.press('Offline', 'tab');
   await app.press(rowOf('Safety notes.txt', 'Stale, reconnect to refresh'));
-  await app.sees('This copy is stale, reconnect to refresh.');
+  await app.waitFor(() =>
+    app.within(app.screen.getByTestId('viewer')).getByText('Stale, reconnect to refresh'),
+  );
   expect(app.screen.queryByText(/Wear a helmet/)).toBeNull();
 });
 

@@ -54,6 +54,7 @@ test('files are uploaded, renamed, tagged, moved, deleted and restored', async (
   await app.losesSightOf('Create');
   await app.press('Actions for the selection');
   await app.press('Move');
+  await app.sees(/^Already in this folder/);
   await app.press('Archive');
   await app.sees('No subfolders.');
   await app.press('Move here');

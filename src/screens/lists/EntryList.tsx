@@ -2,6 +2,7 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { Folder } from '../../../contract/model';
 import type { PendingUpload } from '../../container/types';
 import { haptics } from '../../platform/haptics';
 import { isFile, type Entry } from '../../state/entries';
@@ -41,12 +42,14 @@ interface Props {
   header: ReactNode;
   /** Between the header and the rows. */
   children: ReactNode;
+  /** The folder that the page shows, and those above it. */
+  above?: Folder[];
   task: Task | null;
   onTask(task: Task | null): void;
 }
 
 /** A page of files and folders, with all that can be done to them. */
-export function EntryList({ listing, header, children, task, onTask }: Props) {
+export function EntryList({ listing, header, children, above, task, onTask }: Props) {
   const { entries, uploads, located = false } = listing;
   const go = useGo();
   const { shown, viewedId, offerSiblings } = usePlace();
@@ -54,7 +57,7 @@ export function EntryList({ listing, header, children, task, onTask }: Props) {
   const [cardHeight, setCardHeight] = useState(0);
   const list = useRef<FlashListRef<Row>>(null);
   const { ids, selected, active: selecting, commands: selection } = useSelection(entries);
-  const commands = useEntryCommands(onTask, selection.clear);
+  const commands = useEntryCommands(onTask, selection.clear, above);
   const rows: Row[] = useMemo(
     () => (uploads?.length ? [...uploads, ...entries] : entries),
     [uploads, entries],

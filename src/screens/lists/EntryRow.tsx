@@ -59,9 +59,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
   return (
     <ListRow
       accessibilityState={{ selected }}
-      aria-label={[name, facts, starred && t('actions.favourite'), status]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[name, facts, starred && t('facts.favourite'), status].filter(Boolean).join(', ')}
       tile={<EntryTile entry={entry} badge={badge} />}
       name={name}
       detail={unsettled ? (status ?? facts) : facts}

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import { minQueryLength } from '../../../contract/text-keys';
-import type { Filters } from '../../state/search';
+import { searchable, type Filters } from '../../state/search';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
@@ -31,7 +30,6 @@ export function SearchStrip(props: Props) {
   const field = useRef<TextInput>(null);
   const [filtering, setFiltering] = useState<{ anchor?: Anchor } | null>(null);
   const clear = useCallback(() => onType(''), [onType]);
-  const { length } = typed.trim();
   useBackDismisses(shown && typed !== '' && clear);
 
   useEffect(() => {
@@ -60,7 +58,7 @@ export function SearchStrip(props: Props) {
         )}
         {children}
       </View>
-      {length > 0 && length < minQueryLength && (
+      {typed.trim() !== '' && !searchable(typed) && (
         <Text variant="caption" tone="secondary" aria-live="polite">
           {t('search.tooShort')}
         </Text>

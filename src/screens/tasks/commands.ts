@@ -1,3 +1,5 @@
+import type { Action } from '../../../contract/actions';
+import type { Folder } from '../../../contract/model';
 import { useChanges } from '../../state/changes';
 import { useRevision } from '../../state/container';
 import { isFile, itemOf, parentOf, type Entry } from '../../state/entries';
@@ -24,8 +26,15 @@ export const commandIcons = {
 
 export type CommandName = keyof typeof commandIcons;
 
-/** What may be done to files and folders, for the menu and the keyboard alike. */
-export function useEntryCommands(onTask: (task: Task | null) => void, onDone: () => void) {
+/**
+ * What may be done to files and folders, for the menu and the keyboard alike. `above` are
+ * the folders known to hold them.
+ */
+export function useEntryCommands(
+  onTask: (task: Task | null) => void,
+  onDone: () => void,
+  above: Folder[] = [],
+) {
   const workspace = useWorkspace();
   const go = useGo();
   const marking = useMarking();
@@ -39,10 +48,14 @@ export function useEntryCommands(onTask: (task: Task | null) => void, onDone: ()
     if (!first) return {};
     const only = entries.length === 1 && first;
     const file = only && isFile(only) && only;
-    const may = (action: 'offline' | 'edit' | 'rename' | 'move' | 'delete') =>
-      entries.every((entry) => workspace.actions(entry)[action]);
-    // An outermost folder belongs to no folder that the user could change.
-    const placed = entries.every((entry) => parentOf(entry) !== null);
+    const may = (action: Action) => entries.every((entry) => workspace.actions(entry)[action]);
+    // These change the folder that holds the entry, where the user's grant can be a lower one.
+    const mayInParent = (action: Action) =>
+      may(action) &&
+      [...new Set(entries.map(parentOf))].every((parentId) => {
+        const parent = above.find(({ id }) => id === parentId);
+        return parent ? workspace.actions(parent)[action] : parentId !== null;
+      });
     const starred = entries.every(({ id }) => favourites.has(id));
     const keptBy = (by: 'itself' | null) =>
       entries.filter((entry) => workspace.offline.stateOf(itemOf(entry)).keptBy === by);
@@ -54,11 +67,11 @@ export function useEntryCommands(onTask: (task: Task | null) => void, onDone: ()
       unfavourite: starred && (() => marking.setFavourite(entries, false)),
       keepOffline: unkept.length > 0 && may('offline') && (() => marking.setOffline(unkept, true)),
       releaseOffline: kept.length > 0 && (() => marking.setOffline(kept, false)),
-      rename: only && placed && may('rename') && (() => onTask({ kind: 'rename', entry: only })),
-      move: placed && may('move') && (() => onTask({ kind: 'move', entries })),
+      rename: only && mayInParent('rename') && (() => onTask({ kind: 'rename', entry: only })),
+      move: mayInParent('move') && (() => onTask({ kind: 'move', entries })),
       tags: file && may('edit') && (() => onTask({ kind: 'tags', file })),
       details: only && (() => onTask({ kind: 'details', entry: only })),
-      delete: placed && may('delete') && (() => changes.remove(entries)),
+      delete: mayInParent('delete') && (() => changes.remove(entries)),
     };
   }
 
