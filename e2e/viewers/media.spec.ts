@@ -95,7 +95,7 @@ test('the browser offers no way to take the video out', async ({ page, device, s
 
   await button(page, 'Full screen').click();
   await expect.poll(async () => (await player(page).boundingBox())!.x).toBe(0);
-  expect(await page.getByTestId('watermark').boundingBox()).toEqual(
+  expect(await page.getByTestId('viewer-watermark').boundingBox()).toEqual(
     await player(page).boundingBox(),
   );
   const onTop = () => document.elementFromPoint(20, 400)?.closest('#viewer-pane') !== null;

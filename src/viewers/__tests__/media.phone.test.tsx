@@ -13,6 +13,8 @@ import { phone } from '../../../testing/phone';
 
 const marker = 'mark5f0c1e9a77d3';
 let backend;
+// The first launch compiles the whole app.
+jest.setTimeout(300_000);
 // The gesture helpers load the testing library, which would add hooks in the middle of a test.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
