@@ -7,7 +7,7 @@ import { buildWeb } from './build/web';
 import { main, run, runPackage, runSteps } from './lib/commands';
 import { filesUnder } from './lib/files';
 import { projectFolder } from './lib/paths';
-import { browser, installMissing, previewTools } from './lib/system-packages';
+import { browser, installMissing, previewTools, ps } from './lib/system-packages';
 
 const workers = Math.min(4, availableParallelism());
 
@@ -32,7 +32,7 @@ main(async () => {
   program.addArgument(new Argument('[suites...]').choices(all).default(all)).parse();
   const chosen = program.processedArgs[0] as (keyof typeof suites)[];
 
-  await installMissing([...previewTools, browser]);
+  await installMissing([...previewTools, browser, ps]);
   process.env.SATCHEL_BACKEND_BUILD = await buildBackend();
   await runSteps(Object.fromEntries(chosen.map((name) => [`${name} tests`, suites[name]])));
   console.log('All tests passed.');

@@ -67,6 +67,13 @@ export const browser: Need = {
   brew: ['google-chrome'],
 };
 
+export const ps: Need = {
+  name: 'ps',
+  present: () => Boolean(findProgram('ps')),
+  apt: ['procps'],
+  brew: [],
+};
+
 export const nginx: Need = {
   name: 'nginx with WebDAV',
   present: () =>
