@@ -8,9 +8,9 @@ export const screenGuard: ScreenGuard = {
   blocksScreenshots: true,
   guard(_view, { screenshot }) {
     if (screenshot) return () => {};
-    // A key each, so that a viewer that is closing cannot unblock the one that is opening.
+    // A key each, given up a moment late, so that there is no gap from one viewer to the next.
     const key = `viewer-${guards++}`;
     preventScreenCaptureAsync(key).catch(reportCrash);
-    return () => void allowScreenCaptureAsync(key).catch(reportCrash);
+    return () => void Promise.resolve(key).then(allowScreenCaptureAsync).catch(reportCrash);
   },
 };

@@ -56,6 +56,8 @@ export async function showPages(
   signal.throwIfAborted();
   const zoom = attachZoom(core, viewer, signal);
   viewer.currentPageNumber = Math.min(startPage, pdf.numPages);
+  // So that the keyboard scrolls, unless the user is busy in a list beside the Viewer.
+  if (document.activeElement === document.body) container.focus({ preventScroll: true });
   events.onLoad(pdf.numPages);
   events.onPage(viewer.currentPageNumber);
   eventBus.on('pagechanging', () => events.onPage(viewer.currentPageNumber));

@@ -13,8 +13,13 @@ const rangeBytes = 256 * 1024;
 /** The start and the end of a file cost two sealed segments in any case. */
 const wholeUpTo = 3 * 1024 * 1024;
 
+const loadModule = (path: string) =>
+  import(/* @metro-ignore */ pdfjsAsset(path)).catch((cause: unknown) => {
+    throw new SatchelError('unreachable', `${path} could not be loaded.`, { cause });
+  });
+
 export async function loadCore(): Promise<PdfCore> {
-  const core: PdfCore = await import(/* @metro-ignore */ pdfjsAsset('pdf.min.mjs'));
+  const core: PdfCore = await loadModule('pdf.min.mjs');
   core.GlobalWorkerOptions.workerSrc = pdfjsAsset('pdf.worker.min.mjs');
   return core;
 }
@@ -42,10 +47,7 @@ export async function loadComponents(): Promise<PdfComponents> {
   stylesheet ??= loadStylesheet();
   // The components read the core from a global as they load.
   await loadCore();
-  const [components] = await Promise.all([
-    import(/* @metro-ignore */ pdfjsAsset('pdf_viewer.mjs')),
-    stylesheet,
-  ]);
+  const [components] = await Promise.all([loadModule('pdf_viewer.mjs'), stylesheet]);
   return components;
 }
 

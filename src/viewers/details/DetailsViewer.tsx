@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { extensionOf } from '../../../contract/names';
 import { dotted, sizeText } from '../../lib/format';
 import { codeText } from '../../lib/translation';
 import { StatusPage } from '../../ui/StatusPage';
@@ -13,7 +14,7 @@ export default function DetailsViewer({ document, allowed }: ViewerProps) {
         icon="document-outline"
         title={document.name}
         lines={[
-          dotted(document.mimeType, sizeText(document.sizeBytes)),
+          dotted(extensionOf(document.name).toUpperCase(), sizeText(document.sizeBytes)),
           codeText('preview_unsupported'),
           allowed.openIn && t('viewer.openInHint'),
         ]}

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { hasCode } from '../../../contract/errors';
+import { hasCode, SatchelError } from '../../../contract/errors';
 import type { Findings, OutlineEntry, PdfEvents } from '../../platform/pdf/types';
 import { showFailure } from '../../ui/toasts';
 import type { ViewerFrame } from '../types';
@@ -32,7 +32,8 @@ export function usePdf(frame: ViewerFrame) {
   const actions = useMemo(() => {
     const change = (changed: Partial<PdfState>) => setState((last) => ({ ...last, ...changed }));
     const events: PdfEvents = {
-      onLoad: (pages) => change({ pages }),
+      onLoad: (pages) =>
+        pages > 0 ? change({ pages }) : frame.fail(new SatchelError('file_damaged')),
       onOutline: (outline) => change({ outline }),
       onFindings: (findings) => change({ findings }),
       onFindError: showFailure,
