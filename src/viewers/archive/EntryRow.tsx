@@ -14,7 +14,7 @@ import type { Extraction } from './use-extraction';
 
 export function InnerFolderRow({ folder, onPress }: { folder: ZipFolder; onPress(): void }) {
   const { t } = useTranslation();
-  const detail = t('archive.items', { count: folder.files.length + (folder.folders?.size ?? 0) });
+  const detail = t('folder.items', { count: folder.files.length + (folder.folders?.size ?? 0) });
   return (
     <ListRow
       testID="archive-folder"

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 const fadeAfterMs = 3000;
@@ -6,12 +6,16 @@ const fadeAfterMs = 3000;
 /** Controls fade three seconds after the last `wake` while `mayFade`, but not for a screen reader. */
 export function useFading(mayFade: boolean) {
   const [idle, setIdle] = useState(false);
-  const [wakes, setWakes] = useState(0);
+  const [wakes, wake] = useReducer((count: number) => count + 1, 0);
   const [screenReader, setScreenReader] = useState(false);
 
   useEffect(() => {
     // A browser cannot tell, so there the faded controls stay within a screen reader's reach.
-    if (Platform.OS === 'web') return;
+    if (Platform.OS === 'web') {
+      const onKey = () => wake();
+      window.addEventListener('keydown', onKey);
+      return () => window.removeEventListener('keydown', onKey);
+    }
     void AccessibilityInfo.isScreenReaderEnabled().then(setScreenReader);
     const listening = AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader);
     return () => listening.remove();
@@ -28,7 +32,7 @@ export function useFading(mayFade: boolean) {
 
   return {
     faded: idle && mayFade && !screenReader,
-    wake: () => setWakes((count) => count + 1),
+    wake: () => wake(),
     fade: () => setIdle(true),
   };
 }
