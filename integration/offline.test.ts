@@ -51,6 +51,18 @@ test('a kept tree lists, searches and opens after a cold start, in subfolders ne
     await assertReads(device, files[at], content);
 });
 
+test('a folder is never shown as available before its files are', async (t) => {
+  const { device, admin, folder } = await signedIn(t);
+  await admin.upload(folder.id, 'manual');
+  const early = [];
+  device.onWrite = (what) => {
+    const { state } = device.workspace.offline.stateOf(folderItem(folder));
+    if (state === 'available' && blobsIn(device, 'offline').size === 0) early.push(what);
+  };
+  await keep(device, folderItem(folder));
+  assert.deepEqual(early, []);
+});
+
 test('local search and listing give the same rows as the backend, page by page', async (t) => {
   const { device, admin, member, folder, makeFolder } = await signedIn(t);
   const other = await makeFolder(folder, 'Other');

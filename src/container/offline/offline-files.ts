@@ -46,6 +46,11 @@ export function createOffline(needs: Needs) {
   const turns = new Mutex();
   let held: { copies: Copies['copies']; wanted: Map<string, FileView> } | null = null;
 
+  /** A folder is not done while it has files that `held` has yet to take into account. */
+  let reconciledShards = new Set<string>();
+  const shardsUnder = (folderIds: string[]) =>
+    [...lookup.tree(folderIds)].flatMap((id) => catalog.folders.get(id)?.shards ?? []);
+
   const announce = batched(needs.onChange, announceEveryMs, lifetime);
   function changed() {
     badges.forget();
@@ -96,7 +101,8 @@ export function createOffline(needs: Needs) {
     meter,
     isPinned: choices.has,
     pinnedFolders: () => choices.pinned('folder'),
-    incompleteIn: sync.incompleteIn,
+    incompleteIn: (id) =>
+      sync.incompleteIn(id) || shardsUnder([id]).some((name) => !reconciledShards.has(name)),
     held: () => held,
   });
 
@@ -118,6 +124,7 @@ export function createOffline(needs: Needs) {
         (id) => whole || released?.has(id) === true,
       );
       held = { copies: stored.copies, wanted };
+      reconciledShards = new Set(shardsUnder(choices.pinned('folder')));
       const tidied = Promise.all([stored.amend(superseded), stored.remove(toRemove)]);
       downloader.want(toFetch);
       await tidied;
