@@ -11,6 +11,7 @@ export async function openDatabase(file: string): Promise<Db> {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('cache_size = -32000');
+  sqlite.pragma('temp_store = MEMORY');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

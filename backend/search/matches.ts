@@ -33,13 +33,13 @@ const holdsAll = (terms: string[]) =>
     sql` and `,
   )}`;
 
-/** Live files that hold every term, in name order. */
-export function matching({ db, terms }: Quest, after: Place | null) {
+/** Files that hold every term, in name order. The `+` keeps SQLite off the index of all names. */
+export function matching({ db, orgId, terms }: Quest, after: Place | null) {
   return db
     .selectFrom('files')
     .select(['id', 'sortKey as value', 'folderId', 'mimeType'])
     .where(holdsAll(terms))
-    .where(sql<SqlBool>`+"deletedAt" is null`)
+    .where(sql<SqlBool>`+"orgId" = ${orgId} and +"deletedAt" is null`)
     .where(beyond(after, 'sortKey', 'asc'))
     .orderBy('sortKey')
     .orderBy('id');
@@ -63,23 +63,31 @@ export function trigramQuery(terms: string[]): string {
  * orders them by bucket only, so the stretch ends where the last candidate's bucket begins.
  */
 export async function probe(quest: Quest, trigrams: string, after: Stretch['reached']) {
-  const { rows } = await sql<{ id: string; sortKey: string; orgId: string }>`
-    select files.id, files."sortKey", files."orgId"
-    from "searchTrigrams"
-    cross join "searchPlaces" on place = "searchTrigrams".rowid
-    cross join files on files.id = "fileId"
-    where "searchTrigrams" match ${trigrams}
-      and "searchTrigrams".rowid >= ${bucketOf(after?.value ?? '')} << 31
-    order by "searchTrigrams".rowid limit ${sql.lit(probeRows)}`.execute(quest.db);
-  const cut = rows[probeRows - 1];
-  const end = cut && bucketPrefix(cut.sortKey);
-  const ids = rows
-    .filter(({ sortKey, orgId }) => orgId === quest.orgId && (end === undefined || sortKey < end))
-    .map(({ id }) => id);
-  const listed = sql<SqlBool>`id in (select value from json_each(${JSON.stringify(ids)}))`;
-  const matches = await matching(quest, after).where(listed).execute();
-  if (end === undefined) return { matches, reached: null };
-  return { matches, reached: after && after.value >= end ? after : { value: end, id: '' } };
+  // Places exceed JavaScript's integers, so they travel as JSON text.
+  const { rows } = await sql<{ places: string; cutKey: string | null }>`
+    with candidates as materialized (
+      select rowid as place from "searchTrigrams"
+      where "searchTrigrams" match ${trigrams} and rowid >= ${bucketOf(after?.value ?? '')} << 31
+      order by rowid limit ${sql.lit(probeRows)}
+    ), cut as (select max(place) as place from candidates having count(*) = ${probeRows})
+    select
+      (select json_group_array(place) from candidates
+        where not exists (select 1 from cut where cut.place >> 31 = candidates.place >> 31)
+      ) as places,
+      (select "sortKey" from cut cross join "searchPlaces" using (place)
+        cross join files on id = "fileId"
+      ) as "cutKey"`.execute(quest.db);
+  const { places, cutKey } = rows[0] ?? { places: '[]', cutKey: null };
+  const candidates = matching(quest, after).where(
+    sql<SqlBool>`id in (select "fileId" from json_each(${places}) as listed
+      cross join "searchPlaces" on place = listed.value)`,
+  );
+  if (cutKey === null) return { matches: await candidates.execute(), reached: null };
+  const end = bucketPrefix(cutKey);
+  return {
+    matches: await candidates.where('sortKey', '<', end).execute(),
+    reached: after && after.value >= end ? after : { value: end, id: '' },
+  };
 }
 
 /** Reads on through the names in order, which soon finds a page of a common term. */

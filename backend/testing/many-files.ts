@@ -13,7 +13,7 @@ export interface BareFile {
   updatedAt?: number;
 }
 
-const rowsPerStatement = 50;
+const rowsPerStatement = 1000;
 
 /**
  * Fills folders far faster than uploads could. The files list, sync and are found like any other,

@@ -64,7 +64,7 @@ create table files (
 );
 create unique index "fileNames" on files ("folderId", "nameKey") where "deletedAt" is null;
 create index "filesByName" on files ("folderId", "sortKey", id) where "deletedAt" is null;
-create index "filesByDate" on files ("folderId", "updatedAt", id, "updatedBy")
+create index "filesByDate" on files ("folderId", "updatedAt", id, "updatedBy", "deletedAt")
   where "deletedAt" is null;
 create index "filesBySize" on files ("folderId", "sizeBytes", id) where "deletedAt" is null;
 create index "filesByRevision" on files ("folderId", revision);
@@ -173,6 +173,7 @@ create table "favouriteFolders" (
   "folderId" text not null references folders on delete cascade,
   primary key ("userId", "folderId")
 );
+create index "favouritesByFolder" on "favouriteFolders" ("folderId");
 
 create table "discardedBlobs" ("storageKey" text primary key);
 `;

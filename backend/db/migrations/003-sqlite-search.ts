@@ -12,8 +12,9 @@ const leave = `
     where rowid = (select place from "searchPlaces" where "fileId" = old.id);
   delete from "searchPlaces" where "fileId" = old.id;`;
 
+// SQLite answers from a partial index alone only if it also holds the column in its condition.
 export const sqliteSearch = `
-create index "filesInSearchOrder" on files ("orgId", "sortKey", id, "searchText")
+create index "filesInSearchOrder" on files ("orgId", "sortKey", id, "searchText", "deletedAt")
   where "deletedAt" is null;
 
 create table "searchPlaces" (place integer primary key, "fileId" text not null unique);
