@@ -121,7 +121,10 @@ test('a share opens one file, until it expires or is revoked, and is not passed 
   clock.now += days(1);
   assert.deepEqual(await reach(), closed);
 
-  const share = await shareWith(editor, file, member, { permission: 'edit' });
+  const share = await shareWith(editor, file, member, {
+    permission: 'edit',
+    expiresAt: '9999-12-31T23:59:59-10:00',
+  });
   assert.equal((await member.uploadVersion(file, 'new')).version, 2);
   assert.deepEqual((await member.call('PATCH', `/files/${file.id}`, { tags: ['x', 'x'] })).tags, [
     'x',
