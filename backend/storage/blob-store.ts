@@ -25,7 +25,7 @@ export interface BlobStore {
   checksum(storageKey: string): Promise<string>;
   source(storageKey: string): BlobSource;
   /** Lends the blob as a local file, for programs that need a path. They must not change it. */
-  withPath<Result>(storageKey: string, use: (path: string) => Promise<Result>): Promise<Result>;
+  withPath<Result>(storageKey: string, task: (path: string) => Promise<Result>): Promise<Result>;
   /** An absent blob is no error. */
   remove(storageKey: string): Promise<void>;
 }

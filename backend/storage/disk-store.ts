@@ -47,7 +47,7 @@ export function createDiskStore(root: string): BlobStore {
     },
 
     source: (storageKey) => fileSource(pathOf(storageKey)),
-    withPath: (storageKey, use) => use(pathOf(storageKey)),
+    withPath: (storageKey, task) => task(pathOf(storageKey)),
     remove: (storageKey) => rm(pathOf(storageKey), { force: true }),
   };
 }

@@ -24,10 +24,10 @@ function handOver(sink: Writable, bytes: Buffer): Promise<void> {
 }
 
 export function fileSource(path: string): BlobSource {
-  async function using<Result>(use: (file: FileHandle) => Promise<Result>): Promise<Result> {
+  async function using<Result>(task: (file: FileHandle) => Promise<Result>): Promise<Result> {
     const file = await open(path);
     try {
-      return await use(file);
+      return await task(file);
     } finally {
       await file.close();
     }

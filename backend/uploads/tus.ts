@@ -1,6 +1,7 @@
 import { DataStore, Server, Upload } from '@tus/server';
 import type { FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { ReadableStream } from 'node:stream/web';
 import { SatchelError, type ServerErrorCode } from '../../contract/errors';
 import type { Context } from '../context';
@@ -34,7 +35,7 @@ class UploadStore extends DataStore {
     const upload = await requireUpload(db, id);
     if (upload.receivedBytes !== offset || offset === upload.sizeBytes) {
       // A creation that is sent twice brings bytes that are already here.
-      for await (const _chunk of untilCut(body));
+      await finished(body.resume());
       return upload.receivedBytes;
     }
     const receivedBytes = await blobs.append(upload.storageKey, offset, untilCut(body));
