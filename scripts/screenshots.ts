@@ -4,8 +4,9 @@ import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { program } from 'commander';
 import sharp from 'sharp';
+import type { SearchResult } from '../contract/browsing';
 import { tour } from '../e2e/browsing/tour';
-import { startBackend } from '../e2e/support/backend';
+import { startBackend, type Backend } from '../e2e/support/backend';
 import { launchDevice } from '../e2e/support/device';
 import { main } from './lib/commands';
 
@@ -20,6 +21,16 @@ interface View {
 
 const heightFor = (width: number) => (width < 600 ? 760 : width < 900 ? 1100 : 860);
 
+async function fillRecent(backend: Backend) {
+  const api = backend.api('editor');
+  const hits = await Promise.all(
+    ['budget', 'dawn', 'induction'].map((q) => api.call<SearchResult>('GET', `/search?q=${q}`)),
+  );
+  const at = new Date().toISOString();
+  const opened = hits.flatMap(({ files }) => files.map(({ id }) => ({ fileId: id, at })));
+  await api.call('POST', '/recent', { opened });
+}
+
 /** Each screen's picture, by its name. */
 async function photograph({ width, appearance, language }: View, deviceScaleFactor = 1) {
   const words = await readFile(path.join(repository, `src/locales/${language}.json`), 'utf8');
@@ -33,6 +44,7 @@ async function photograph({ width, appearance, language }: View, deviceScaleFact
   const pictures = new Map<string, Buffer>();
   try {
     const { page } = device;
+    await fillRecent(backend);
     await page.addInitScript(`localStorage.setItem('satchel-appearance', '${appearance}')`);
     await tour(page, backend, JSON.parse(words), async (screen) => {
       await page.mouse.move(0, 0);

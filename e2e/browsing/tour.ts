@@ -42,7 +42,7 @@ export async function tour(
   await visit('sign-in');
   await press(words.signIn.action);
   await enterCredentials(page, backend.accounts.editor);
-  await on(words.home.title, 'home-empty');
+  await on(words.home.title, 'first-home');
 
   await page.getByRole('searchbox').fill('an');
   await expect(rows.first()).toBeVisible();
@@ -85,6 +85,7 @@ export async function tour(
   await page.goBack();
   await press(words.home.title);
   await page.getByRole('searchbox').fill('');
+  await page.getByRole('searchbox').blur();
   await on(words.home.title, 'home');
 
   await press(words.settings.title);

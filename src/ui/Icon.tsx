@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRightToLeft } from '../lib/translation';
 import type { Tone } from './palettes';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'text' }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: Props) {
   const mirrored = useRightToLeft() && pointsAlongTheLine.test(name);
   return (
     <Ionicons
@@ -26,6 +27,6 @@ export function Icon({ name, size = 20, tone = 'text' }: Props) {
       style={mirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { browserOnly } from './browser-only';
 
 /**
  * For FlashList's `CellRendererComponent`. A browser reports a layout a moment late, and FlashList
@@ -11,5 +12,14 @@ export function ListCell({ onLayout, ...view }: ViewProps & { ref?: Ref<View> })
     report.current = onLayout;
     return () => void (report.current = undefined);
   }, [onLayout]);
-  return <View {...view} onLayout={(event) => report.current?.(event)} />;
+  return (
+    <View
+      {...view}
+      style={[styles.cell, view.style]}
+      onLayout={(event) => report.current?.(event)}
+    />
+  );
 }
+
+// Recycling one row then repaints no other.
+const styles = StyleSheet.create({ cell: browserOnly({ contain: 'content' }) });

@@ -1,7 +1,8 @@
 // Keyboard use of a list in a browser. A row and its menu button carry its index in `data-row`.
-import type { KeyboardEvent, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { browserOnly } from '../../ui/browser-only';
+import { usePlace } from '../routes';
 
 interface KeyTarget {
   count: number;
@@ -78,12 +79,31 @@ function onListKey(event: KeyboardEvent<HTMLElement>, list: KeyTarget): void {
 }
 
 export function ListKeys({ children, ...list }: KeyTarget & { children: ReactNode }) {
-  const onKeyDownCapture = (event: KeyboardEvent<HTMLElement>) => onListKey(event, list);
+  const { shown } = usePlace();
+  const page = useRef<View>(null);
+  const [lastFocused, setLastFocused] = useState<HTMLElement>();
+  const row = lastFocused?.dataset.row ? lastFocused : undefined;
+
+  // The focus is lost when its page is covered or its row leaves, and the keys with it.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !shown) return;
+    const focused = document.activeElement ?? document.body;
+    if (focused !== document.body && getComputedStyle(focused).visibility === 'visible') return;
+    (row?.isConnected ? row : (page.current as unknown as HTMLElement)).focus({
+      preventScroll: true,
+    });
+  }, [shown, list.count, row]);
+
+  const handlers = browserOnly({
+    tabIndex: -1,
+    onKeyDownCapture: (event: KeyboardEvent<HTMLElement>) => onListKey(event, list),
+    onFocus: ({ target }: { target: HTMLElement }) => setLastFocused(target),
+  });
   return (
-    <View style={styles.fill} {...browserOnly({ onKeyDownCapture })}>
+    <View ref={page} style={styles.page} {...handlers}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ page: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });

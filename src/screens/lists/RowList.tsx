@@ -36,6 +36,8 @@ export function RowList<Row extends { id: string }>({ onRefresh, clearance, ...l
       // Rows that arrive above keep the reader's place, but at the top they should come into view.
       maintainVisibleContentPosition={{ disabled: atTop }}
       onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < 1)}
+      // Each event costs a browser a render and a layout, and rows are drawn well ahead.
+      {...browserOnly({ scrollEventThrottle: 40 })}
       refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
       contentContainerStyle={{ paddingBottom: clearance }}
       overrideProps={{ style: scrollerStyle }}

@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { editLimits } from '../../../contract/edit-kinds';
+import type { EditableField, EditableSection } from '../../../contract/editing';
+import { dotted } from '../../lib/format';
+import { browserOnly } from '../../ui/browser-only';
+import { EmptyList } from '../../ui/EmptyList';
+import { Field } from '../../ui/Field';
+import { Text } from '../../ui/Text';
+import { metrics } from '../../ui/theme';
+import { withText, type EditorProps } from './editor-props';
+import { useCopyPolicy } from './use-copy-policy';
+
+interface Row extends EditableField {
+  section: EditableSection;
+  number: number;
+}
+
+function FieldRow({ row, edits, frozen, mayCopy, onChange }: EditorProps & { row: Row }) {
+  const { t } = useTranslation();
+  const { key, cell, number, locked } = row;
+  const value = edits.texts[key] ?? row.text;
+  return (
+    <Field
+      {...useCopyPolicy(mayCopy)}
+      // For browsers that cannot fit a field to its text.
+      {...browserOnly({ rows: Math.ceil((value.length + 1) / 40) })}
+      multiline
+      submitBehavior="newline"
+      label={dotted(cell ?? t('editing.paragraph', { number }), locked && t('editing.locked'))}
+      readOnly={frozen || locked}
+      maxLength={cell ? editLimits.cellLength : undefined}
+      value={value}
+      onChangeText={(typed) => onChange(withText(edits, key, typed, row.text))}
+      style={[styles.input, locked && styles.locked]}
+    />
+  );
+}
+
+/** Paragraphs, cells or slide text, each in a field of its own. */
+export function FieldsEditor({
+  sections,
+  ...editor
+}: EditorProps & { sections: EditableSection[] }) {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + metrics.gutter;
+  const [query, setQuery] = useState('');
+  // By the text as it was opened, so that a field does not vanish while it is typed in.
+  const rows = useMemo(() => {
+    const wanted = query.trim().toLowerCase();
+    return sections
+      .flatMap((section) =>
+        section.fields.map((field, index): Row => ({ ...field, section, number: index + 1 })),
+      )
+      .filter(
+        ({ text, cell }) => text.toLowerCase().includes(wanted) || cell?.toLowerCase() === wanted,
+      );
+  }, [sections, query]);
+  if (sections.length === 0)
+    return <EmptyList icon="document-outline" text={t('editing.nothing')} />;
+
+  const titleOf = ({ kind, name }: EditableSection) =>
+    kind === 'sheet' ? name : t(`editing.sections.${kind}`, { name });
+  return (
+    <>
+      <View style={[styles.column, styles.finder]}>
+        <Field label={t('viewer.pdf.find')} value={query} onChangeText={setQuery} />
+      </View>
+      {/* A list that recycled its rows would hand the focused field to another paragraph. */}
+      <FlatList
+        data={rows}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, { paddingBottom }]}
+        ListEmptyComponent={<EmptyList icon="search" text={t('search.noResults', { query })} />}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>
+            {item.section !== rows[index - 1]?.section && (
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="section"
+                tone="accent"
+                style={styles.title}
+              >
+                {titleOf(item.section)}
+              </Text>
+            )}
+            <FieldRow row={item} {...editor} />
+          </View>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 760, alignSelf: 'center', paddingHorizontal: metrics.gutter },
+  finder: { paddingBottom: 8 },
+  row: { paddingTop: 12 },
+  title: { paddingVertical: 8 },
+  input: { paddingTop: 12, paddingBottom: 12, ...browserOnly({ fieldSizing: 'content' }) },
+  locked: { backgroundColor: 'transparent' },
+});
