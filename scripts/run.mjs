@@ -52,7 +52,8 @@ if (!packagesMatchLock()) {
 const require = createRequire(import.meta.url);
 const script = path.join(project, process.argv[2] ?? fail('Usage: run.mjs SCRIPT [ARGUMENTS]'));
 process.argv.splice(1, 2, script);
-await import('tsx');
+require('tsx/cjs');
+(await import('tsx/esm/api')).register();
 // npm moves to the project's folder, but paths in arguments are meant from where it was called.
 process.chdir(process.env.INIT_CWD ?? '.');
 require(script);
