@@ -1,5 +1,5 @@
 import { useMemo, useReducer } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SatchelError } from '../../contract/errors';
 import type { FileView } from '../../contract/model';
@@ -95,7 +95,9 @@ export function ViewerPane(props: Props) {
   );
 }
 
+const darkScrollBars = Platform.OS === 'web' ? { colorScheme: 'dark' } : {};
+
 const styles = StyleSheet.create({
-  pane: { flex: 1, backgroundColor: palettes.viewer.page },
+  pane: { flex: 1, backgroundColor: palettes.viewer.page, ...darkScrollBars },
   fill: { flex: 1 },
 });

@@ -11,7 +11,6 @@ const scroller: CSSProperties = {
   // A bar that came and went would change the width that pages are fitted to.
   overflowY: 'scroll',
   outline: 'none',
-  colorScheme: 'dark',
   touchAction: 'pan-x pan-y',
 };
 
