@@ -71,9 +71,9 @@ for (const [shape, filler] of [
     await expect(text).toContainText('FIRST');
 
     const atEnd = () => text.evaluate((box) => box.scrollHeight - box.scrollTop - box.clientHeight);
-    await text.evaluate((box) => box.scrollTo(0, box.scrollHeight / 2));
+    await text.evaluate((box) => (box.scrollTop = box.scrollHeight / 2));
     await expect(status(page)).toHaveText(/^(49|50)%$/);
-    await text.evaluate((box) => box.scrollTo(0, box.scrollHeight));
+    await text.evaluate((box) => (box.scrollTop = box.scrollHeight));
     await expect(text.getByText(/LAST$/)).toBeInViewport();
     await expect.poll(atEnd).toBeLessThan(2);
     await expect(status(page)).toHaveText('100%');

@@ -65,7 +65,7 @@ async function seekEntry(page: Page, name: string): Promise<Locator | null> {
   if (await file.isVisible()) return file;
   for (const folder of await folders.all()) {
     await folder.click();
-    const empty = shown(page, 'viewer-archive').getByText('empty');
+    const empty = shown(page, 'viewer-archive').getByText('Nothing is packed here.');
     await shown(page, 'archive-file').or(folders).or(empty).first().waitFor();
     const inside = (await empty.isVisible()) ? null : await seekEntry(page, name);
     if (inside) return inside;
