@@ -12,6 +12,8 @@ export const keptFor = {
   unfinishedUpload: days(7),
   /** So that a device that missed the final reply and was then long offline makes no duplicate. */
   finishedUpload: days(90),
+  /** For the same reason. A draft that outlives its session opens a new one on the same base. */
+  editingSession: days(90),
   changeLog: days(30),
 };
 
@@ -110,6 +112,10 @@ export async function tidy(context: Context): Promise<void> {
   }
   await dropOldUploads(context);
   await removeDiscardedBlobs(context);
+  await db
+    .deleteFrom('editingSessions')
+    .where('touchedAt', '<', now() - keptFor.editingSession)
+    .execute();
   await db.deleteFrom('signInCodes').where('expiresAt', '<', now()).execute();
   await db
     .deleteFrom('signInAttempts')

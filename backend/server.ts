@@ -26,6 +26,7 @@ import { admit } from './sign-in/admission';
 import { signInPageRoutes } from './sign-in/page-routes';
 import { tokenRoutes } from './sign-in/token-routes';
 import { uploadRoutes } from './uploads/routes';
+import { versionRoutes } from './versions/routes';
 import { viewRoutes } from './views/routes';
 import { webRoutes } from './web/routes';
 
@@ -62,6 +63,7 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   memberRoutes,
   fileRoutes,
   uploadRoutes,
+  versionRoutes,
   shareRoutes,
   viewRoutes,
   searchRoutes,

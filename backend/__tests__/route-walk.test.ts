@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -80,6 +80,7 @@ async function prepare(t) {
   };
   const checksum = createHash('sha256').update(entry).digest('hex');
   const parameters = { checksum, part: 'preview.pdf', principalId: member.id, userId: member.id };
+  Object.assign(parameters, { editId: randomUUID(), versionId: file.currentVersionId, page: 1 });
   const version = { fileId: file.id, versionId: file.currentVersionId };
   const report = { platform: 'ios', deviceUid: 'phone' };
   const inputs = {
@@ -100,6 +101,8 @@ async function prepare(t) {
       body: entry,
       headers: { 'content-type': 'application/octet-stream' },
     },
+    'PUT /files/{id}/edits/{editId}': { body: {} },
+    'POST /files/{id}/edits/{editId}/save': { body: { sequence: 1 } },
     'POST /files': { headers: creation },
     'HEAD /uploads/{id}': { headers: tusHeaders },
     'DELETE /uploads/{id}': { headers: tusHeaders },

@@ -178,6 +178,23 @@ export interface UploadRow {
   touchedAt: number;
 }
 
+export interface EditingSessionRow {
+  id: string;
+  userId: string;
+  fileId: string;
+  /** The base, to which every save applies its edits. */
+  versionId: string;
+  language: string;
+  /** What the session last wrote, or else the base: a save conflicts if that has moved on. */
+  targetId: string;
+  targetName: string;
+  targetVersion: number;
+  /** Of the last save. */
+  sequence: number;
+  savedDigest: string | null;
+  touchedAt: number;
+}
+
 export interface ActivityRow {
   id: string;
   orgId: string;
@@ -242,6 +259,7 @@ export interface Tables {
   activityEvents: ActivityRow;
   changes: ChangeRow;
   uploads: UploadRow;
+  editingSessions: EditingSessionRow;
   openedFiles: { userId: string; fileId: string; openedAt: number };
   favouriteFiles: { userId: string; fileId: string };
   favouriteFolders: { userId: string; folderId: string };

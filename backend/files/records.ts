@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { searchText } from '../../contract/text-keys';
 import { recordActivity } from '../changes/activity';
-import type { FileRow } from '../db/schema';
+import type { ActivityRow, FileRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { touchFolder } from '../folders/create';
 import { freeName, nameColumns, storedName } from '../folders/naming';
@@ -58,7 +58,12 @@ function contentColumns({ now }: Write, content: Content, version: number, autho
   return { mimeType, sizeBytes, currentVersionId: randomUUID(), version, ...stamp };
 }
 
-async function recordVersion(change: Write, file: FileRow, content: Content): Promise<FileRow> {
+async function recordVersion(
+  change: Write,
+  file: FileRow,
+  content: Content,
+  kind: ActivityRow['kind'],
+): Promise<FileRow> {
   const { id: fileId, version: number, updatedBy: actorId } = file;
   const { storageKey, checksum, sizeBytes } = content;
   const version = { id: file.currentVersionId, fileId, number, storageKey, checksum, sizeBytes };
@@ -66,7 +71,6 @@ async function recordVersion(change: Write, file: FileRow, content: Content): Pr
     .insertInto('fileVersions')
     .values({ ...version, createdBy: actorId, createdAt: change.now })
     .execute();
-  const kind = number === 1 ? 'upload' : 'newVersion';
   await recordActivity(change, { kind, actorId, fileId, summary: file.name });
   return file;
 }
@@ -93,11 +97,17 @@ export async function addFile(change: Write, file: NewFile, content: Content): P
     revision: await logInFolder(change, folderId, id, 1),
   };
   await change.db.insertInto('files').values(row).execute();
-  return recordVersion(change, row, content);
+  return recordVersion(change, row, content, 'upload');
 }
 
-export async function addVersion(change: Write, file: FileRow, authorId: string, content: Content) {
+export async function addVersion(
+  change: Write,
+  file: FileRow,
+  authorId: string,
+  content: Content,
+  kind: 'newVersion' | 'restore' = 'newVersion',
+) {
   const patch = contentColumns(change, content, file.version + 1, authorId);
   await reviseFile(change, file, patch);
-  return recordVersion(change, { ...file, ...patch }, content);
+  return recordVersion(change, { ...file, ...patch }, content, kind);
 }

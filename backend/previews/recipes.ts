@@ -5,7 +5,7 @@ import { createFairQueue, type FairQueue } from './fair-queue';
 import { createMediaConverter } from './media';
 import { createOfficeConverter } from './office/converter';
 import type { PreviewSettings } from './settings';
-import type { TaskName } from './worker/main';
+import type { JobOf, TaskName } from './worker/main';
 import { createWorkers } from './workers';
 
 /** `entries` is the list of what a zip holds, and is never served. */
@@ -27,8 +27,11 @@ export function createRecipes(settings: PreviewSettings, scratch: string) {
   const media = createMediaConverter(settings);
   const workers = createWorkers();
   const [workerQueue, probeQueue] = [createFairQueue(), createFairQueue()];
+  const officeQueue = createFairQueue();
 
-  const inWorker = (task: TaskName): Recipe => ({
+  const inWorker = (
+    task: Exclude<TaskName, 'readEditable' | 'applyEdits' | 'pdfPage'>,
+  ): Recipe => ({
     queue: workerQueue,
     make: (job) => workers.run(task, job),
   });
@@ -51,7 +54,7 @@ export function createRecipes(settings: PreviewSettings, scratch: string) {
       'preview.pdf': inWorker('tiffToPdf'),
     },
     office: {
-      'preview.pdf': { queue: createFairQueue(), make: office.toPdf },
+      'preview.pdf': { queue: officeQueue, make: office.toPdf },
       thumbnail: { ...pdf.thumbnail, fromPreview: true },
       text: { ...pdf.text, fromPreview: true },
     },
@@ -60,6 +63,13 @@ export function createRecipes(settings: PreviewSettings, scratch: string) {
   return {
     find: (mimeType: string, product: Product) =>
       (table[mimeType] ?? table[isOffice(mimeType) ? 'office' : kindOf(mimeType)])?.[product],
+    /** For results that are not kept as parts. They queue as an open viewer's work does. */
+    converters: {
+      inWorker: <Name extends TaskName>(userId: string, task: Name, job: JobOf<Name>) =>
+        workerQueue.run({ userId, urgency: 'viewing' }, () => workers.run(task, job)),
+      toOpenXml: (userId: string, job: Conversion) =>
+        officeQueue.run({ userId, urgency: 'viewing' }, () => office.toOpenXml(job)),
+    },
     warm() {
       office.warm();
       workers.warm();

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { editingRoutes } from '../editing/routes';
 import type { Api } from '../http/api';
 import { offlineRoutes } from '../offline/routes';
 import { previewRoutes } from './routes';
@@ -10,6 +11,7 @@ export function registerPreviews(api: Api, context: Context, settings = previewS
   const previews = createPreviews(context, settings, report);
   previewRoutes(api, context, previews);
   offlineRoutes(api, context, previews);
+  editingRoutes(api, context, previews);
 
   context.events.on('contentPurged', (checksums) => previews.forget(checksums).catch(report));
   api.addHook('onListen', async () => {

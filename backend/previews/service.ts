@@ -69,6 +69,7 @@ export function createPreviews(
     make: maker.make,
     poll: maker.poll,
     warm: recipes.warm,
+    converters: recipes.converters,
     originalOf,
 
     /** Starts on what any device would need of a new version. */

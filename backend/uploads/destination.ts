@@ -1,17 +1,23 @@
 import { Metadata } from '@tus/server';
 import { z } from 'zod';
+import { conflictChoices } from '../../contract/edit-kinds';
 import { SatchelError } from '../../contract/errors';
 import { id } from '../../contract/model';
 import { bytesPerMb } from '../../contract/protocol';
 import { requireFolder, type Access } from '../access/grants';
 import { requireFile } from '../access/held-files';
 import { storedName } from '../folders/naming';
+import { refuseConflict, type Base } from '../versions/conflicts';
 
-export type Destination =
-  { folderId: string; name: string } | { fileId: string; baseVersion: number };
+export type Destination = { folderId: string; name: string } | ({ fileId: string } & Base);
 
 const metadata = z.union([
-  z.object({ fileId: id, baseVersion: z.coerce.number().int().min(1), uploadId: id.optional() }),
+  z.object({
+    fileId: id,
+    baseVersion: z.coerce.number().int().min(1),
+    onConflict: z.enum(conflictChoices).optional(),
+    uploadId: id.optional(),
+  }),
   // tus sends an empty value as none.
   z.object({ folderId: id, name: z.string().nullable(), uploadId: id.optional() }),
 ]);
@@ -46,9 +52,6 @@ export async function checkDestination(
   if (sizeBytes > access.policy.maxUploadMb * bytesPerMb) {
     throw new SatchelError('file_too_large', 'File exceeds the size limit.');
   }
-  if ('replaces' in target && target.replaces.version !== target.baseVersion) {
-    const { version } = target.replaces;
-    throw new SatchelError('version_conflict', `The file is now at version ${version}.`);
-  }
+  if ('replaces' in target) refuseConflict(target.replaces, target);
   return target;
 }

@@ -6,9 +6,10 @@ import type { Context } from '../context';
 import type { Db, UploadRow } from '../db/schema';
 import { loadPolicy } from '../directory/policy';
 import { inspectBlob } from '../files/inspect';
-import { addFile, addVersion } from '../files/records';
+import { addFile } from '../files/records';
 import { writeAs } from '../http/api';
 import { removeDiscardedBlobs } from '../storage/discard';
+import { saveOver } from '../versions/conflicts';
 import { checkDestination, readMetadata, type Destination } from './destination';
 
 export async function requireUpload(db: Db, id: string): Promise<UploadRow> {
@@ -68,7 +69,7 @@ async function commitUpload(context: Context, { user }: Actor, upload: UploadRow
     const target = await checkDestination(access, destination, upload.sizeBytes);
     const { id } =
       'replaces' in target
-        ? await addVersion(change, target.replaces, user.id, content)
+        ? await saveOver(change, target.replaces, target, user.id, content)
         : await addFile(change, { ...target, createdBy: user.id }, content);
     await change.db
       .updateTable('uploads')

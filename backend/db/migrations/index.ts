@@ -3,6 +3,7 @@ import type { Db } from '../schema';
 import { accounts } from './001-accounts';
 import { content } from './002-content';
 import { sqliteSearch } from './003-sqlite-search';
+import { editing } from './005-editing';
 
 /** Statements end at a semicolon that is followed by an unindented `create`. */
 function script(text: string): Migration {
@@ -19,6 +20,7 @@ const migrations = {
   '001-accounts': script(accounts),
   '002-content': script(content),
   '003-sqlite-search': script(sqliteSearch),
+  '005-editing': script(editing),
 };
 
 /** Refuses a database that a newer Satchel has migrated further. */

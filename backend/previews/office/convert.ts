@@ -35,30 +35,36 @@ async function store(document: UnoObject, path: string, options: Properties) {
   );
 }
 
+async function programOf(document: UnoObject) {
+  if (await document.has('sheet.XSpreadsheetDocument')) return 'calc';
+  return (await document.has('presentation.XPresentationSupplier')) ? 'impress' : 'writer';
+}
+
 export function exportPdf(office: OfficeInstance, input: string, output: string): Promise<void> {
   return withDocument(office, pathToFileURL(input).href, async (document) => {
-    let program = 'writer';
-    if (await document.has('sheet.XSpreadsheetDocument')) {
-      program = 'calc';
-      await fitSheets(document);
-    } else if (await document.has('presentation.XPresentationSupplier')) {
-      program = 'impress';
-    }
+    const program = await programOf(document);
+    if (program === 'calc') await fitSheets(document);
     await store(document, output, { FilterName: `${program}_pdf_Export`, FilterData: pdfOptions });
   });
 }
 
-const blanks = [
-  ['swriter', 'docx', 'MS Word 2007 XML'],
-  ['scalc', 'xlsx', 'Calc MS Excel 2007 XML'],
-  ['simpress', 'pptx', 'Impress MS PowerPoint 2007 XML'],
-] as const;
+const openXml = {
+  writer: ['docx', 'MS Word 2007 XML'],
+  calc: ['xlsx', 'Calc MS Excel 2007 XML'],
+  impress: ['pptx', 'Impress MS PowerPoint 2007 XML'],
+} as const;
+
+export function exportOpenXml(office: OfficeInstance, input: string, output: string) {
+  return withDocument(office, pathToFileURL(input).href, async (document) =>
+    store(document, output, { FilterName: openXml[await programOf(document)][1] }),
+  );
+}
 
 /** Converts a blank file of each kind, since LibreOffice loads its filters on first use. */
 export async function rehearse(office: OfficeInstance): Promise<void> {
-  for (const [factory, extension, FilterName] of blanks) {
+  for (const [program, [extension, FilterName]] of Object.entries(openXml)) {
     const path = `${office.folder}/blank.${extension}`;
-    await withDocument(office, `private:factory/${factory}`, (blank) =>
+    await withDocument(office, `private:factory/s${program}`, (blank) =>
       store(blank, path, { FilterName }),
     );
     await exportPdf(office, path, `${path}.pdf`);

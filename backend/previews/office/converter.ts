@@ -8,7 +8,7 @@ import type { Conversion } from '../conversion';
 import { createWarmPool } from '../processes/warm-pool';
 import { damaged, passwordProtected, toolMissing } from '../refusals';
 import type { PreviewSettings } from '../settings';
-import { exportPdf, rehearse } from './convert';
+import { exportOpenXml, exportPdf, rehearse } from './convert';
 import { hasPassword } from './diagnose';
 import { launchOffice } from './instance';
 import { Unreadable } from './uno';
@@ -39,30 +39,32 @@ export function createOfficeConverter(settings: PreviewSettings, scratch: string
           return spare ? { ...office, ready: office.ready.then(() => rehearse(office)) } : office;
         });
 
+  async function convert({ input, mimeType, output }: Conversion, write: typeof exportPdf) {
+    await checkSize(input);
+    if (!pool) throw toolMissing('LibreOffice');
+    await pool.run(officeSeconds, async (office) => {
+      // A copy, so that nothing is beside it and nothing can write to the stored file.
+      const copy = join(office.folder, `document.${mime.getExtension(mimeType) ?? 'doc'}`);
+      await (mimeType === 'application/rtf'
+        ? copyRtf(input, copy)
+        : copyFile(input, copy, constants.COPYFILE_FICLONE));
+      try {
+        await write(office, copy, output);
+      } catch (error) {
+        if (!(error instanceof Unreadable)) throw error;
+        throw (await hasPassword(copy))
+          ? passwordProtected('document')
+          : damaged('document', error);
+      } finally {
+        await rm(copy, { force: true });
+      }
+    });
+  }
+
   return {
     warm: () => pool?.warm(),
     close: async () => pool?.close(),
-    async toPdf({ input, mimeType, output }: Conversion): Promise<string> {
-      await checkSize(input);
-      if (!pool) throw toolMissing('LibreOffice');
-      await pool.run(officeSeconds, async (office) => {
-        // A copy, so that nothing is beside it and nothing can write to the stored file.
-        const copy = join(office.folder, `document.${mime.getExtension(mimeType) ?? 'doc'}`);
-        await (mimeType === 'application/rtf'
-          ? copyRtf(input, copy)
-          : copyFile(input, copy, constants.COPYFILE_FICLONE));
-        try {
-          await exportPdf(office, copy, output);
-        } catch (error) {
-          if (!(error instanceof Unreadable)) throw error;
-          throw (await hasPassword(copy))
-            ? passwordProtected('document')
-            : damaged('document', error);
-        } finally {
-          await rm(copy, { force: true });
-        }
-      });
-      return 'application/pdf';
-    },
+    toPdf: (job: Conversion) => convert(job, exportPdf).then(() => 'application/pdf'),
+    toOpenXml: (job: Conversion) => convert(job, exportOpenXml),
   };
 }

@@ -1,17 +1,21 @@
 // A child process for the decoders that run in Node, so that none can stall or crash the server.
 import type { ErrorCode } from '../../../contract/errors';
 import { bytesPerMb } from '../../../contract/protocol';
+import { applyEdits, readEditable } from '../../editing/worker/tasks';
 import { asRefusal } from '../refusals';
 import { extractEntries } from './archive';
 import { imageRendition, imageThumbnail, tiffToPdf, tiffTraits } from './images';
-import { pdfText, pdfThumbnail } from './pdf';
+import { pdfPage, pdfText, pdfThumbnail } from './pdf';
 
 const tasks = {
+  applyEdits,
   extractEntries,
   imageRendition,
   imageThumbnail,
+  pdfPage,
   pdfText,
   pdfThumbnail,
+  readEditable,
   tiffToPdf,
   tiffTraits,
 };
@@ -26,7 +30,7 @@ const keptBytes = 768 * bytesPerMb;
 const answer = (message: Answer | 'ready') =>
   process.send?.(message, () => process.memoryUsage.rss() > keptBytes && process.exit());
 
-process.on('message', async ({ name, job }: { name: TaskName; job: JobOf<'extractEntries'> }) => {
+process.on('message', async ({ name, job }: { name: TaskName; job: never }) => {
   try {
     answer({ mimeType: await tasks[name](job) });
   } catch (error) {

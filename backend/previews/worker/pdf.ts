@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { SatchelError } from '../../../contract/errors';
 import type { PageTexts } from '../../../contract/parts';
 import { bytesPerMb } from '../../../contract/protocol';
+import { notFound } from '../../access/refusals';
 import { thumbnailSide, type Conversion } from '../conversion';
 import { damaged, passwordProtected } from '../refusals';
 
@@ -16,6 +17,7 @@ const withAnnotationsAsRgb = 0x01 | 0x10;
 const white = 0xffffffff;
 /** WebAssembly memory never shrinks, so an instance that has outgrown this is dropped. */
 const keptHeapBytes = 128 * bytesPerMb;
+const pageSide = 2000;
 const largestPdfBytes = 1024 * bytesPerMb;
 
 let rested: Pdfium | undefined;
@@ -60,14 +62,14 @@ function bytesFrom(pdfium: Pdfium, length: number, fill: (address: number) => vo
   return bytes;
 }
 
-export async function pdfThumbnail({ input, output }: Conversion): Promise<string> {
+async function drawPage({ input, output }: Conversion, index: number, longestSide: number) {
   const picture = await withPdf(input, (pdfium, pdf) => {
-    const page = pdfium._FPDF_LoadPage(pdf, 0);
+    if (index > 0 && index >= pdfium._FPDF_GetPageCount(pdf)) throw notFound('page');
+    const page = pdfium._FPDF_LoadPage(pdf, index);
     if (!page) throw damaged('PDF');
     const across = pdfium._FPDF_GetPageWidth(page);
     const down = pdfium._FPDF_GetPageHeight(page);
-    const scaled = (side: number) =>
-      Math.round((side * thumbnailSide) / Math.max(across, down)) || 1;
+    const scaled = (side: number) => Math.round((side * longestSide) / Math.max(across, down)) || 1;
     const [width, height] = [scaled(across), scaled(down)];
     const pixels = bytesFrom(pdfium, width * height * 4, (address) => {
       const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, rgbxBitmap, address, width * 4);
@@ -81,6 +83,12 @@ export async function pdfThumbnail({ input, output }: Conversion): Promise<strin
   await picture.removeAlpha().jpeg().toFile(output);
   return 'image/jpeg';
 }
+
+export const pdfThumbnail = (job: Conversion) => drawPage(job, 0, thumbnailSide);
+
+/** `page` counts from 1. */
+export const pdfPage = (job: Conversion & { page: number }) =>
+  drawPage(job, job.page - 1, pageSide);
 
 /** Empty for a broken page, which must not cost the search of the others. */
 function textOfPage(pdfium: Pdfium, pdf: number, index: number): string {
