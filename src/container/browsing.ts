@@ -1,4 +1,3 @@
-import type { Action } from '../../contract/actions';
 import { SatchelError, hasCode } from '../../contract/errors';
 import type { FileView } from '../../contract/model';
 import type { FileCalls } from '../api/file-calls';
@@ -8,6 +7,7 @@ import type { Lookup } from './catalog/lookup';
 import type { Outbox } from './catalog/outbox';
 import { createLocalSearch, localCursor, searchPageRows } from './catalog/search';
 import type { Sync } from './catalog/sync';
+import type { Change } from './changes';
 import type { Rights } from './rights';
 import { ignoreFailure } from './tasks';
 import type { Container, Item, Workspace } from './types';
@@ -25,7 +25,7 @@ interface Needs {
   events: Container['events'];
   online(): boolean;
   syncAll(): Promise<void>;
-  onRefused(id: string, action: Action): void;
+  change: Change;
 }
 
 /** Listing, finding and rearranging files. */
@@ -37,21 +37,11 @@ export function createBrowsing({
   rights,
   calls,
   events,
+  change,
   ...needs
 }: Needs) {
   const listings = createListings(catalog, lookup, calls);
   const searchLocally = createLocalSearch(catalog, lookup, rights.mayView);
-
-  async function change<Result>(id: string, action: Action, request: Promise<Result>) {
-    const result = await request.catch(async (error: unknown) => {
-      if (hasCode(error, 'forbidden', 'not_found')) await sync.current().catch(ignoreFailure);
-      if (hasCode(error, 'forbidden')) needs.onRefused(id, action);
-      throw error;
-    });
-    // The change stands even if this fails, and the next sync shows it.
-    await sync.current().catch(ignoreFailure);
-    return result;
-  }
 
   async function file(id: string): Promise<FileView> {
     const known = await lookup.file(id);

@@ -9,10 +9,12 @@ import type {
   SearchQuery,
 } from '../../contract/browsing';
 import type { DeviceReport } from '../../contract/devices';
+import type { ConflictChoice } from '../../contract/edit-kinds';
 import type { ErrorCode } from '../../contract/errors';
 import type { FileView, Folder, Organisation, Policy, User } from '../../contract/model';
 import type { DerivedPart, Part } from '../../contract/parts';
 import type { SortField } from '../../contract/protocol';
+import type { Editing } from './editing/types';
 import type { ByteSource, Bytes, ChosenFile } from './ports';
 
 export type SignOutCause = 'expired' | 'wiped' | 'tooManyAttempts';
@@ -158,14 +160,20 @@ export interface PendingUpload {
   state: 'queued' | 'uploading' | 'done' | 'failed';
   attempts: number;
   error: ErrorCode | null;
+  /** Set if it is to become a new version of a file. */
+  replaces?: { fileId: string; baseVersion: number; onConflict?: ConflictChoice };
+  /** It failed because someone else saved first, and waits for a choice. */
+  inConflict: boolean;
 }
 
 export interface Uploads {
   /** Checks name and size, seals the file and queues it. Always discards `file`. */
   add(folderId: string, file: ChosenFile): Promise<void>;
+  /** The same, to become the version after the one that `old` describes. */
+  replace(old: FileView, file: ChosenFile): Promise<void>;
   /** A finished upload stays listed as `done` until it is removed or the container closes. */
   list(): PendingUpload[];
-  retry(id: string): Promise<void>;
+  retry(id: string, onConflict?: ConflictChoice): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
@@ -223,6 +231,8 @@ export interface Workspace {
   search(query: Omit<SearchQuery, 'limit'>, signal?: AbortSignal): Promise<SearchPage>;
   /** Throws `copy_stale` or `not_available_offline` when it must ask the backend and cannot. */
   open(fileId: string): Promise<OpenFile>;
+  /** Online only, and never stored. */
+  openVersion(fileId: string, versionId: string): Promise<OpenFile>;
   /** Null if the file has none, or none can be had now. */
   thumbnail(
     file: FileView,
@@ -239,6 +249,7 @@ export interface Workspace {
   setFavourite(item: Item, favourite: boolean): Promise<void>;
   offline: OfflineFiles;
   uploads: Uploads;
+  editing: Editing;
   storageUse(): Promise<StorageUse>;
   clearCache(): Promise<void>;
   /** Sealed storage in the shape that redux-persist takes. */

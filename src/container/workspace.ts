@@ -2,6 +2,7 @@ import type { Action } from '../../contract/actions';
 import type { FileView, Policy } from '../../contract/model';
 import type { Send } from '../api/client';
 import { contentCalls } from '../api/content-calls';
+import { editingCalls } from '../api/editing-calls';
 import { fileCalls } from '../api/file-calls';
 import { uploadCalls } from '../api/upload-calls';
 import type { Clock } from './access/clock';
@@ -11,7 +12,9 @@ import { createLookup } from './catalog/lookup';
 import { createOutbox } from './catalog/outbox';
 import { createSmartViews } from './catalog/smart-views';
 import { createSync, type SyncOutcome } from './catalog/sync';
+import { createChange } from './changes';
 import { watchDeadlines } from './deadlines';
+import { createEditing } from './editing/editing';
 import { openChoices } from './offline/choices';
 import { createFreshness } from './offline/freshness';
 import { createOffline } from './offline/offline-files';
@@ -62,7 +65,7 @@ export async function openWorkspace({
   ...needs
 }: Needs): Promise<OpenWorkspace> {
   const storeOf = (area: Area) => createStore(platform.shelf, area, platform.crypto, key);
-  const calls = { ...fileCalls(send), ...contentCalls(send) };
+  const calls = { ...fileCalls(send), ...contentCalls(send), ...editingCalls(send) };
   const { now } = clock;
 
   const [catalog, choices, settings, queue] = await Promise.all([
@@ -76,7 +79,8 @@ export async function openWorkspace({
       lifetime,
       maxUploadMb: (): number => policy().maxUploadMb,
       onUploaded: (): Promise<void> => sync.current(),
-      onRefused: (folderId) => refuse(folderId, 'upload'),
+      versionOf: async (fileId) => (await calls.file(fileId)).version,
+      onRefused: refuse,
       onChange: () => events.emit('uploads'),
     }),
   ]);
@@ -121,6 +125,7 @@ export async function openWorkspace({
     makeRoom: async () => !(await cache()).isEmpty() && clearCache().then(() => true),
     onChange: () => events.emit('offline'),
   });
+  const change = createChange(sync.current, refuse);
   const browsing = createBrowsing({
     catalog,
     lookup,
@@ -131,7 +136,7 @@ export async function openWorkspace({
     events,
     online: needs.online,
     syncAll,
-    onRefused: refuse,
+    change,
   });
   const syncSoon = batched(() => void sync.current().catch(ignoreFailure), 1000, lifetime);
   const reader = createReader({
@@ -147,6 +152,7 @@ export async function openWorkspace({
     file: browsing.file,
     visibleFile: (id) => [lookup.looseFiles().get(id)].find((file) => file && mayView(file)),
     askBackend: calls.file,
+    askVersion: calls.version,
     sync: sync.current,
     onOpened(file: FileView) {
       if (!catalog.files.has(file.id)) catalog.setFile(file.id, file, true);
@@ -217,6 +223,7 @@ export async function openWorkspace({
     file: whileOpen(lifetime, browsing.file),
     search: whileOpen(lifetime, browsing.search),
     open: whileOpen(lifetime, reader.open),
+    openVersion: whileOpen(lifetime, reader.openVersion),
     thumbnail: reader.thumbnail,
     policy,
     now,
@@ -229,6 +236,7 @@ export async function openWorkspace({
     sync: syncAll,
     offline: offline.files,
     uploads: queue.uploads,
+    editing: createEditing({ calls, store: storeOf('uploads'), crypto: platform.crypto, change }),
     idle: async () => void (await Promise.all([offline.downloader.idle(), queue.idle()])),
 
     async storageUse() {

@@ -1,4 +1,5 @@
 import { Semaphore } from 'async-mutex';
+import type { TypedVersion } from '../../../contract/editing';
 import { SatchelError, hasCode } from '../../../contract/errors';
 import type { FileView } from '../../../contract/model';
 import type { Copy } from '../offline/copies';
@@ -16,6 +17,7 @@ interface Needs extends OpenNeeds {
   file(id: string): Promise<FileView>;
   visibleFile(id: string): FileView | undefined;
   askBackend(id: string, timeout?: number): Promise<FileView>;
+  askVersion(fileId: string, versionId: string): Promise<TypedVersion>;
   sync(): Promise<void>;
   onOpened(file: FileView): void;
 }
@@ -55,14 +57,19 @@ export function createReader(needs: Needs) {
     return newer ? [newer] : [file, copy];
   }
 
+  function requireVisible(id: string): FileView {
+    const file = needs.visibleFile(id);
+    if (!file) throw new SatchelError('not_found', 'Access to the file has ended.');
+    return file;
+  }
+
   return {
     async open(id: string) {
       const [file, copy] = await choose(id, true);
       needs.onOpened(file);
       const { copies } = await needs.copies();
       function check() {
-        const latest = needs.visibleFile(id);
-        if (!latest) throw new SatchelError('not_found', 'Access to the file has ended.');
+        const latest = requireVisible(id);
         if (needs.online()) return;
         if (!needs.mayKeep(latest)) throw new SatchelError('not_available_offline');
         const held = copy && copies.get(id);
@@ -70,6 +77,20 @@ export function createReader(needs: Needs) {
           throw new SatchelError('copy_stale');
       }
       return { ...openFile(needs, file, copy), check };
+    },
+
+    async openVersion(id: string, currentVersionId: string) {
+      const [file, { number: version, sizeBytes, mimeType, createdAt: updatedAt }] =
+        await Promise.all([needs.file(id), needs.askVersion(id, currentVersionId)]).catch(
+          orOffline('not_available_offline'),
+        );
+      needs.onOpened(file);
+      const earlier = { ...file, currentVersionId, version, sizeBytes, mimeType, updatedAt };
+      function check() {
+        requireVisible(id);
+        if (!needs.online()) throw new SatchelError('not_available_offline');
+      }
+      return { ...openFile({ ...needs, mayKeep: () => false }, earlier, undefined), check };
     },
 
     async thumbnail(file: FileView, signal?: AbortSignal) {

@@ -1,8 +1,9 @@
-import { toHex } from '../../../contract/bytes';
 import { SatchelError, codeOf, type ErrorCode } from '../../../contract/errors';
 import { cleanName } from '../../../contract/names';
 import { bytesPerMb } from '../../../contract/protocol';
 import type { UploadCalls } from '../../api/upload-calls';
+import { isDraft } from '../editing/drafts';
+import { newUuid } from '../ids';
 import type { ChosenFile, Platform, Shelf } from '../ports';
 import { blobSegments, chunksOf, sourceOver } from '../sealing/blob-reader';
 import { sealStream } from '../sealing/blob-writer';
@@ -10,6 +11,7 @@ import { openJournal } from '../sealing/journal';
 import { isBlob, type SealedStore } from '../sealing/store';
 import { batched, coalesced, ignoreFailure } from '../tasks';
 import type { PendingUpload, Uploads } from '../types';
+import { firstOfItsFile, metadataOf, ownVersions } from './replacements';
 import { createSender } from './send';
 
 const retryDelaysMs = [5000, 30_000, 120_000];
@@ -21,7 +23,7 @@ const passing: ErrorCode[] = [
   'too_many_attempts',
 ];
 
-interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state'> {
+interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict'> {
   blob: string;
   url: string | null;
   failed: boolean;
@@ -35,19 +37,14 @@ interface Needs {
   maxUploadMb(): number;
   /** Resolves once the index shows the new file. */
   onUploaded(): Promise<void>;
-  onRefused(folderId: string): void;
+  versionOf(fileId: string): Promise<number>;
+  onRefused(id: string, action: 'upload' | 'edit'): void;
   onChange(): void;
 }
 
-/** Needs no key, so a locked or blocked app can warn too. */
+/** Unsaved edits included. Needs no key, so a locked or blocked app can warn too. */
 export const countQueued = async (shelf: Shelf) =>
-  (await shelf.names('uploads')).filter(isBlob).length;
-
-function newUuid(random: Uint8Array<ArrayBuffer>) {
-  random[6] = (random[6]! & 0x0f) | 0x40;
-  random[8] = (random[8]! & 0x3f) | 0x80;
-  return toHex(random).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-}
+  (await shelf.names('uploads')).filter((name) => isBlob(name) || isDraft(name)).length;
 
 /** Files on their way to the backend. Each is sealed before it is queued, and survives a restart. */
 export async function openUploads(needs: Needs) {
@@ -65,6 +62,7 @@ export async function openUploads(needs: Needs) {
   const notBefore = new Map<string, number>();
   const sentBytes = new Map<string, number>();
   const finished = new Map<string, Queued>();
+  const versions = ownVersions();
   let active: { id: string; stop: AbortController } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let underWay: Promise<void> = Promise.resolve();
@@ -83,8 +81,15 @@ export async function openUploads(needs: Needs) {
     await store.remove([blob]);
   }
 
+  /** tus answers a misplaced chunk with the same code, and that is worth another try. */
+  const metConflict = async ({ replaces }: Queued, code: ErrorCode) =>
+    code === 'version_conflict' &&
+    replaces !== undefined &&
+    !replaces.onConflict &&
+    (await needs.versionOf(replaces.fileId).catch(() => 0)) > replaces.baseVersion;
+
   async function attempt(upload: Queued) {
-    const { id, blob, folderId, name, sizeBytes, url } = upload;
+    const { id, blob, folderId, name, sizeBytes, url, replaces } = upload;
     const { signal } = (active = { id, stop: new AbortController() }).stop;
     const sentBefore = sentBytes.get(id) ?? 0;
     announce();
@@ -96,7 +101,7 @@ export async function openUploads(needs: Needs) {
             blobSegments(store, blob, `upload/${id}`, sizeBytes),
             lifetime,
           ),
-          metadata: { folderId, name, uploadId: id },
+          metadata: { ...(replaces ? metadataOf(replaces) : { folderId, name }), uploadId: id },
           url,
           onCreated: (created) => amend(id, { url: created }),
           onSent(bytes) {
@@ -107,6 +112,8 @@ export async function openUploads(needs: Needs) {
         signal,
       );
       finished.set(id, upload);
+      for (const later of versions.arrived(upload, [...queue.values()]))
+        journal.set('queue', later.id, later);
       await drop(upload);
       needs.onUploaded().catch(ignoreFailure);
     } catch (error) {
@@ -114,9 +121,11 @@ export async function openUploads(needs: Needs) {
       if (signal.aborted || lifetime.aborted) return;
       // With no network it was not a fair try.
       if ((await surroundings.connection()) === 'none') return;
-      if (code === 'forbidden') needs.onRefused(folderId);
+      if (code === 'forbidden')
+        needs.onRefused(replaces?.fileId ?? folderId, replaces ? 'edit' : 'upload');
       const attempts = ((sentBytes.get(id) ?? 0) > sentBefore ? 0 : upload.attempts) + 1;
-      const delay = passing.includes(code) ? retryDelaysMs[attempts - 1] : undefined;
+      const mayPass = passing.includes(code) && !(await metConflict(upload, code));
+      const delay = mayPass ? retryDelaysMs[attempts - 1] : undefined;
       notBefore.set(id, surroundings.elapsed() + (delay ?? 0));
       await amend(id, { attempts, error: code, failed: delay === undefined });
     } finally {
@@ -130,7 +139,7 @@ export async function openUploads(needs: Needs) {
     while (!lifetime.aborted && (await surroundings.connection()) !== 'none') {
       const waitOf = ({ id }: Queued) =>
         Math.max(0, (notBefore.get(id) ?? -Infinity) - surroundings.elapsed());
-      const waiting = [...queue.values()].filter(({ failed }) => !failed);
+      const waiting = [...queue.values()].filter(({ failed }) => !failed).filter(firstOfItsFile);
       const next = waiting.find((upload) => waitOf(upload) === 0);
       if (!next) {
         if (waiting.length > 0 && !lifetime.aborted)
@@ -143,11 +152,13 @@ export async function openUploads(needs: Needs) {
   const run = () => void (underWay = drain().catch(ignoreFailure));
   lifetime.addEventListener('abort', () => clearTimeout(timer));
 
-  async function seal(folderId: string, file: ChosenFile) {
-    const name = cleanName(file.name);
+  type Destination = Pick<Queued, 'folderId' | 'name' | 'replaces'>;
+
+  async function seal({ folderId, replaces, ...destination }: Destination, file: ChosenFile) {
+    const name = cleanName(destination.name);
     if (file.size > needs.maxUploadMb() * bytesPerMb)
       throw new SatchelError('file_too_large', 'File exceeds the size limit.');
-    const id = newUuid(platform.crypto.random(16));
+    const id = newUuid(platform.crypto);
     const blob = store.newBlobName();
     const sizeBytes = await sealStream(store, blob, `upload/${id}`, chunksOf(file));
     try {
@@ -159,6 +170,7 @@ export async function openUploads(needs: Needs) {
         folderId,
         name,
         sizeBytes,
+        replaces: replaces && versions.rebased(replaces),
         url: null,
         attempts: 0,
         error: null,
@@ -170,20 +182,26 @@ export async function openUploads(needs: Needs) {
     }
   }
 
+  async function enqueue(destination: Destination, file: ChosenFile) {
+    await seal(destination, file).finally(() => file.discard().catch(ignoreFailure));
+    announce();
+    run();
+  }
+
   const uploads: Uploads = {
-    async add(folderId, file) {
-      await seal(folderId, file).finally(() => file.discard().catch(ignoreFailure));
-      announce();
-      run();
-    },
+    add: (folderId, file) => enqueue({ folderId, name: file.name }, file),
+    replace: ({ id: fileId, folderId, name, version: baseVersion }, file) =>
+      enqueue({ folderId, name, replaces: { fileId, baseVersion } }, file),
     list: () =>
       [...finished.values(), ...queue.values()].map(
-        ({ id, folderId, name, sizeBytes, attempts, error, failed }) => ({
+        ({ id, folderId, name, sizeBytes, attempts, error, failed, replaces }) => ({
           id,
           folderId,
           name,
           sizeBytes,
           attempts,
+          replaces,
+          inConflict: failed && error === 'version_conflict' && replaces !== undefined,
           error: finished.has(id) ? null : error,
           sentBytes: finished.has(id) ? sizeBytes : (sentBytes.get(id) ?? 0),
           state: finished.has(id)
@@ -195,9 +213,11 @@ export async function openUploads(needs: Needs) {
                 : 'queued',
         }),
       ),
-    async retry(id) {
+    async retry(id, onConflict) {
+      const { replaces } = queue.get(id) ?? {};
+      const choice = onConflict && replaces && { replaces: { ...replaces, onConflict }, url: null };
       notBefore.delete(id);
-      await amend(id, { attempts: 0, error: null, failed: false });
+      await amend(id, { attempts: 0, error: null, failed: false, ...choice });
       run();
     },
     async remove(id) {
