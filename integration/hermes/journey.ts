@@ -56,9 +56,7 @@ export default async function journey({
   await container.setPasscode(passcode);
   const { offline, uploads, user } = container.workspace();
   await offline.keep({ kind: 'folder', id: folderId });
-  await until(() =>
-    fileIds.every((id) => offline.stateOf({ kind: 'file', id }).state === 'available'),
-  );
+  await until(() => offline.stateOf({ kind: 'folder', id: folderId }).state === 'available');
   const note = utf8('Grüße 🙂');
   await uploads.add(user().homeFolderId, {
     name: 'Grüße 🙂.txt',
