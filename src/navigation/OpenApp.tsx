@@ -13,6 +13,7 @@ import { Platform } from 'react-native';
 import { useRightToLeft } from '../lib/translation';
 import { leaveBreadcrumb } from '../platform/crash-reports';
 import { Deleted } from '../screens/Deleted';
+import { UploadConflicts } from '../screens/editing/UploadConflicts';
 import { Folder } from '../screens/Folder';
 import { PasscodeDialog } from '../screens/gate/SetPasscode';
 import { Home } from '../screens/Home';
@@ -118,6 +119,7 @@ export function OpenApp({ resumeAt, onMove }: Props) {
           }}
         />
       )}
+      <UploadConflicts />
       <ToastOutlet bottom={clearance} />
       <BusyOutlet />
     </PasscodeRequestContext>

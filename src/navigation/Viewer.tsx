@@ -9,8 +9,8 @@ import { palettes } from '../ui/palettes';
 import { PaletteContext, useWide } from '../ui/theme';
 import { CrashGuard } from './CrashGuard';
 
-const ViewerPane = lazy(async () => ({
-  default: (await import('../viewers/ViewerPane')).ViewerPane,
+const FileScreen = lazy(async () => ({
+  default: (await import('../screens/viewing/FileScreen')).FileScreen,
 }));
 
 export const SiblingsContext = createContext<FileView[]>([]);
@@ -30,7 +30,7 @@ export function Viewer({ route, navigation }: NativeStackScreenProps<Routes, 'Fi
         {!wide && <StatusBar barStyle="light-content" />}
         <CrashGuard onLeave={close}>
           <Suspense fallback={<Loading />}>
-            <ViewerPane
+            <FileScreen
               fileId={route.params.id}
               siblings={siblings}
               onShowFile={(id) => navigation.setParams({ id })}

@@ -5,6 +5,8 @@ export interface GuardRules {
   copy: boolean;
   openIn: boolean;
   screenshot: boolean;
+  /** Otherwise a field holds only what the user typed, which may always be copied. */
+  fieldsHoldDocument?: boolean;
   /** What the browser's own print command prints in place of the page. */
   printNotice: string;
   /** The user reached for a shortcut, whose own effect has been stopped. */

@@ -38,8 +38,11 @@ export const screenGuard: ScreenGuard = {
       event.stopImmediatePropagation();
     };
 
+    const inOwnField = (event: Event) =>
+      within(event, 'input, textarea') && (rules.copy || !rules.fieldsHoldDocument);
+
     function guardClipboard(event: Event) {
-      if (rules.copy || within(event, 'input, textarea')) return;
+      if (rules.copy || inOwnField(event)) return;
       stop(event);
       rules.onCopyRefused();
     }
@@ -48,7 +51,7 @@ export const screenGuard: ScreenGuard = {
     function guardPointer(event: Event) {
       const onText = selection?.isCollapsed === false && !within(event, 'img, canvas, video, a');
       const allowed = rules.copy && (rules.openIn || onText);
-      if (!allowed && !within(event, 'input, textarea')) event.preventDefault();
+      if (!allowed && !inOwnField(event)) event.preventDefault();
     }
 
     function guardShortcuts(event: KeyboardEvent) {

@@ -1,4 +1,5 @@
-import { useMemo, useReducer } from 'react';
+import { useMemo, useReducer, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SatchelError } from '../../contract/errors';
@@ -12,13 +13,18 @@ import { DocumentLayer } from './frame/DocumentLayer';
 import { storedDocument } from './frame/documents';
 import { FailurePage } from './frame/FailurePage';
 import { neighboursOf } from './frame/neighbours';
-import { NewVersionNotice } from './frame/NewVersionNotice';
 import { useFileMenu } from './frame/use-file-menu';
 import { ViewerHeader } from './frame/ViewerHeader';
+import { ViewerNotice } from './frame/ViewerNotice';
 import { Waiting } from './parts/Waiting';
 
 interface Props {
   fileId: string;
+  /** An earlier version to show. */
+  versionId?: string;
+  /** What lies under the document. */
+  tools(file: FileView): ReactNode;
+  onShowCurrent(): void;
   /** The list that the file was opened from, in its order. */
   siblings: FileView[];
   onShowFile(id: string): void;
@@ -39,6 +45,7 @@ function Unopened(props: Attempt & { name?: string; failure: { error: unknown } 
 }
 
 function Opened({ file, opened, ...props }: Attempt & { file: FileView; opened: OpenFile }) {
+  const { t } = useTranslation();
   const { siblings, onShowFile } = props;
   const allowed = useActions(file);
   const fileMenu = useFileMenu(file, allowed);
@@ -52,27 +59,38 @@ function Opened({ file, opened, ...props }: Attempt & { file: FileView; opened: 
       <Unopened {...props} name={file.name} failure={{ error: new SatchelError('not_found') }} />
     );
   }
-  return (
+  const number = opened.file.version;
+  const footer = (
     <>
-      <View style={styles.fill}>
-        <DocumentLayer
-          opened={opened}
-          document={document}
-          name={file.name}
-          allowed={allowed}
-          neighbours={neighbours}
-          fileMenu={fileMenu}
-          onLeave={props.onClose}
-          onReopen={props.onReopen}
+      {file.version > number && (
+        <ViewerNotice
+          text={props.versionId ? t('versions.earlier', { number }) : t('viewer.newVersion')}
+          action={t('common.open')}
+          onPress={props.onShowCurrent}
         />
-      </View>
-      {file.version > opened.file.version && <NewVersionNotice onOpen={props.onReopen} />}
+      )}
+      {props.tools(file)}
     </>
+  );
+  return (
+    <View style={styles.fill}>
+      <DocumentLayer
+        opened={opened}
+        document={document}
+        name={file.name}
+        allowed={allowed}
+        neighbours={neighbours}
+        fileMenu={fileMenu}
+        footer={footer}
+        onLeave={props.onClose}
+        onReopen={props.onReopen}
+      />
+    </View>
   );
 }
 
 function Opening(props: Attempt) {
-  const { file, opened, failure } = useOpenFile(props.fileId);
+  const { file, opened, failure } = useOpenFile(props.fileId, props.versionId);
   if (file && opened) return <Opened {...props} file={file} opened={opened} />;
   const { name } = file ?? props.siblings.find(({ id }) => id === props.fileId) ?? {};
   return <Unopened {...props} name={name} failure={failure} />;

@@ -44,6 +44,8 @@ export interface Chrome {
   overlay?: boolean;
   /** Fades an overlaid header out. The viewer owns the timer and the tap that ends it. */
   faded?: boolean;
+  /** Leaves no room for the toolbar. */
+  fullScreen?: boolean;
   /** While given, Back calls this instead of leaving the document. */
   onBack?: () => void;
   /** What Print prints. The frame knows how to print an image by itself. */

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { isFile, type Entry } from '../../state/entries';
 import { useWorkspace } from '../../state/workspace';
-import { Dialog } from '../../ui/Dialog';
-import { showFailure } from '../../ui/toasts';
 import type { EntryCommands } from './commands';
 import { DetailsSheet } from './DetailsSheet';
+import { DiscardUploadDialog } from './DiscardUploadDialog';
 import { EntryMenu } from './EntryMenu';
 import { MoveSheet } from './MoveSheet';
 import { NameDialog } from './NameDialog';
@@ -52,18 +51,6 @@ export function Tasks({ task, commands, onSelect, onClose }: Props) {
         />
       );
     case 'discardUpload':
-      return (
-        <Dialog
-          title={t('uploads.discardQuestion')}
-          message={t('uploads.discardExplanation', { name: task.upload.name })}
-          confirm={{
-            label: t('uploads.discardAction'),
-            kind: 'danger',
-            onPress: () =>
-              workspace.uploads.remove(task.upload.id).catch(showFailure).then(onClose),
-          }}
-          onClose={onClose}
-        />
-      );
+      return <DiscardUploadDialog upload={task.upload} onClose={onClose} />;
   }
 }

@@ -26,7 +26,7 @@ async function recheck(workspace: Workspace, opened: OpenFile, last: FileView): 
 }
 
 /** Opens a file for as long as the component is mounted and the user may see it. */
-export function useOpenFile(fileId: string): Opening {
+export function useOpenFile(fileId: string, versionId?: string): Opening {
   const workspace = useWorkspace();
   const { events } = useContainer();
   const [opening, setOpening] = useState<Opening>({ file: null, opened: null, failure: null });
@@ -67,11 +67,13 @@ export function useOpenFile(fileId: string): Opening {
 
     const timer = setInterval(check, recheckMs);
     watched.forEach((name) => events.on(name, check));
-    workspace.open(fileId).then(
+    (versionId ? workspace.openVersion(fileId, versionId) : workspace.open(fileId)).then(
       (result) => {
         if (ended) return result.close();
         [opened, file] = [result, result.file];
         setOpening({ file, opened, failure: null });
+        // For the file's details as they are now.
+        if (versionId) void check();
       },
       async (error: unknown) => {
         // For the name above the message.
@@ -80,7 +82,7 @@ export function useOpenFile(fileId: string): Opening {
       },
     );
     return end;
-  }, [workspace, events, fileId]);
+  }, [workspace, events, fileId, versionId]);
 
   return opening;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { OpenFile } from '../../container/types';
 import { screenGuard } from '../../platform/screen-guard';
@@ -9,6 +9,7 @@ import type { ViewerFrame, ViewerProps, ViewerTool } from '../types';
 import { useLoaded } from '../use-loaded';
 import { createChromeStore } from './chrome-store';
 import { CrashBoundary } from './CrashBoundary';
+import { DocumentFooter } from './DocumentFooter';
 import { DocumentHeader } from './DocumentHeader';
 import { entryDocument, type KeyedDocument } from './documents';
 import { FailurePage } from './FailurePage';
@@ -20,6 +21,7 @@ interface Props extends Pick<ViewerProps, 'allowed'> {
   name: string;
   neighbours?: ViewerProps['neighbours'];
   fileMenu?: ViewerTool[];
+  footer?: ReactNode;
   onLeave(): void;
   /** Opens the file afresh. Without it, Retry mounts the viewer again. */
   onReopen?(): void;
@@ -88,6 +90,7 @@ export function DocumentLayer({ opened, document, allowed, ...props }: Props) {
             </CrashBoundary>
           )}
         </View>
+        {!entry && <DocumentFooter chromeStore={chromeStore}>{props.footer}</DocumentFooter>}
         {marked && !entry && <Watermark />}
       </View>
       {entry && (

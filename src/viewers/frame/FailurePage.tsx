@@ -14,7 +14,8 @@ const needNetwork: ErrorCode[] = [
 ];
 
 /** Causes in the file itself, which another try cannot change. */
-const lasting = /^(file_(damaged|empty|password)|image_|archive_|preview_(unsupported|too_large))/;
+const lasting =
+  /^(file_(damaged|empty|password)|edit_|image_|archive_|preview_(unsupported|too_large))/;
 
 export function FailurePage({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();

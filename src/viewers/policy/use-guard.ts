@@ -11,6 +11,7 @@ export function useGuard(
   view: RefObject<View | null>,
   allowed: ViewerProps['allowed'],
   exits: Exits,
+  { fieldsHoldDocument = false } = {},
 ): void {
   const { t } = useTranslation();
   const { copy, openIn, screenshot } = allowed;
@@ -29,10 +30,11 @@ export function useGuard(
         copy,
         openIn,
         screenshot,
+        fieldsHoldDocument,
         printNotice,
         onShortcut: (action) => take(action),
         onCopyRefused: () => take('copy'),
       }),
-    [view, copy, openIn, screenshot, printNotice],
+    [view, copy, openIn, screenshot, fieldsHoldDocument, printNotice],
   );
 }

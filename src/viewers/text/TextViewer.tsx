@@ -9,7 +9,6 @@ import { Waiting } from '../parts/Waiting';
 import { copyText } from '../policy/copy-text';
 import type { Chrome, ViewerProps, ViewerTool } from '../types';
 import { useLoaded } from '../use-loaded';
-import { encodings, type Encoding } from './encodings';
 import { isTabular, readTable, tableLimits } from './table';
 import { TableView } from './TableView';
 import { openText } from './text-blocks';

@@ -1,45 +1,4 @@
-/** By the names that people know from their editors, which iconv-lite takes as they are. */
-export const encodings = [
-  'UTF-8',
-  'UTF-16LE',
-  'UTF-16BE',
-  'Windows-1250',
-  'Windows-1251',
-  'Windows-1252',
-  'Windows-1254',
-  'Windows-1256',
-  'Macintosh',
-  'Shift_JIS',
-  'GB18030',
-  'Big5',
-  'CP949',
-] as const;
-export type Encoding = (typeof encodings)[number];
-
-const windowsEncodings: Record<string, Encoding> = {
-  ar: 'Windows-1256',
-  cs: 'Windows-1250',
-  ja: 'Shift_JIS',
-  ko: 'CP949',
-  pl: 'Windows-1250',
-  ru: 'Windows-1251',
-  tr: 'Windows-1254',
-  'zh-Hans': 'GB18030',
-  'zh-Hant': 'Big5',
-};
-
-/** UTF-16 shows in the first two bytes: by its mark, or by the zero half of a Latin letter. */
-export function wideEncodingOf([first, second]: Uint8Array): Encoding | null {
-  if ((first === 0xff && second === 0xfe) || (first && second === 0)) return 'UTF-16LE';
-  if ((first === 0xfe && second === 0xff) || (first === 0 && second)) return 'UTF-16BE';
-  return null;
-}
-
-function isMostlyValid(text: string): boolean {
-  if (!text.includes('\ufffd')) return true;
-  const beyondAscii = text.replace(/[\0-\x7f]+/g, '');
-  return beyondAscii.replace(/\ufffd/g, '').length >= beyondAscii.length * 0.8;
-}
+import { codePageOf, isMostlyValid, type Encoding } from '../../../contract/text-encodings';
 
 /** What is not UTF-8, a stray byte aside, is taken for what Windows saves in the user's language. */
 export async function decode(bytes: Uint8Array, known: Encoding | null, language: string) {
@@ -47,7 +6,7 @@ export async function decode(bytes: Uint8Array, known: Encoding | null, language
     const text = new TextDecoder().decode(bytes);
     if (known || isMostlyValid(text)) return { text, encoding: 'UTF-8' as Encoding };
   }
-  const encoding = known ?? windowsEncodings[language] ?? 'Windows-1252';
+  const encoding = known ?? codePageOf(language);
   const { decodeLegacy } = await import('../code-pages');
   return { text: decodeLegacy(bytes, encoding), encoding };
 }

@@ -1,5 +1,6 @@
 import type { ByteSource } from '../../container/ports';
-import { decode, wideEncodingOf, type Encoding } from './encodings';
+import { wideEncodingOf, type Encoding } from '../../../contract/text-encodings';
+import { decode } from './encodings';
 
 /** Up to this size a file is one block, so that all of it can be selected and searched. */
 const wholeUpTo = 128 * 1024;
