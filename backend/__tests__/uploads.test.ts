@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { bytesPerMb } from '../../contract/protocol';
 import { samplePdf } from '../demo/samples';
 import { days } from '../durations';
@@ -155,13 +155,26 @@ for (const fate of ['cut', 'left hanging']) {
       headers: { ...tusHeaders, authorization, 'upload-offset': offset },
     });
 
+    // A slow disk, on which the first write is still going when the next request comes.
+    const { append } = context.blobs;
+    let arrived = 0;
+    async function* slowly(chunks) {
+      for await (const chunk of chunks) {
+        yield chunk;
+        arrived += chunk.length;
+      }
+      await setTimeout(200);
+    }
+    const slowAppend = (key, from, chunks) => append(key, from, slowly(chunks));
+    t.mock.method(context.blobs, 'append', slowAppend, { times: 1 });
+
     const outgoing = request(origin + upload.url, at(0)).on('error', () => {});
     await new Promise((resolve) => outgoing.write(bytes.subarray(0, 3 * bytesPerMb), resolve));
-    while ((await countBlobs(context)) === 0) await setImmediate();
+    while (arrived === 0) await setImmediate();
     if (fate === 'cut') outgoing.destroy();
     const offset = Number((await upload.head()).headers['upload-offset']);
     outgoing.destroy();
-    assert.ok(offset <= 3 * bytesPerMb);
+    assert.equal(offset, arrived);
 
     const misplaced = await fetch(origin + upload.url, {
       ...at(offset + 1),

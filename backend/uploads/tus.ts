@@ -21,16 +21,29 @@ async function* untilCut(body: Readable): AsyncIterable<Uint8Array> {
 class UploadStore extends DataStore {
   override extensions = ['creation', 'creation-with-upload', 'termination'];
 
+  /** When a sender is cut off, the tus server drops its lock without waiting for the write. */
+  private readonly writing = new Map<string, Promise<unknown>>();
+
   constructor(private readonly context: Context) {
     super();
   }
 
   override async getUpload(id: string): Promise<Upload> {
+    await this.writing.get(id);
     const { sizeBytes, receivedBytes } = await requireUpload(this.context.db, id);
     return new Upload({ id, size: sizeBytes, offset: receivedBytes });
   }
 
-  override async write(body: Readable, id: string, offset: number): Promise<number> {
+  override write(body: Readable, id: string, offset: number): Promise<number> {
+    const written = Promise.resolve(this.writing.get(id)).then(() => this.append(body, id, offset));
+    const settled = Promise.allSettled([written]).then(() => {
+      if (this.writing.get(id) === settled) this.writing.delete(id);
+    });
+    this.writing.set(id, settled);
+    return written;
+  }
+
+  private async append(body: Readable, id: string, offset: number): Promise<number> {
     const { db, blobs, now } = this.context;
     const upload = await requireUpload(db, id);
     if (upload.receivedBytes !== offset || offset === upload.sizeBytes) {
@@ -47,7 +60,8 @@ class UploadStore extends DataStore {
     return receivedBytes;
   }
 
-  override remove(id: string): Promise<void> {
+  override async remove(id: string): Promise<void> {
+    await this.writing.get(id);
     return abandonUpload(this.context, id);
   }
 }
