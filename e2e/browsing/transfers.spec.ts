@@ -51,10 +51,8 @@ test('with no network, transfers wait in view and changes say why they fail', as
     })),
   );
   await expect(text(page, 'Queued until you are online')).toHaveCount(2);
-  await page.screenshot({ path: '/tmp/scr/t1.png' });
   await chooseAction(page, 'Drawing list.txt', 'Delete');
   await expect(text(page, 'Cannot reach the server. Check your connection.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/scr/t2.png' });
   expect(await accessibilityFaults(page)).toEqual([]);
 
   await button(page, 'Discard upload of drop.txt').click();

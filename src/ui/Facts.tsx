@@ -26,12 +26,13 @@ const useStyles = makeStyles((palette) => ({
   list: { outlineOffset: -2 },
   fact: {
     flexDirection: 'row',
-    gap: 12,
+    flexWrap: 'wrap',
+    columnGap: 12,
     paddingHorizontal: metrics.gutter,
     paddingVertical: 10,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: palette.outline,
   },
-  label: { flex: 2 },
-  value: { flex: 3, fontWeight: '500' },
+  label: { minWidth: '42%', maxWidth: '100%' },
+  value: { maxWidth: '100%', fontWeight: '500' },
 }));

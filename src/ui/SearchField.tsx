@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { browserOnly } from './browser-only';
 import { unremembered } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -75,5 +76,6 @@ const useStyles = makeStyles((palette) => ({
     fontSize: fontSize(16),
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...browserOnly({ textOverflow: 'ellipsis' }),
   },
 }));

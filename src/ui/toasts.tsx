@@ -17,7 +17,7 @@ export interface Toast {
   yields?: boolean;
 }
 
-const toasts = new EventEmitter<{ show: [Toast] }>();
+const toasts = new EventEmitter<{ show: [Toast]; lift: [height: number] }>();
 
 /** Replaces the toast on show. One raised while the container is not open is dropped. */
 export function showToast(toast: Toast): void {
@@ -29,15 +29,25 @@ export function showFailure(error: unknown): void {
   showToast({ text: errorText(error), tone: 'failure' });
 }
 
+/** Keeps toasts above something of this height that floats where they appear. */
+export function useToastsAbove(height: number): void {
+  useEffect(() => {
+    if (height === 0) return;
+    toasts.emit('lift', height + 8);
+    return () => void toasts.emit('lift', 0);
+  }, [height]);
+}
+
 export function ToastOutlet({ bottom }: { bottom: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [lift, setLift] = useState(0);
   useEffect(() => {
     const show = (next: Toast) => setToast((shown) => (shown && next.yields ? shown : next));
-    toasts.on('show', show);
-    return () => void toasts.off('show', show);
+    toasts.on('show', show).on('lift', setLift);
+    return () => void toasts.off('show', show).off('lift', setLift);
   }, []);
   useEffect(() => {
     if (!toast) return;
@@ -47,7 +57,7 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View role="status" style={[styles.outlet, { bottom }]}>
+    <View role="status" style={[styles.outlet, { bottom: bottom + lift }]}>
       {toast && (
         <View style={styles.toast}>
           <View style={[styles.stripe, { backgroundColor: palette[toast.tone ?? 'accent'] }]} />

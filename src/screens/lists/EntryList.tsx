@@ -6,6 +6,7 @@ import type { Folder } from '../../../contract/model';
 import type { PendingUpload } from '../../container/types';
 import { haptics } from '../../platform/haptics';
 import { isFile, type Entry } from '../../state/entries';
+import { useToastsAbove } from '../../ui/toasts';
 import { useBottomClearance } from '../Page';
 import { useGo, usePlace } from '../routes';
 import type { Task } from '../tasks/task';
@@ -63,6 +64,7 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
     [uploads, entries],
   );
 
+  useToastsAbove(shown ? cardHeight : 0);
   useBackDismisses(shown && selecting && selection.clear);
   useEffect(() => {
     if (viewedId) offerSiblings(entries.filter(isFile));
