@@ -47,6 +47,7 @@ export default function MediaViewer({ document, frame }: ViewerProps) {
   useChrome(frame, {
     overlay: true,
     faded,
+    fullScreen: enlarge?.on,
     status: playback.duration > 0 ? clockText(Math.round(playback.duration)) : undefined,
     buttons: enlarge
       ? [
