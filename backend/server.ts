@@ -7,7 +7,9 @@ import {
 import { z } from 'zod';
 import { limits } from '../contract/protocol';
 import { notFound } from './access/refusals';
+import { activityRoutes } from './activity/routes';
 import { changeRoutes } from './changes/routes';
+import { commentRoutes } from './comments/routes';
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
 import { groupRoutes } from './directory/group-routes';
@@ -21,6 +23,8 @@ import { compressText, forgetTypeOfAbsentBody, stampReply } from './http/headers
 import { describeRoutes } from './http/openapi';
 import { registerPreviews } from './previews/register';
 import { searchRoutes } from './search/routes';
+import { colleagueRoutes } from './sharing/colleagues';
+import { linkRoutes } from './sharing/link-routes';
 import { shareRoutes } from './sharing/routes';
 import { admit } from './sign-in/admission';
 import { signInPageRoutes } from './sign-in/page-routes';
@@ -65,6 +69,10 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   uploadRoutes,
   versionRoutes,
   shareRoutes,
+  linkRoutes,
+  colleagueRoutes,
+  commentRoutes,
+  activityRoutes,
   viewRoutes,
   searchRoutes,
   changeRoutes,

@@ -53,6 +53,7 @@ export const overview = z.object({
   favouriteFolders: z.array(folder),
   shared: z.array(fileView),
   new: z.array(fileView),
+  unseenMentions: z.int(),
 });
 export type Overview = z.infer<typeof overview>;
 

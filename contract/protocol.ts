@@ -48,6 +48,7 @@ export const limits = {
   officeBytes: 200 * bytesPerMb,
   officeSeconds: 120,
   deletedDays: 30,
+  linkDays: 90,
 } as const;
 
 export const languages = [

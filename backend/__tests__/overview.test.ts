@@ -17,8 +17,8 @@ test('a new user has empty smart views, and their outermost folders', async (t) 
   const newcomer = await world.addUser(world.organisation, 'newcomer');
   await allow(projects, newcomer, 'view');
   await allow(await folder(projects, 'Inner'), newcomer, 'edit');
-  const { user, roots, repositories, ...views } = await newcomer.get('/overview');
-  assert.deepEqual(Object.values(views).flat(), []);
+  const { user, roots, repositories, unseenMentions, ...views } = await newcomer.get('/overview');
+  assert.deepEqual([Object.values(views).flat(), unseenMentions], [[], 0]);
   assert.deepEqual([roots[0].id, namesOf(roots)], [user.homeFolderId, ['My files', 'Projects']]);
   assert.deepEqual(namesOf(repositories), ['My files', 'Company']);
 });

@@ -19,6 +19,7 @@ const open = [
   'POST /auth/authorize',
   'POST /auth/token',
   'POST /auth/refresh',
+  'GET /links/{secret}',
 ];
 /** The only routes that may answer a blocked device. */
 const forBlockedDevices = [
@@ -34,6 +35,9 @@ const filtered = [
   'GET /overview',
   'GET /deleted',
   'GET /search',
+  'GET /colleagues',
+  'GET /activity',
+  'POST /activity/seen',
   'GET /changes',
   'POST /sync',
   'POST /recent',
@@ -76,7 +80,7 @@ async function prepare(t) {
     '/uploads/': upload.headers.location.split('/').at(-1),
     '/shares/': (await shareWith(editor, file, member)).id,
     '/admin/devices/': (await member.get('/devices/me/compliance')).deviceId,
-    '/admin/groups/': (await admin.call('POST', '/admin/groups', { name: marker })).id,
+    '/admin/groups/': (await admin.call('POST', '/admin/groups', { name: 'Buyers' })).id,
   };
   const checksum = createHash('sha256').update(entry).digest('hex');
   const parameters = { checksum, part: 'preview.pdf', principalId: member.id, userId: member.id };
@@ -96,6 +100,8 @@ async function prepare(t) {
     'PATCH /policy': { body: { allowCopy: true } },
     'PUT /folders/{id}/members/{principalId}': { body: { permission: 'owner' } },
     'POST /files/{id}/shares': { body: { recipientId: member.id, permission: 'edit' } },
+    'POST /files/{id}/links': { body: { expiresAt: '2030-01-02T00:00:00Z' } },
+    'POST /files/{id}/comments': { body: { body: 'x' } },
     'POST /files/{id}/derive': {
       query: '?name=a.docx&part=preview.pdf',
       body: entry,
@@ -116,7 +122,7 @@ async function prepare(t) {
     const [method, path] = route.split(' ');
     const id = Object.entries(idByPrefix).find(([prefix]) => path.startsWith(prefix))?.[1];
     const url = path.replace(/\{(\w+)\}/g, (_, name) => {
-      const value = { id, code: 'acme', ...parameters }[name];
+      const value = { id, code: 'acme', secret: 'guessed', ...parameters }[name];
       assert.ok(value, `Give this test a real value for ${name} in ${route}.`);
       return value;
     });

@@ -4,13 +4,15 @@ import type { Write } from '../db/transactions';
 
 type Subject = { fileId: string } | { folderId: string };
 
-/** The summary is the item's name at the time; the app words the line by `kind`. */
+/** The summary is the item's name at the time; the app words the line by `kind`. Gives its id. */
 export async function recordActivity(
   { db, orgId, now }: Write,
   event: Pick<ActivityRow, 'kind' | 'actorId' | 'summary'> & Subject,
-): Promise<void> {
+): Promise<string> {
+  const id = randomUUID();
   await db
     .insertInto('activityEvents')
-    .values({ ...event, id: randomUUID(), orgId, createdAt: now })
+    .values({ ...event, id, orgId, createdAt: now })
     .execute();
+  return id;
 }

@@ -257,6 +257,7 @@ export interface Tables {
     createdAt: number;
   };
   activityEvents: ActivityRow;
+  mentions: { eventId: string; userId: string; seen: Flag };
   changes: ChangeRow;
   uploads: UploadRow;
   editingSessions: EditingSessionRow;

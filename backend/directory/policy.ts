@@ -1,6 +1,7 @@
 import type { Policy } from '../../contract/model';
 import type { Db, PolicyRow } from '../db/schema';
 import type { Write } from '../db/transactions';
+import { endLinks } from '../sharing/end-links';
 
 export async function loadPolicy(db: Db, orgId: string): Promise<Policy> {
   const row = await db
@@ -36,6 +37,7 @@ export async function changePolicy(change: Write, patch: Partial<PolicySettings>
     .set(policyColumns(settings))
     .where('id', '=', id)
     .execute();
+  if (!settings.allowExternalLinks) await endLinks(change);
   await change.log({ kind: 'policy' });
   return { id, ...settings };
 }

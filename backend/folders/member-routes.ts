@@ -1,17 +1,13 @@
 import { z } from 'zod';
+import { folderMember } from '../../contract/collaboration';
 import { id, permission, type Permission } from '../../contract/model';
 import { requireFolder, type Access } from '../access/grants';
 import type { Context } from '../context';
 import { idParams, noContent, readAs, writeAs, type Api, type Caller } from '../http/api';
 import { forbidden } from '../access/refusals';
+import { loadColleagues } from '../sharing/colleagues';
 import { setMember } from './members';
 
-const member = z.object({
-  folderId: id,
-  userId: id.nullable(),
-  groupId: id.nullable(),
-  permission,
-});
 const memberParams = idParams.extend({ principalId: id.describe('A user or a group') });
 
 /** Owners manage members, and so do administrators, though never in personal folders. */
@@ -27,6 +23,23 @@ async function requireManager(access: Access, folderId: string): Promise<void> {
     .where('personal', '=', 0);
   if (user.role === 'admin' && (await companyFolder.executeTakeFirst())) return;
   await requireFolder(access, folderId, 'owner');
+}
+
+async function listMembers(access: Access, folderId: string) {
+  const { db, user } = access;
+  await requireManager(access, folderId);
+  const rows = await db
+    .selectFrom('folderMembers')
+    .selectAll()
+    .where('folderId', '=', folderId)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.userId ?? row.groupId ?? '', row]));
+  return [...(await loadColleagues(db, user.orgId, byId.keys())).values()]
+    .sort((one, other) => one.name.localeCompare(other.name))
+    .flatMap((colleague) => {
+      const row = byId.get(colleague.id);
+      return row ? { ...row, colleague } : [];
+    });
 }
 
 export function memberRoutes(api: Api, context: Context) {
@@ -51,15 +64,13 @@ export function memberRoutes(api: Api, context: Context) {
       schema: {
         summary: 'List the grants made on a folder itself',
         params: idParams,
-        response: { 200: z.object({ members: z.array(member) }) },
+        response: { 200: z.object({ members: z.array(folderMember) }) },
       },
     },
     ({ caller, params }) =>
-      readAs(context, caller, async (access) => {
-        await requireManager(access, params.id);
-        const members = access.db.selectFrom('folderMembers').where('folderId', '=', params.id);
-        return { members: await members.selectAll().execute() };
-      }),
+      readAs(context, caller, async (access) => ({
+        members: await listMembers(access, params.id),
+      })),
   );
 
   api.put(

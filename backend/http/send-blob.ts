@@ -51,7 +51,7 @@ export async function sendBlob(reply: FastifyReply, download: Download): Promise
   reply.headers({
     'content-type': mimeType,
     'content-length': length,
-    'content-disposition': 'attachment',
+    'content-disposition': reply.getHeader('content-disposition') ?? 'attachment',
   });
   if (small) return reply.send(small);
 

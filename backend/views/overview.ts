@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Overview } from '../../contract/browsing';
 import { foldersHeld, type Access, type HeldFolder } from '../access/grants';
 import { fileViews, heldFiles, sharesReceived } from '../access/held-files';
+import { countUnseenMentions } from '../activity/mentions';
 import { days } from '../durations';
 import { loadFolders, outermostFolders, presentFolder } from '../folders/present';
 
@@ -108,6 +109,7 @@ export async function readOverview(access: Access): Promise<Overview> {
     shared,
     recent: await recentFiles(access),
     new: await newFiles(access),
+    unseenMentions: await countUnseenMentions(access),
     ...(await favourites(access)),
   };
 }

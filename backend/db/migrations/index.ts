@@ -3,6 +3,7 @@ import type { Db } from '../schema';
 import { accounts } from './001-accounts';
 import { content } from './002-content';
 import { sqliteSearch } from './003-sqlite-search';
+import { mentions } from './004-mentions';
 import { editing } from './005-editing';
 
 /** Statements end at a semicolon that is followed by an unindented `create`. */
@@ -20,6 +21,7 @@ const migrations = {
   '001-accounts': script(accounts),
   '002-content': script(content),
   '003-sqlite-search': script(sqliteSearch),
+  '004-mentions': script(mentions),
   '005-editing': script(editing),
 };
 

@@ -1,0 +1,100 @@
+import { sql, type SqlBool } from 'kysely';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import type { ActivityEvent, ActivityPage, PageQuery } from '../../contract/collaboration';
+import type { Access, Actor } from '../access/grants';
+import { heldFiles, sharesReceived } from '../access/held-files';
+import type { Context } from '../context';
+import { isoTime } from '../db/schema';
+import { loadFolders } from '../folders/present';
+import { readAs } from '../http/api';
+import { beyond, cursorAt, readCursor, type Place } from '../http/page-cursor';
+
+/** A user may see few of the organisation's events, so they are sifted a stretch at a time. */
+export const eventsPerStretch = 5000;
+
+function eventsBefore({ db, user }: Access, place: Place | null) {
+  return db
+    .selectFrom('activityEvents')
+    .where('orgId', '=', user.orgId)
+    .where(beyond(place, 'createdAt', 'desc'))
+    .orderBy('createdAt', 'desc');
+}
+
+/** Deleted folders are included, since their deletion is an event too. */
+function foldersReached({ db, grants }: Access) {
+  return db
+    .selectFrom('folders as granted')
+    .crossJoin('folders')
+    .where('granted.id', 'in', ['', ...grants.keys()])
+    .where(sql<SqlBool>`folders.path >= granted.path and folders.path < granted.path || '~'`)
+    .select('folders.id');
+}
+
+function visibleEvents(access: Access, place: Place | null) {
+  const { db, user } = access;
+  const event = <Value>(column: string) => sql.ref<Value>(`activityEvents.${column}`);
+  const folderOfFile = db.selectFrom('files').select('folderId').where('id', '=', event('fileId'));
+  const granted = sql<SqlBool>`coalesce(${event('folderId')}, ${folderOfFile}) in ${foldersReached(access)}`;
+  // A share shows nothing from before it was made, such as the file's earlier names.
+  const shared = sql<SqlBool>`exists ${sharesReceived(access)
+    .innerJoin('files', 'files.id', 'shares.fileId')
+    .innerJoin('folders', 'folders.id', 'files.folderId')
+    .select('shares.id')
+    .where('shares.fileId', '=', event<string>('fileId'))
+    .where('shares.createdAt', '<=', event<number>('createdAt'))
+    .where('files.deletedAt', 'is', null)
+    .where('folders.deletedWith', 'is', null)}`;
+  const mentioned = db.selectFrom('mentions').select('eventId').where('userId', '=', user.id);
+  const mentionsMe = sql<SqlBool>`id in ${mentioned}`;
+  const actor = db.selectFrom('users').select('displayName').where('id', '=', event('actorId'));
+  return eventsBefore(access, place)
+    .selectAll()
+    .select([granted.as('granted'), mentionsMe.as('mentionsMe'), actor.as('actorName')])
+    .where((eb) => eb.or([granted, mentionsMe, shared]))
+    .orderBy('id', 'desc');
+}
+
+async function readStretch(access: Access, place: Place | null, limit: number) {
+  const oldest = eventsBefore(access, place).select('createdAt').offset(eventsPerStretch).limit(1);
+  const end = (await oldest.executeTakeFirst())?.createdAt;
+  const rows = await visibleEvents(access, place)
+    .where('createdAt', '>=', end ?? 0)
+    .limit(limit)
+    .execute();
+  const idsIn = (column: 'fileId' | 'folderId') => rows.flatMap((row) => row[column] ?? []);
+  const files = (await heldFiles(access, idsIn('fileId'))).map(({ row }) => row);
+  const folders = await loadFolders(access, idsIn('folderId'));
+  const open = new Set<string | null>([...files, ...folders].map(({ id }) => id));
+  const events = rows.map(({ granted, fileId, folderId, ...row }): ActivityEvent => ({
+    ...row,
+    actorName: row.actorName ?? '',
+    fileId: open.has(fileId) ? fileId : null,
+    folderId: open.has(folderId) ? folderId : null,
+    summary: granted || open.has(fileId) ? row.summary : '',
+    mentionsMe: Boolean(row.mentionsMe),
+    createdAt: isoTime(row.createdAt),
+  }));
+  return { events, onward: end === undefined ? null : { value: end, id: '' } };
+}
+
+export async function readFeed(
+  context: Context,
+  actor: Actor,
+  { cursor, limit }: PageQuery,
+): Promise<ActivityPage> {
+  const events: ActivityEvent[] = [];
+  let place: Place | null = readCursor(cursor, 'activity');
+  do {
+    const from: Place | null = place;
+    const room = limit + 1 - events.length;
+    const stretch = await readAs(context, actor, (access) => readStretch(access, from, room));
+    events.push(...stretch.events);
+    place = stretch.onward;
+    await yieldToOthers();
+  } while (place && events.length <= limit);
+  const last = events.length > limit && events[limit - 1];
+  return {
+    events: events.slice(0, limit),
+    next: last ? cursorAt('activity', { value: Date.parse(last.createdAt), id: last.id }) : null,
+  };
+}

@@ -1,0 +1,9 @@
+export const mentions = `
+create table mentions (
+  "eventId" text not null references "activityEvents" on delete cascade,
+  "userId" text not null references users,
+  seen smallint not null,
+  primary key ("eventId", "userId")
+);
+create index "mentionsByUser" on mentions ("userId", seen);
+`;

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { madeLink } from '../../contract/collaboration';
+import { SatchelError } from '../../contract/errors';
+import { limits } from '../../contract/protocol';
+import { requireFile } from '../access/held-files';
+import { forbidden } from '../access/refusals';
+import type { Context } from '../context';
+import { loadPolicy } from '../directory/policy';
+import { days } from '../durations';
+import { idParams, writeAs, type Api } from '../http/api';
+import { sendBlob } from '../http/send-blob';
+import { digestOf, newSecret } from '../sign-in/tokens';
+import { linkPrefix } from './end-links';
+import { addShare, sharesInForce } from './shares';
+
+const holderOf = (secret: string) => linkPrefix + digestOf(secret);
+
+const percentEncoded = (name: string) => Buffer.from(name).toString('hex').replace(/../g, '%$&');
+
+function linkedFile({ db, now }: Context, secret: string) {
+  return sharesInForce(db, now())
+    .innerJoin('files', 'files.id', 'shares.fileId')
+    .innerJoin('folders', 'folders.id', 'files.folderId')
+    .innerJoin('fileVersions', 'fileVersions.id', 'files.currentVersionId')
+    .select(['files.name', 'files.mimeType', 'files.sizeBytes', 'storageKey', 'checksum'])
+    .where('recipientId', '=', holderOf(secret))
+    .where('files.deletedAt', 'is', null)
+    .where('folders.deletedWith', 'is', null)
+    .executeTakeFirst();
+}
+
+export function linkRoutes(api: Api, context: Context, publicUrl?: URL) {
+  api.post(
+    '/files/:id/links',
+    {
+      schema: {
+        summary: 'Make a link from which anyone can download a file',
+        params: idParams,
+        body: madeLink.pick({ expiresAt: true }),
+        response: { 201: madeLink },
+      },
+    },
+    async ({ caller, params, body: { expiresAt }, protocol, host }, reply) => {
+      const secret = newSecret();
+      const { id } = await writeAs(context, caller, async (change, access) => {
+        const file = await requireFile(access, params.id, 'share');
+        // Read in this transaction, so that no link slips in as the policy is turned off.
+        if (!(await loadPolicy(change.db, change.orgId)).allowExternalLinks) {
+          throw forbidden("The organisation's policy does not allow external links.");
+        }
+        // A link may run to the end of its last day, in any time zone.
+        if (Date.parse(expiresAt) > change.now + days(limits.linkDays + 2)) {
+          throw new SatchelError(
+            'invalid_request',
+            `A link lasts ${limits.linkDays} days at most.`,
+          );
+        }
+        const terms = { permission: 'view', allowDownload: true, expiresAt } as const;
+        return addShare(change, access, file, { ...terms, recipientId: holderOf(secret) });
+      });
+      const url = new URL(`/links/${secret}`, publicUrl ?? `${protocol}://${host}`).href;
+      return reply.code(201).send({ id, url, expiresAt });
+    },
+  );
+
+  api.get(
+    '/links/:secret',
+    {
+      config: { admits: 'anyone' },
+      schema: {
+        summary: 'Download the file behind an external link',
+        params: z.object({ secret: z.string() }),
+      },
+    },
+    async ({ params }, reply) => {
+      const file = await linkedFile(context, params.secret);
+      if (!file) throw new SatchelError('not_found', 'This link has expired or was withdrawn.');
+      reply.headers({
+        'content-disposition': `attachment; filename*=UTF-8''${percentEncoded(file.name)}`,
+        'x-robots-tag': 'noindex',
+      });
+      return sendBlob(reply, { ...file, source: context.blobs.source(file.storageKey) });
+    },
+  );
+}
