@@ -15,6 +15,7 @@ import type { FileView, Folder, Organisation, Policy, User } from '../../contrac
 import type { DerivedPart, Part } from '../../contract/parts';
 import type { SortField } from '../../contract/protocol';
 import type { Editing } from './editing/types';
+import type { Collaboration } from './collaboration';
 import type { ByteSource, Bytes, ChosenFile } from './ports';
 
 export type SignOutCause = 'expired' | 'wiped' | 'tooManyAttempts';
@@ -153,17 +154,20 @@ export interface OfflineFiles {
 
 export interface PendingUpload {
   id: string;
-  folderId: string;
+  /** Null while it is `held`. */
+  folderId: string | null;
   name: string;
   sizeBytes: number;
   sentBytes: number;
-  state: 'queued' | 'uploading' | 'done' | 'failed';
+  state: 'held' | 'queued' | 'uploading' | 'done' | 'failed';
   attempts: number;
   error: ErrorCode | null;
   /** Set if it is to become a new version of a file. */
   replaces?: { fileId: string; baseVersion: number; onConflict?: ConflictChoice };
   /** It failed because someone else saved first, and waits for a choice. */
   inConflict: boolean;
+  /** It has no folder yet, or its folder is gone or takes it no more. */
+  needsFolder: boolean;
 }
 
 export interface Uploads {
@@ -171,6 +175,10 @@ export interface Uploads {
   add(folderId: string, file: ChosenFile): Promise<void>;
   /** The same, to become the version after the one that `old` describes. */
   replace(old: FileView, file: ChosenFile): Promise<void>;
+  /** The same, for a capture, which waits in the queue until `place` gives it a folder. */
+  hold(file: ChosenFile): Promise<string>;
+  /** For an upload that `needsFolder`. */
+  place(id: string, folderId: string): Promise<void>;
   /** A finished upload stays listed as `done` until it is removed or the container closes. */
   list(): PendingUpload[];
   retry(id: string, onConflict?: ConflictChoice): Promise<void>;
@@ -249,6 +257,7 @@ export interface Workspace {
   setFavourite(item: Item, favourite: boolean): Promise<void>;
   offline: OfflineFiles;
   uploads: Uploads;
+  collaboration: Collaboration;
   editing: Editing;
   storageUse(): Promise<StorageUse>;
   clearCache(): Promise<void>;

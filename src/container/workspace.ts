@@ -1,6 +1,7 @@
 import type { Action } from '../../contract/actions';
 import type { FileView, Policy } from '../../contract/model';
 import type { Send } from '../api/client';
+import { collaborationCalls } from '../api/collaboration-calls';
 import { contentCalls } from '../api/content-calls';
 import { editingCalls } from '../api/editing-calls';
 import { fileCalls } from '../api/file-calls';
@@ -13,6 +14,7 @@ import { createOutbox } from './catalog/outbox';
 import { createSmartViews } from './catalog/smart-views';
 import { createSync, type SyncOutcome } from './catalog/sync';
 import { createChange } from './changes';
+import { createCollaboration } from './collaboration';
 import { watchDeadlines } from './deadlines';
 import { createEditing } from './editing/editing';
 import { openChoices } from './offline/choices';
@@ -236,6 +238,12 @@ export async function openWorkspace({
     sync: syncAll,
     offline: offline.files,
     uploads: queue.uploads,
+    collaboration: createCollaboration({
+      calls: collaborationCalls(send),
+      crypto: platform.crypto,
+      change,
+      sync: sync.current,
+    }),
     editing: createEditing({ calls, store: storeOf('uploads'), crypto: platform.crypto, change }),
     idle: async () => void (await Promise.all([offline.downloader.idle(), queue.idle()])),
 

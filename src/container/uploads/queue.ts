@@ -23,11 +23,15 @@ const passing: ErrorCode[] = [
   'too_many_attempts',
 ];
 
-interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict'> {
+interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict' | 'needsFolder'> {
   blob: string;
   url: string | null;
   failed: boolean;
 }
+
+type Sendable = Queued & { folderId: string };
+const isSendable = (upload: Queued): upload is Sendable =>
+  !upload.failed && upload.folderId !== null;
 
 interface Needs {
   platform: Pick<Platform, 'crypto' | 'surroundings'>;
@@ -88,7 +92,7 @@ export async function openUploads(needs: Needs) {
     !replaces.onConflict &&
     (await needs.versionOf(replaces.fileId).catch(() => 0)) > replaces.baseVersion;
 
-  async function attempt(upload: Queued) {
+  async function attempt(upload: Sendable) {
     const { id, blob, folderId, name, sizeBytes, url, replaces } = upload;
     const { signal } = (active = { id, stop: new AbortController() }).stop;
     const sentBefore = sentBytes.get(id) ?? 0;
@@ -139,7 +143,7 @@ export async function openUploads(needs: Needs) {
     while (!lifetime.aborted && (await surroundings.connection()) !== 'none') {
       const waitOf = ({ id }: Queued) =>
         Math.max(0, (notBefore.get(id) ?? -Infinity) - surroundings.elapsed());
-      const waiting = [...queue.values()].filter(({ failed }) => !failed).filter(firstOfItsFile);
+      const waiting = [...queue.values()].filter(isSendable).filter(firstOfItsFile);
       const next = waiting.find((upload) => waitOf(upload) === 0);
       if (!next) {
         if (waiting.length > 0 && !lifetime.aborted)
@@ -180,18 +184,35 @@ export async function openUploads(needs: Needs) {
       await store.remove([blob]).catch(ignoreFailure);
       throw error;
     }
+    return id;
   }
 
   async function enqueue(destination: Destination, file: ChosenFile) {
-    await seal(destination, file).finally(() => file.discard().catch(ignoreFailure));
+    const id = await seal(destination, file).finally(() => file.discard().catch(ignoreFailure));
     announce();
+    run();
+    return id;
+  }
+
+  async function restart(id: string, change: Partial<Queued> | undefined) {
+    notBefore.delete(id);
+    await amend(id, { attempts: 0, error: null, failed: false, ...change });
     run();
   }
 
+  function stateOf({ id, folderId, failed }: Pick<Queued, 'id' | 'folderId' | 'failed'>) {
+    if (finished.has(id)) return 'done';
+    if (folderId === null) return 'held';
+    if (failed) return 'failed';
+    return active?.id === id ? 'uploading' : 'queued';
+  }
+
   const uploads: Uploads = {
-    add: (folderId, file) => enqueue({ folderId, name: file.name }, file),
-    replace: ({ id: fileId, folderId, name, version: baseVersion }, file) =>
-      enqueue({ folderId, name, replaces: { fileId, baseVersion } }, file),
+    add: async (folderId, file) => void (await enqueue({ folderId, name: file.name }, file)),
+    hold: (file) => enqueue({ folderId: null, name: file.name }, file),
+    place: (id, folderId) => restart(id, { folderId, url: null }),
+    replace: async ({ id: fileId, folderId, name, version: baseVersion }, file) =>
+      void (await enqueue({ folderId, name, replaces: { fileId, baseVersion } }, file)),
     list: () =>
       [...finished.values(), ...queue.values()].map(
         ({ id, folderId, name, sizeBytes, attempts, error, failed, replaces }) => ({
@@ -202,23 +223,18 @@ export async function openUploads(needs: Needs) {
           attempts,
           replaces,
           inConflict: failed && error === 'version_conflict' && replaces !== undefined,
+          needsFolder:
+            folderId === null ||
+            (failed && !replaces && (error === 'forbidden' || error === 'not_found')),
           error: finished.has(id) ? null : error,
           sentBytes: finished.has(id) ? sizeBytes : (sentBytes.get(id) ?? 0),
-          state: finished.has(id)
-            ? 'done'
-            : failed
-              ? 'failed'
-              : active?.id === id
-                ? 'uploading'
-                : 'queued',
+          state: stateOf({ id, folderId, failed }),
         }),
       ),
     async retry(id, onConflict) {
       const { replaces } = queue.get(id) ?? {};
       const choice = onConflict && replaces && { replaces: { ...replaces, onConflict }, url: null };
-      notBefore.delete(id);
-      await amend(id, { attempts: 0, error: null, failed: false, ...choice });
-      run();
+      await restart(id, choice);
     },
     async remove(id) {
       const upload = queue.get(id);
