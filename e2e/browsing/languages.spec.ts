@@ -5,6 +5,7 @@ import english from '../../src/locales/en.json';
 import japanese from '../../src/locales/ja.json';
 import { button, heading, signIn, testPasscode } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { wideViewport } from './support';
 
 const texts = (group: object): string[] =>
   Object.values(group).flatMap((value) => (typeof value === 'string' ? value : texts(value)));
@@ -61,6 +62,10 @@ test('Arabic mirrors the layout', async ({ page, backend }) => {
   const home = await button(page, arabic.home.title).boundingBox();
   const settings = await button(page, arabic.settings.title).boundingBox();
   expect(home!.x).toBeGreaterThan(settings!.x);
+
+  await page.setViewportSize(wideViewport);
+  const sideBar = page.getByRole('navigation', { name: arabic.navigation.label });
+  await expect.poll(async () => (await sideBar.boundingBox())?.x).toBeGreaterThan(1000);
 });
 
 test.describe('on a Japanese device', () => {

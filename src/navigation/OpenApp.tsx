@@ -7,7 +7,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useRightToLeft } from '../lib/translation';
@@ -19,9 +19,11 @@ import { PasscodeDialog } from '../screens/gate/SetPasscode';
 import { Home } from '../screens/Home';
 import { useBottomClearance } from '../screens/Page';
 import { Settings } from '../screens/Settings';
+import { useMentionAnnouncements } from '../state/collaboration';
 import { PasscodeRequestContext } from '../state/marks';
 import { useUploadAnnouncements } from '../state/uploads';
 import { BusyOutlet } from '../ui/busy';
+import { Loading } from '../ui/EmptyList';
 import { usePalette, useWide } from '../ui/theme';
 import { ToastOutlet } from '../ui/toasts';
 import { addressOf, placeOf, stateOf } from './addresses';
@@ -32,11 +34,31 @@ import { Viewer } from './Viewer';
 
 const Tabs = createBottomTabNavigator();
 
+const browsingScreens = (
+  <>
+    <Stack.Screen name="Folder" component={Folder} getId={({ params }) => params.id} />
+    <Stack.Screen name="File" component={Viewer} />
+  </>
+);
+
 const HomeTab = () => (
   <Stack.Navigator>
     <Stack.Screen name="Home" component={Home} />
-    <Stack.Screen name="Folder" component={Folder} getId={({ params }) => params.id} />
-    <Stack.Screen name="File" component={Viewer} />
+    {browsingScreens}
+  </Stack.Navigator>
+);
+
+const Feed = lazy(() => import('../screens/activity/Activity'));
+const Activity = () => (
+  <Suspense fallback={<Loading />}>
+    <Feed />
+  </Suspense>
+);
+
+const ActivityTab = () => (
+  <Stack.Navigator>
+    <Stack.Screen name="Activity" component={Activity} />
+    {browsingScreens}
   </Stack.Navigator>
 );
 
@@ -83,6 +105,7 @@ export function OpenApp({ resumeAt, onMove }: Props) {
     [palette],
   );
   useUploadAnnouncements();
+  useMentionAnnouncements();
 
   return (
     <PasscodeRequestContext value={requestPasscode}>
@@ -103,10 +126,12 @@ export function OpenApp({ resumeAt, onMove }: Props) {
           tabBar={wide ? sideBar : tabPill}
           screenOptions={{
             headerShown: false,
-            tabBarPosition: wide ? (rightToLeft ? 'right' : 'left') : 'bottom',
+            // "Left" is the start of a row, so it mirrors with the language.
+            tabBarPosition: wide ? 'left' : 'bottom',
           }}
         >
           <Tabs.Screen name="HomeTab" component={HomeTab} />
+          <Tabs.Screen name="ActivityTab" component={ActivityTab} />
           <Tabs.Screen name="SettingsTab" component={SettingsTab} />
         </Tabs.Navigator>
       </NavigationContainer>

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -28,6 +29,10 @@ interface Props {
 export function Layer({ label, onClose, onOutside, dimmed = true, style, children }: Props) {
   const { scrim } = usePalette();
   const opacity = useEntrance();
+  // A keyboard that is already up would lie over the layer, which hears only of one that comes.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [dimmed ? 24 : 0, 0] });
   const content = (
     <Animated.View style={[StyleSheet.absoluteFill, { opacity }]} onAccessibilityEscape={onClose}>

@@ -49,6 +49,10 @@ export function NameDialog({ title, confirmLabel, initial = '', file, save, onCl
           setSelection(undefined);
           setName(typed);
         }}
+        // Once it has taken effect, the cursor is the user's again.
+        onSelectionChange={({ nativeEvent: { selection: now } }) => {
+          if (now.start === 0 && now.end === end) setSelection(undefined);
+        }}
         onPressIn={() => setSelection(undefined)}
         onSubmitEditing={confirm}
       />
