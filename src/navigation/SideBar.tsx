@@ -4,11 +4,12 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useRoots } from '../screens/roots';
 import { useRootOf } from '../state/folder';
 import { browserOnly } from '../ui/browser-only';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { makeStyles, metrics } from '../ui/theme';
 import { Touch } from '../ui/Touch';
 import { idOf, placeOf } from './addresses';
+import { TabIcon } from './TabIcon';
 import { useTabs } from './tabs';
 
 export function SideBar(props: BottomTabBarProps) {
@@ -36,8 +37,13 @@ export function SideBar(props: BottomTabBarProps) {
         <Text variant="title" style={styles.brand}>
           {t('navigation.appName')}
         </Text>
-        {tabs.map(({ name, label, outline, current, onPress }) => (
-          <Link key={name} icon={outline} current={current && !folderId} {...{ label, onPress }} />
+        {tabs.map(({ name, label, outline, news, current, onPress }) => (
+          <Link
+            key={name}
+            icon={outline}
+            current={current && !folderId}
+            {...{ label, news, onPress }}
+          />
         ))}
         <Text variant="section" tone="secondary" style={styles.section}>
           {t('home.repositories')}
@@ -56,16 +62,23 @@ export function SideBar(props: BottomTabBarProps) {
   );
 }
 
-function Link(props: { label: string; icon: IconName; current: boolean; onPress(): void }) {
+function Link(props: {
+  label: string;
+  news?: string;
+  icon: IconName;
+  current: boolean;
+  onPress(): void;
+}) {
   const styles = useStyles();
   return (
     <Touch
+      aria-label={props.news && `${props.label}, ${props.news}`}
       accessibilityState={{ selected: props.current }}
       {...browserOnly({ 'aria-current': props.current ? 'page' : undefined })}
       onPress={props.onPress}
       style={[styles.link, props.current && styles.current]}
     >
-      <Icon name={props.icon} size={19} />
+      <TabIcon marked={Boolean(props.news)} name={props.icon} size={19} />
       <Text
         variant="label"
         numberOfLines={2}

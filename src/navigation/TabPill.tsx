@@ -2,10 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { browserOnly } from '../ui/browser-only';
-import { Icon } from '../ui/Icon';
 import { makeStyles } from '../ui/theme';
 import { Touch } from '../ui/Touch';
 import { placeOf } from './addresses';
+import { TabIcon } from './TabIcon';
 import { useTabs } from './tabs';
 
 export function TabPill(props: BottomTabBarProps) {
@@ -16,16 +16,21 @@ export function TabPill(props: BottomTabBarProps) {
   return (
     <View style={[styles.dock, { bottom: props.insets.bottom + 12 }]}>
       <View role="navigation" aria-label={t('navigation.label')} style={styles.pill}>
-        {tabs.map(({ name, label, icon, current, onPress }) => (
+        {tabs.map(({ name, label, icon, news, current, onPress }) => (
           <Touch
             key={name}
-            aria-label={label}
+            aria-label={news ? `${label}, ${news}` : label}
             accessibilityState={{ selected: current }}
             {...browserOnly({ 'aria-current': current ? 'page' : undefined })}
             onPress={onPress}
             style={[styles.tab, current && styles.current]}
           >
-            <Icon name={icon} size={22} tone={current ? 'onAccent' : 'accent'} />
+            <TabIcon
+              marked={Boolean(news)}
+              name={icon}
+              size={22}
+              tone={current ? 'onAccent' : 'accent'}
+            />
           </Touch>
         ))}
       </View>

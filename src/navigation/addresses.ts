@@ -4,7 +4,7 @@ import type { NavigationState, PartialState } from '@react-navigation/native';
 type State = NavigationState | PartialState<NavigationState>;
 
 const id = '([0-9a-f-]{36})';
-const browsing = new RegExp(`^/app(?:/folders/${id})?(?:/files/${id})?/?$`);
+const browsing = new RegExp(`^/app(/activity)?(?:/folders/${id})?(?:/files/${id})?/?$`);
 const settings = /^\/app\/settings(\/deleted)?\/?$/;
 
 const stack = (...routes: ({ name: string; params?: object } | '' | undefined)[]) => {
@@ -20,13 +20,14 @@ export function stateOf(address: string): PartialState<NavigationState> {
     const state = stack({ name: 'Settings' }, inSettings[1] && { name: 'Deleted' });
     return { routes: [{ name: 'SettingsTab', state }] };
   }
-  const [, folder, file] = browsing.exec(path) ?? [];
+  const [, activity, folder, file] = browsing.exec(path) ?? [];
+  const first = activity ? 'Activity' : 'Home';
   const state = stack(
-    { name: 'Home' },
+    { name: first },
     folder && { name: 'Folder', params: { id: folder } },
     file && { name: 'File', params: { id: file } },
   );
-  return { routes: [{ name: 'HomeTab', state }] };
+  return { routes: [{ name: `${first}Tab`, state }] };
 }
 
 export const idOf = (route?: { params?: object }) => (route?.params as { id?: string })?.id;
@@ -44,6 +45,10 @@ export function addressOf(tabs: State): string {
   const { tab, page, fileId } = placeOf(tabs);
   if (tab === 'SettingsTab')
     return page?.name === 'Deleted' ? '/app/settings/deleted' : '/app/settings';
-  const steps = [page?.name === 'Folder' && `folders/${idOf(page)}`, fileId && `files/${fileId}`];
+  const steps = [
+    tab === 'ActivityTab' && 'activity',
+    page?.name === 'Folder' && `folders/${idOf(page)}`,
+    fileId && `files/${fileId}`,
+  ];
   return `/app/${steps.filter(Boolean).join('/')}`;
 }

@@ -2,7 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { reportCrash } from './crash-reports';
 
-export type NoticeKind = 'blocked' | 'wiped' | 'stale';
+export type NoticeKind = 'blocked' | 'wiped' | 'stale' | 'mention';
 
 const prefix = 'satchel-notice-';
 const channelId = 'notices';

@@ -1,4 +1,4 @@
-import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { SatchelError } from '../../contract/errors';
@@ -8,10 +8,16 @@ import { removeIfPresent, writeFailure } from './files';
 const unreadable = (cause: unknown) =>
   new SatchelError('file_unreadable', 'The file could not be read.', { cause });
 
-function chosen({ uri, name }: DocumentPickerAsset): ChosenFile {
+export function pickerFailure(error: unknown): never {
+  const failure = writeFailure(error);
+  throw failure instanceof SatchelError ? failure : unreadable(error);
+}
+
+/** A copy that a picker or the camera has left in the app's own storage. */
+export function chosenFromCache({ uri, name }: { uri: string; name?: string | null }): ChosenFile {
   const file = new File(uri);
   return {
-    name,
+    name: name ?? file.name,
     // Of the copy, since a cloud provider may state no size or a wrong one.
     size: file.size,
     async read(offset, length) {
@@ -36,9 +42,8 @@ export async function pickFiles(): Promise<ChosenFile[]> {
     // iOS has made a copy already. Android gives a stream that may not seek unless it is copied.
     const copyToCacheDirectory = Platform.OS === 'android';
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
-    return (assets ?? []).map(chosen);
+    return (assets ?? []).map(chosenFromCache);
   } catch (error) {
-    const failure = writeFailure(error);
-    throw failure instanceof SatchelError ? failure : unreadable(error);
+    return pickerFailure(error);
   }
 }

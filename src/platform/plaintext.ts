@@ -4,8 +4,10 @@ import type { Platform } from '../container/ports';
 import { removeIfPresent } from './files';
 import { sweepHandOver } from './hand-over';
 
-function pickerFolders(): Directory[] {
-  if (System.OS !== 'ios') return [new Directory(Paths.cache, 'DocumentPicker')];
+const inCache = ['Camera', 'ImagePicker', 'DocumentPicker'];
+
+function inboxes(): Directory[] {
+  if (System.OS !== 'ios') return [];
   // iOS copies each picked file to tmp/<bundle identifier>-Inbox.
   const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
   const entries = temporary.exists ? temporary.list() : [];
@@ -16,5 +18,8 @@ function pickerFolders(): Directory[] {
 
 export const sweepPlaintext = (async ({ pickers }) => {
   sweepHandOver();
-  if (pickers) pickerFolders().forEach(removeIfPresent);
+  if (!pickers) return;
+  [...inCache.map((name) => new Directory(Paths.cache, name)), ...inboxes()].forEach(
+    removeIfPresent,
+  );
 }) satisfies Platform['sweepPlaintext'];

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { kindOf } from '../../contract/file-kinds';
 import { codeText } from '../lib/translation';
+import { hasPhotoLibrary } from '../platform/pick-photos';
 import { selectSorting } from '../state/browsing-slice';
 import { useStatus } from '../state/container';
 import { useFolder } from '../state/folder';
@@ -85,7 +86,9 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
           <IconButton
             icon="cloud-upload-outline"
             label={t('folder.upload')}
-            onPress={uploading.pick}
+            onPress={
+              hasPhotoLibrary ? () => setTask({ kind: 'upload', folderId: id }) : uploading.pick
+            }
           />
           <IconButton
             icon="add"

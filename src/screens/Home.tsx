@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyList, Loading } from '../ui/EmptyList';
 import type { IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { PageHeader } from '../ui/PageHeader';
 import { Segments } from '../ui/Segments';
@@ -89,7 +90,15 @@ export function Home() {
     <Page>
       <EntryList
         listing={search.active ? searchListing(search) : listing}
-        header={<PageHeader title={t('home.title')} />}
+        header={
+          <PageHeader title={t('home.title')}>
+            <IconButton
+              icon="camera-outline"
+              label={t('capture.title')}
+              onPress={() => setTask({ kind: 'capture' })}
+            />
+          </PageHeader>
+        }
         task={task}
         onTask={setTask}
       >

@@ -8,6 +8,7 @@ export type Routes = {
   Home: undefined;
   Folder: { id: string };
   File: { id: string };
+  Activity: undefined;
   Settings: undefined;
   Deleted: undefined;
 };

@@ -2,9 +2,10 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { Workspace } from '../container/types';
 import { browsingSlice } from './browsing-slice';
+import { draftsSlice } from './drafts-slice';
 import { viewingSlice } from './viewing/viewing-slice';
 
-const reducer = combineSlices(viewingSlice, browsingSlice);
+const reducer = combineSlices(viewingSlice, browsingSlice, draftsSlice);
 
 /** A store that is saved in the workspace's sealed settings, and lives no longer than it. */
 export function openStore(workspace: Workspace, onWriteFailure: (error: Error) => void) {

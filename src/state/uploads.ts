@@ -5,6 +5,7 @@ import type { PendingUpload } from '../container/types';
 import { errorText, i18n } from '../lib/translation';
 import { haptics } from '../platform/haptics';
 import { pickFiles } from '../platform/pick-files';
+import { pickPhotos } from '../platform/pick-photos';
 import { whileBusy } from '../ui/busy';
 import { showFailure, showToast } from '../ui/toasts';
 import { useContainer, useRevision } from './container';
@@ -48,8 +49,9 @@ export function useUploading(folderId: string) {
     [workspace, folderId],
   );
 
-  const pick = () => container.whileAway(pickFiles).then(add, showFailure);
-  return { add, pick };
+  const from = (picker: typeof pickFiles) => () =>
+    container.whileAway(picker).then(add, showFailure);
+  return { add, pick: from(pickFiles), pickPhotos: from(pickPhotos) };
 }
 
 /** Says when a batch of uploads has arrived, unless a failure is on show. */

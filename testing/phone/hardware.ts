@@ -32,6 +32,9 @@ export const defaults = () => ({
   /** Chosen the next time the picker opens. A number is the size of a file of zeros. */
   filesToPick: [] as { name: string; content: Uint8Array | string | number }[],
   cameraAllowed: true,
+  microphoneAllowed: true,
+  /** The content of each photo and video that the camera takes. */
+  scene: 'A crane at dawn' as Uint8Array | string,
   notificationsAllowed: true,
   /** Goes down as the app writes. */
   freeBytes: 64 * 2 ** 30,

@@ -26,6 +26,7 @@ jest.mock('expo-device', () => require('./modules/system').device);
 jest.mock('expo-document-picker', () => require('./modules/document-picker'));
 jest.mock('expo-haptics', () => require('./modules/system').haptics);
 jest.mock('expo-image', () => require('./modules/image'));
+jest.mock('expo-image-picker', () => require('./modules/image-picker'));
 jest.mock('expo-local-authentication', () => require('./modules/key-store'));
 jest.mock('expo-localization', () => require('./modules/system').localization);
 jest.mock('expo-network', () => require('./modules/system').network);

@@ -30,11 +30,13 @@ test('files are uploaded, renamed, tagged, moved, deleted and restored', async (
 
   phone.filesToPick = [{ name: 'film.mp4', content: 600 * 2 ** 20 }];
   await app.press('Upload');
+  await app.press('Files');
   await app.sees('File exceeds the size limit.');
   expect(phone.requests.filter(({ url }) => url.endsWith('/files'))).toEqual([]);
 
   phone.filesToPick = [{ name: 'draft.txt', content: 'text' }];
   await app.press('Upload');
+  await app.press('Files');
   await app.choose('draft.txt', 'Rename');
   await app.type('Name', 'final.txt');
   await app.press('Save');
@@ -76,6 +78,7 @@ test('an upload waits for the network, and sign-out warns of it', async () => {
   phone.setAirplaneMode(true);
   phone.filesToPick = [{ name: 'site log.txt', content: 'text' }];
   await app.press('Upload');
+  await app.press('Files');
   await app.sees('Queued until you are online');
 
   await app.press('Settings');

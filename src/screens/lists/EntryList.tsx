@@ -95,6 +95,7 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
         <UploadRow
           upload={item}
           first={index === 0}
+          onPlace={(upload) => onTask({ kind: 'placeUpload', upload })}
           onDiscard={(upload) => onTask({ kind: 'discardUpload', upload })}
         />
       ) : (

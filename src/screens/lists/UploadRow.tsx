@@ -13,10 +13,11 @@ import { badges } from './local-status';
 interface Props {
   upload: PendingUpload;
   first: boolean;
+  onPlace(upload: PendingUpload): void;
   onDiscard(upload: PendingUpload): void;
 }
 
-export function UploadRow({ upload, first, onDiscard }: Props) {
+export function UploadRow({ upload, first, onPlace, onDiscard }: Props) {
   const { t } = useTranslation();
   const { uploads } = useWorkspace();
   const { online } = useStatus();
@@ -24,6 +25,7 @@ export function UploadRow({ upload, first, onDiscard }: Props) {
   const failed = state === 'failed';
 
   function describe() {
+    if (state === 'held') return t('uploads.needsFolder');
     if (failed) return dotted(t('uploads.failed'), error && codeText(error));
     if (state === 'uploading') {
       const percent = percentText(sentBytes / Math.max(1, sizeBytes));
@@ -42,6 +44,14 @@ export function UploadRow({ upload, first, onDiscard }: Props) {
       detailTone={failed ? 'failure' : 'busy'}
       trailing={
         <>
+          {upload.needsFolder && (
+            <IconButton
+              icon="folder-open-outline"
+              shape="bare"
+              label={t('uploads.place', { name })}
+              onPress={() => onPlace(upload)}
+            />
+          )}
           {failed && (
             <IconButton
               icon="refresh"

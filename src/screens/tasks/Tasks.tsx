@@ -1,3 +1,4 @@
+import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFile, type Entry } from '../../state/entries';
 import { useWorkspace } from '../../state/workspace';
@@ -7,8 +8,15 @@ import { DiscardUploadDialog } from './DiscardUploadDialog';
 import { EntryMenu } from './EntryMenu';
 import { MoveSheet } from './MoveSheet';
 import { NameDialog } from './NameDialog';
+import { PlaceSheet } from './PlaceSheet';
 import { TagsDialog } from './TagsDialog';
 import type { Task } from './task';
+import { UploadSources } from './UploadSources';
+
+const Capture = lazy(() => import('../capture/Capture'));
+const CommentsSheet = lazy(() => import('../comments/CommentsSheet'));
+const MembersSheet = lazy(() => import('../sharing/MembersSheet'));
+const ShareSheet = lazy(() => import('../sharing/ShareSheet'));
 
 interface Props {
   task: Task;
@@ -17,7 +25,13 @@ interface Props {
   onClose(): void;
 }
 
-export function Tasks({ task, commands, onSelect, onClose }: Props) {
+export const Tasks = (props: Props) => (
+  <Suspense>
+    <OpenTask {...props} />
+  </Suspense>
+);
+
+function OpenTask({ task, commands, onSelect, onClose }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   switch (task.kind) {
@@ -27,6 +41,18 @@ export function Tasks({ task, commands, onSelect, onClose }: Props) {
       return <DetailsSheet entry={task.entry} onClose={onClose} />;
     case 'tags':
       return <TagsDialog file={task.file} onClose={onClose} />;
+    case 'share':
+      return <ShareSheet file={task.file} onClose={onClose} />;
+    case 'comments':
+      return <CommentsSheet file={task.file} onClose={onClose} />;
+    case 'members':
+      return <MembersSheet folder={task.folder} onClose={onClose} />;
+    case 'capture':
+      return <Capture onClose={onClose} />;
+    case 'upload':
+      return <UploadSources folderId={task.folderId} onClose={onClose} />;
+    case 'placeUpload':
+      return <PlaceSheet uploadId={task.upload.id} onClose={onClose} />;
     case 'move':
       return <MoveSheet entries={task.entries} onMoving={commands.onDone} onClose={onClose} />;
     case 'rename': {

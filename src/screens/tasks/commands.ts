@@ -17,6 +17,9 @@ export const commandIcons = {
   unfavourite: 'star',
   keepOffline: 'arrow-down-circle-outline',
   releaseOffline: 'remove-circle-outline',
+  share: 'people-outline',
+  members: 'people-outline',
+  comments: 'chatbubble-outline',
   rename: 'pencil-outline',
   move: 'folder-open-outline',
   tags: 'pricetag-outline',
@@ -48,6 +51,7 @@ export function useEntryCommands(
     if (!first) return {};
     const only = entries.length === 1 && first;
     const file = only && isFile(only) && only;
+    const folder = only && !isFile(only) && only;
     const may = (action: Action) => entries.every((entry) => workspace.actions(entry)[action]);
     // These change the folder that holds the entry, where the user's grant can be a lower one.
     const mayInParent = (action: Action) =>
@@ -67,6 +71,9 @@ export function useEntryCommands(
       unfavourite: starred && (() => marking.setFavourite(entries, false)),
       keepOffline: unkept.length > 0 && may('offline') && (() => marking.setOffline(unkept, true)),
       releaseOffline: kept.length > 0 && (() => marking.setOffline(kept, false)),
+      share: file && may('share') && (() => onTask({ kind: 'share', file })),
+      members: folder && may('manageMembers') && (() => onTask({ kind: 'members', folder })),
+      comments: file && (() => onTask({ kind: 'comments', file })),
       rename: only && mayInParent('rename') && (() => onTask({ kind: 'rename', entry: only })),
       move: mayInParent('move') && (() => onTask({ kind: 'move', entries })),
       tags: file && may('edit') && (() => onTask({ kind: 'tags', file })),

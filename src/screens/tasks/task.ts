@@ -1,4 +1,4 @@
-import type { FileView } from '../../../contract/model';
+import type { FileView, Folder } from '../../../contract/model';
 import type { PendingUpload } from '../../container/types';
 import type { Entry } from '../../state/entries';
 import type { Anchor } from '../../ui/Sheet';
@@ -15,7 +15,10 @@ export interface MenuTask {
 export type Task =
   | MenuTask
   | { kind: 'rename' | 'details'; entry: Entry }
-  | { kind: 'tags'; file: FileView }
+  | { kind: 'tags' | 'share' | 'comments'; file: FileView }
+  | { kind: 'members'; folder: Folder }
+  | { kind: 'capture' }
+  | { kind: 'upload'; folderId: string }
   | { kind: 'move'; entries: Entry[] }
   | { kind: 'newFolder'; parentId: string }
-  | { kind: 'discardUpload'; upload: PendingUpload };
+  | { kind: 'discardUpload' | 'placeUpload'; upload: PendingUpload };

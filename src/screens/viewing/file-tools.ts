@@ -1,6 +1,8 @@
 import { editKindOf } from '../../../contract/edit-kinds';
+import CommentsSheet from '../comments/CommentsSheet';
 import { Editor } from '../editing/Editor';
 import { VersionsSheet } from '../editing/VersionsSheet';
+import ShareSheet from '../sharing/ShareSheet';
 import type { FileTool } from './tool';
 
 export const editTool: FileTool = {
@@ -17,10 +19,22 @@ export const editTool: FileTool = {
 /** The Viewer's toolbar, in its order. */
 export const fileTools: FileTool[] = [
   {
+    icon: 'chatbubble-outline',
+    label: 'actions.comments',
+    offered: (_, allowed) => allowed.view,
+    Panel: CommentsSheet,
+  },
+  {
     icon: 'time-outline',
     label: 'versions.title',
     offered: (_, allowed) => allowed.view,
     Panel: VersionsSheet,
+  },
+  {
+    icon: 'people-outline',
+    label: 'actions.share',
+    offered: (_, allowed) => allowed.share,
+    Panel: ShareSheet,
   },
   editTool,
 ];

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { hardware, nativeCall, sandbox } from '../hardware';
 
-function place(file: string, content: Uint8Array | string | number): string {
+export function place(file: string, content: Uint8Array | string | number): string {
   fs.mkdirSync(path.dirname(file), { recursive: true });
   fs.writeFileSync(file, typeof content === 'number' ? '' : content);
   if (typeof content === 'number') fs.truncateSync(file, content);

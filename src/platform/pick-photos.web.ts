@@ -1,0 +1,5 @@
+// A browser's file picker offers the photo library by itself.
+import type * as Phone from './pick-photos';
+
+export const hasPhotoLibrary: typeof Phone.hasPhotoLibrary = false;
+export { pickFiles as pickPhotos } from './pick-files';

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Colleague } from '../../../contract/collaboration';
+import type { Folder, Permission } from '../../../contract/model';
+import { useCollaboration, useMembers } from '../../state/collaboration';
+import { useSubmission } from '../../state/loading';
+import { useWorkspace } from '../../state/workspace';
+import { Banner } from '../../ui/Banner';
+import { ChipGroup } from '../../ui/Chip';
+import { IconButton } from '../../ui/IconButton';
+import { Sheet } from '../../ui/Sheet';
+import { EntryHeading } from '../tasks/EntryHeading';
+import { ColleaguePicker } from './ColleaguePicker';
+import { ColleagueRow, Submit, Unloaded } from './parts';
+
+const permissions = ['view', 'edit', 'owner'] as const;
+
+interface Grant {
+  to: Colleague[];
+  permission: Permission;
+}
+
+function GrantForm(props: { folderId: string; initial: Grant; onClose(): void }) {
+  const { t } = useTranslation();
+  const { setMember } = useCollaboration();
+  const [to, setTo] = useState(props.initial.to);
+  const [permission, setPermission] = useState(props.initial.permission);
+  const { submit, ...progress } = useSubmission();
+
+  async function grantAll() {
+    for (const { id } of to) await setMember(props.folderId, id, permission);
+    props.onClose();
+  }
+
+  const footer = (
+    <Submit
+      {...progress}
+      label={t('common.save')}
+      disabled={to.length === 0}
+      onPress={() => submit(grantAll)}
+    />
+  );
+  return (
+    <Sheet title={t('actions.members')} footer={footer} onClose={props.onClose}>
+      <ColleaguePicker chosen={to} onChange={setTo} />
+      <ChipGroup
+        label={t('sharing.permission')}
+        choices={permissions.map((value) => ({ value, label: t(`facts.grants.${value}`) }))}
+        chosen={permission}
+        onChoose={setPermission}
+      />
+    </Sheet>
+  );
+}
+
+export default function MembersSheet({ folder, onClose }: { folder: Folder; onClose(): void }) {
+  const { t } = useTranslation();
+  const me = useWorkspace().user().id;
+  const { setMember } = useCollaboration();
+  const { value, error, reload } = useMembers(folder.id);
+  const [grant, setGrant] = useState<Grant | null>(null);
+  const removing = useSubmission();
+
+  function backToList() {
+    setGrant(null);
+    reload();
+  }
+  if (grant) return <GrantForm folderId={folder.id} initial={grant} onClose={backToList} />;
+
+  const footer = (
+    <Submit
+      error={removing.error}
+      icon="person-add-outline"
+      label={t('sharing.add')}
+      onPress={() => setGrant({ to: [], permission: 'view' })}
+    />
+  );
+  return (
+    <Sheet
+      title={t('actions.members')}
+      header={<EntryHeading entry={folder} />}
+      {...{ footer, onClose }}
+    >
+      <Banner icon="people-outline" text={t('sharing.membersExplanation')} />
+      {!value && <Unloaded {...{ error, reload }} />}
+      {value?.members.map(({ colleague, permission }) => (
+        <ColleagueRow
+          key={colleague.id}
+          colleague={colleague}
+          detail={t(`facts.grants.${permission}`)}
+          // Owners leave their own grant alone, so that a folder keeps an owner.
+          {...(colleague.id !== me && {
+            onPress: () => setGrant({ to: [colleague], permission }),
+            trailing: (
+              <IconButton
+                icon="remove-circle-outline"
+                shape="bare"
+                tone="failure"
+                label={t('sharing.remove', { name: colleague.name })}
+                onPress={() =>
+                  removing.submit(() => setMember(folder.id, colleague.id, null).then(reload))
+                }
+              />
+            ),
+          })}
+        />
+      ))}
+    </Sheet>
+  );
+}
