@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { encodings, type Encoding } from '../../../contract/text-encodings';
 import { StyleSheet, View } from 'react-native';
 import { codeText } from '../../lib/translation';
 import { EmptyList } from '../../ui/EmptyList';
