@@ -37,11 +37,11 @@ export function chosenFromCache({ uri, name }: { uri: string; name?: string | nu
 }
 
 /** Empty if the user cancels. */
-export async function pickFiles(): Promise<ChosenFile[]> {
+export async function pickFiles({ multiple = true } = {}): Promise<ChosenFile[]> {
   try {
     // iOS has made a copy already. Android gives a stream that may not seek unless it is copied.
     const copyToCacheDirectory = Platform.OS === 'android';
-    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
+    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory });
     return (assets ?? []).map(chosenFromCache);
   } catch (error) {
     return pickerFailure(error);

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { encodings, type Encoding } from '../../../contract/text-encodings';
 import { StyleSheet, View } from 'react-native';
+import { encodings, type Encoding } from '../../../contract/text-encodings';
 import { codeText } from '../../lib/translation';
 import { EmptyList } from '../../ui/EmptyList';
 import { Sheet } from '../../ui/Sheet';
