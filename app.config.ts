@@ -22,14 +22,11 @@ const blockedPermissions = [
   'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
-
-const noMicrophone = { microphonePermission: false, recordAudioAndroid: false };
 
 function libraryPlugins(crashReports: boolean): ExpoConfig['plugins'] {
   const firebase: ExpoConfig['plugins'] = [
@@ -55,8 +52,9 @@ function libraryPlugins(crashReports: boolean): ExpoConfig['plugins'] {
       },
     ],
     ['expo-notifications', { icon: image('notification-icon'), color: brand.accent }],
-    ['expo-camera', noMicrophone],
-    ['expo-audio', { ...noMicrophone, enableBackgroundPlayback: false }],
+    'expo-camera',
+    'expo-image-picker',
+    ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-background-task',
     'expo-localization',

@@ -96,6 +96,7 @@ describe('a build with no settings', () => {
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
@@ -105,16 +106,18 @@ describe('a build with no settings', () => {
 
   test('explains each iOS permission in each language', () => {
     const keys = Object.keys(built.info).filter((key) => key.endsWith('UsageDescription'));
-    expect(keys).toEqual([
+    expect(keys.sort()).toEqual([
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
     const texts = languages.flatMap((tag) => {
       const strings = built.read(`ios/Satchel/Supporting/${tag}.lproj/InfoPlist.strings`);
       return keys.map((key) => strings.match(`${key} = "([^"]*Satchel[^"]*)";`)[1]);
     });
-    expect(new Set(texts).size).toBe(17 * 3);
+    expect(new Set(texts).size).toBe(17 * 5);
   });
 
   test('allows cleartext to 127.0.0.1 alone', async () => {
