@@ -33,7 +33,10 @@ function foldersReached({ db, grants }: Access) {
 function visibleEvents(access: Access, place: Place | null) {
   const { db, user } = access;
   const event = <Value>(column: string) => sql.ref<Value>(`activityEvents.${column}`);
-  const folderOfFile = db.selectFrom('files').select('folderId').where('id', '=', event('fileId'));
+  const folderOfFile = db
+    .selectFrom('files')
+    .select('folderId')
+    .where('id', '=', event<string>('fileId'));
   const granted = sql<SqlBool>`coalesce(${event('folderId')}, ${folderOfFile}) in ${foldersReached(access)}`;
   // A share shows nothing from before it was made, such as the file's earlier names.
   const shared = sql<SqlBool>`exists ${sharesReceived(access)
@@ -46,7 +49,10 @@ function visibleEvents(access: Access, place: Place | null) {
     .where('folders.deletedWith', 'is', null)}`;
   const mentioned = db.selectFrom('mentions').select('eventId').where('userId', '=', user.id);
   const mentionsMe = sql<SqlBool>`id in ${mentioned}`;
-  const actor = db.selectFrom('users').select('displayName').where('id', '=', event('actorId'));
+  const actor = db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', event<string>('actorId'));
   return eventsBefore(access, place)
     .selectAll()
     .select([granted.as('granted'), mentionsMe.as('mentionsMe'), actor.as('actorName')])

@@ -13,7 +13,7 @@ import { badges } from './local-status';
 interface Props {
   upload: PendingUpload;
   first: boolean;
-  onPlace(upload: PendingUpload): void;
+  onPlace?(upload: PendingUpload): void;
   onDiscard(upload: PendingUpload): void;
 }
 
@@ -44,7 +44,7 @@ export function UploadRow({ upload, first, onPlace, onDiscard }: Props) {
       detailTone={failed ? 'failure' : 'busy'}
       trailing={
         <>
-          {upload.needsFolder && (
+          {upload.needsFolder && onPlace && (
             <IconButton
               icon="folder-open-outline"
               shape="bare"
