@@ -157,21 +157,25 @@ for (const fate of ['cut', 'left hanging']) {
 
     // A slow disk, on which the first write is still going when the next request comes.
     const { append } = context.blobs;
-    let arrived = 0;
+    let [arrived, ended] = [0, false];
     async function* slowly(chunks) {
       for await (const chunk of chunks) {
         yield chunk;
         arrived += chunk.length;
       }
+      ended = true;
       await setTimeout(200);
     }
     const slowAppend = (key, from, chunks) => append(key, from, slowly(chunks));
     t.mock.method(context.blobs, 'append', slowAppend, { times: 1 });
 
     const outgoing = request(origin + upload.url, at(0)).on('error', () => {});
-    await new Promise((resolve) => outgoing.write(bytes.subarray(0, 3 * bytesPerMb), resolve));
+    await new Promise((resolve) => outgoing.write(bytes.subarray(0, 50_000), resolve));
     while (arrived === 0) await setImmediate();
-    if (fate === 'cut') outgoing.destroy();
+    if (fate === 'cut') {
+      outgoing.destroy();
+      while (!ended) await setImmediate();
+    }
     const offset = Number((await upload.head()).headers['upload-offset']);
     outgoing.destroy();
     assert.equal(offset, arrived);
