@@ -7,19 +7,14 @@ import { filesUnder } from '../lib/files';
 import { projectFolder } from '../lib/paths';
 import { digest } from './store';
 
-const appIcons = [
-  { name: 'icon-192', source: 'icon', size: 192 },
-  { name: 'icon-512', source: 'icon', size: 512 },
-];
-
 /** The icons that the web manifest names. */
 export async function addAppIcons(webFolder: string): Promise<void> {
   await mkdir(path.join(webFolder, 'icons'));
-  for (const { name, source, size } of appIcons) {
-    await sharp(path.join(projectFolder, `assets/images/${source}.png`))
+  for (const size of [192, 512]) {
+    await sharp(path.join(projectFolder, 'assets/images/icon.png'))
       .resize(size)
       .png({ palette: true })
-      .toFile(path.join(webFolder, `icons/${name}.png`));
+      .toFile(path.join(webFolder, `icons/icon-${size}.png`));
   }
 }
 

@@ -11,7 +11,15 @@ import { addServiceWorker } from './service-worker';
 import { buildFolder, digest, draftFolder, keepDraft, makeLatest } from './store';
 import { addAppIcons, subsetIconFont } from './web-icons';
 
-const sourceFolders = ['app', 'assets/images', 'contract', 'public', 'scripts/build', 'src'];
+const sourceFolders = [
+  'app',
+  'assets/images',
+  'contract',
+  'plugins',
+  'public',
+  'scripts/build',
+  'src',
+];
 const settings = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'];
 const inProject = (name: string) => path.join(projectFolder, name);
 
