@@ -45,12 +45,10 @@ export function addBareFiles(
         deletedAt: null,
       }),
     );
-    // The trigram index starts a new segment whenever a row comes out of order.
-    const inOrder = [...rows].sort((a, b) => a.searchBucket - b.searchBucket);
     for (let at = 0; at < rows.length; at += rowsPerStatement) {
       await db
         .insertInto('files')
-        .values(inOrder.slice(at, at + rowsPerStatement))
+        .values(rows.slice(at, at + rowsPerStatement))
         .execute();
     }
     const counts = new Map<string, number>();
