@@ -41,7 +41,10 @@ export async function tour(
   await expect(button(page, words.signIn.action)).toBeVisible();
   await visit('sign-in');
   await press(words.signIn.action);
-  await enterCredentials(page, backend.accounts.editor);
+  const [{ deviceId }] = await Promise.all([
+    page.waitForResponse('**/devices/report', { timeout: 0 }).then((reply) => reply.json()),
+    enterCredentials(page, backend.accounts.editor),
+  ]);
   await on(words.home.title, 'first-home');
 
   await page.getByRole('searchbox').fill('an');
@@ -105,9 +108,6 @@ export async function tour(
   await pressRow(words.settings.lockNow);
   await on(words.unlock.title, 'unlock');
 
-  const verdict = page.waitForResponse('**/devices/me/compliance');
-  await page.reload();
-  const { deviceId } = await (await verdict).json();
   await backend.api('admin').call('PUT', `/admin/devices/${deviceId}/compliance`, {
     compliance: 'noncompliant',
     reason: 'Policy: rooted device',
