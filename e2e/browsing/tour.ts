@@ -1,6 +1,8 @@
 // Visits every screen and sheet of the demo organisation, in any language.
 import { expect as baseExpect, type Page } from '@playwright/test';
+import type { Compliance } from '../../contract/devices';
 import type english from '../../src/locales/en.json';
+import { connectApi } from '../support/api';
 import { button, enterCredentials, heading, testPasscode } from '../support/app';
 import type { Backend } from '../support/backend';
 
@@ -41,10 +43,15 @@ export async function tour(
   await expect(button(page, words.signIn.action)).toBeVisible();
   await visit('sign-in');
   await press(words.signIn.action);
-  const [{ deviceId }] = await Promise.all([
-    page.waitForResponse('**/devices/report', { timeout: 0 }).then((reply) => reply.json()),
+  const [report] = await Promise.all([
+    page.waitForRequest('**/devices/report', { timeout: 0 }),
     enterCredentials(page, backend.accounts.editor),
   ]);
+  const asDevice = connectApi(
+    backend.origin,
+    report.headers().authorization!.replace('Bearer ', ''),
+  );
+  const { deviceId } = await asDevice.call<Compliance>('GET', '/devices/me/compliance');
   await on(words.home.title, 'first-home');
 
   await page.getByRole('searchbox').fill('an');
