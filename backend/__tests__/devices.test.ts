@@ -82,7 +82,7 @@ test('a wipe reaches every token, however dead, and is confirmed by signing out'
       401,
       'device_wiped',
     );
-    for (const url of ['/devices/me/compliance', '/devices/me/events']) {
+    for (const url of ['/devices/me/compliance', '/devices/me/policy', '/devices/me/events']) {
       await assertRefused(byDeviceToken(app, session, 'GET', url), 401, 'device_wiped');
     }
   }
@@ -93,4 +93,12 @@ test('a wipe reaches every token, however dead, and is confirmed by signing out'
   const anew = await signIn(app, member, { deviceUid: revoked.deviceUid });
   assert.notEqual(anew.recoverySecret, expired.recoverySecret);
   assert.equal((await anew.get('/me')).id, member.id);
+});
+
+test('a locked device learns of a policy change by its device token', async (t) => {
+  const { app, clock, admin, member } = await startCompany(t);
+  const device = await signIn(app, member);
+  clock.now += days(1);
+  const policy = await admin.call('PATCH', '/policy', { allowOffline: false });
+  assert.deepEqual((await byDeviceToken(app, device, 'GET', '/devices/me/policy')).json(), policy);
 });

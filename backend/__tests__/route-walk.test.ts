@@ -25,6 +25,7 @@ const open = [
 const forBlockedDevices = [
   'POST /devices/report',
   'GET /devices/me/compliance',
+  'GET /devices/me/policy',
   'GET /devices/me/events',
   'POST /auth/sign-out',
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { compliance, deviceReport, platformName } from '../../contract/devices';
-import { id, moment } from '../../contract/model';
+import { id, moment, policy } from '../../contract/model';
 import { complianceReasons } from '../../contract/protocol';
 import type { Context } from '../context';
 import { flag, isoTimeOrNull } from '../db/schema';
@@ -53,6 +53,15 @@ export function deviceRoutes(api: Api, context: Context) {
       schema: { summary: "Get this device's compliance", response: { 200: compliance } },
     },
     async ({ caller }) => ({ ...caller.device, deviceId: caller.device.id }),
+  );
+
+  api.get(
+    '/devices/me/policy',
+    {
+      config: { admits: 'device' },
+      schema: { summary: 'Get the policy, even while locked', response: { 200: policy } },
+    },
+    async ({ caller }) => caller.policy,
   );
 
   api.get(
