@@ -225,3 +225,58 @@ test('a sign-out with no signal reaches the backend later', async (t) => {
   device.setConnection('unmetered');
   await until('its recovery secret is deleted', async () => (await secret()) === null);
 });
+
+for (const verdict of ['wipe', 'block']) {
+  test(`a ${verdict} does not wait for an open biometric prompt`, async (t) => {
+    const { device, wipe, flag } = await withCopy(t);
+    await device.container.setBiometrics(true, 'prompt');
+    await device.container.lock();
+    let touch;
+    device.finger = new Promise((resolve) => (touch = resolve));
+    const unlocking = device.container.unlockWithBiometrics('prompt').catch(() => {});
+    const states = [];
+    device.container.events.on('status', () => states.push(device.access.state));
+    await (verdict === 'wipe' ? wipe() : flag('noncompliant'));
+    await until(
+      'the copy cannot be read',
+      () => !device.disk.values.has('secrets/keyring') || blobsIn(device, 'offline').size === 0,
+    );
+    touch();
+    await unlocking;
+    assert.deepEqual([...new Set(states)], [verdict === 'wipe' ? 'signedOut' : 'blocked']);
+  });
+}
+
+test('a locked device hears of policy, and applies it when unlocked with no signal', async (t) => {
+  const { device, admin, file } = await withCopy(t);
+  await device.container.lock();
+  await admin.call('PATCH', '/policy', { allowOffline: false, wipeAfterFailedUnlocks: 3 });
+  await until('the copy is gone', () => blobsIn(device, 'offline').size === 0);
+  device.setConnection('none');
+  await device.launch();
+  assert.deepEqual(device.access, { state: 'locked', attemptsLeft: 3 });
+  await device.container.unlock(passcode);
+  assert.equal(device.workspace.policy().allowOffline, false);
+  await assert.rejects(device.workspace.open(file.id), { code: 'not_available_offline' });
+});
+
+for (const [move, queued] of [
+  ['lock', 1],
+  ['signOut', 0],
+]) {
+  test(`a ${move} while a file is being sealed leaves ${queued} queued`, async (t) => {
+    const { device, member } = await signedIn(t);
+    device.setConnection('none');
+    const file = chosenFile('video.bin', noise(3 * mib));
+    let moved;
+    const read = (offset, length) => {
+      if (offset > 0) moved ??= device.container[move]();
+      return new Promise(setImmediate).then(() => file.read(offset, length));
+    };
+    await device.workspace.uploads.add(member.homeFolderId, { ...file, read }).catch(() => {});
+    await moved;
+    assert.equal(await device.container.countUnsentUploads(), queued);
+    if (queued > 0) await device.container.unlock(passcode);
+    assert.equal(device.workspace?.uploads.list().length ?? 0, queued);
+  });
+}

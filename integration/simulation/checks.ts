@@ -95,10 +95,11 @@ export async function settle(run) {
   const { workspace } = device;
   await until('the device has finished', async () => {
     if (!(await attempt(run, workspace.sync))) return false;
-    workspace.offline.resume();
+    // Time passes, and the user presses Retry only for what the app shows as failed.
+    device.skipped += 10_000;
     const unsent = workspace.uploads.list().filter(({ state }) => state !== 'done');
-    for (const { id, state } of unsent)
-      if (state !== 'uploading') await workspace.uploads.retry(id);
+    for (const { id, state } of unsent) if (state === 'failed') await workspace.uploads.retry(id);
+    if (workspace.offline.progress().filesFailed > 0) workspace.offline.resume();
     await device.wake();
     const { filesLeft, filesFailed } = workspace.offline.progress();
     return filesLeft + filesFailed + unsent.length === 0;

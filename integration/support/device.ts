@@ -22,6 +22,8 @@ export function createDevice({ backend, time }, firstAccount) {
     /** Added to the monotonic clock, to end a wait without sitting through it. */
     skipped: 0,
     rooted: false,
+    /** A promise here holds the biometric prompt open. */
+    finger: null,
     credentialsAsked: 0,
     requests: [],
     /** `(path, request, pass) => Response`, in the place of the network. */
@@ -90,7 +92,7 @@ export function createDevice({ backend, time }, firstAccount) {
       biometrics: {
         available: async () => true,
         keep: async (secret) => void (biometricSecret = secret),
-        release: async () => biometricSecret,
+        release: async () => (await device.finger, biometricSecret),
         forget: async () => void (biometricSecret = null),
       },
       signInWindow: {

@@ -14,6 +14,8 @@ declare module 'axios' {
     /** Takes a successful reply's body piece by piece, instead of `data`. */
     onChunk?: (chunk: Bytes, headers: ReplyHeaders) => void | Promise<void>;
     withoutCookies?: boolean;
+    /** Some proxies refuse this call alone, so its failure does not show that the server is away. */
+    mayBeBlocked?: boolean;
   }
 }
 
@@ -50,7 +52,7 @@ export function createTransport(
         });
       } catch (cause) {
         if (cancelled()) throw new SatchelError('cancelled');
-        events.unreachable();
+        if (!config.mayBeBlocked) events.unreachable();
         throw new SatchelError('unreachable', 'The server did not answer.', { cause });
       } finally {
         clearTimeout(timer);

@@ -60,11 +60,7 @@ export function createContainer(platform: Platform): Container {
   }
 
   async function round() {
-    await Promise.allSettled([
-      gate.farewells.deliver(),
-      state.link?.checkIfDue(),
-      state.workspace?.sync(),
-    ]);
+    await Promise.allSettled([gate.farewells.deliver(), state.link?.checkIfDue(), gate.catchUp()]);
     await gate.clock.keep();
   }
 

@@ -148,7 +148,9 @@ export interface OfflineFiles {
   cancel(): Promise<void>;
   wifiOnly(): boolean;
   setWifiOnly(enabled: boolean): Promise<void>;
-  /** When the first copy goes stale, if that is near enough to warn about, or past. */
+  /** When the first copy will go stale if no sync comes; null with no copies. */
+  staleAt(): number | null;
+  /** The same, if that is near enough to warn about, or past. */
   staleWarning(): { staleAt: number } | null;
 }
 

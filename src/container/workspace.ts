@@ -7,6 +7,7 @@ import { editingCalls } from '../api/editing-calls';
 import { fileCalls } from '../api/file-calls';
 import { uploadCalls } from '../api/upload-calls';
 import type { Clock } from './access/clock';
+import type { Opening } from './access/opening';
 import { createBrowsing } from './browsing';
 import { openCatalog } from './catalog/catalog';
 import { createLookup } from './catalog/lookup';
@@ -37,6 +38,8 @@ const firstScreenMs = 150;
 
 interface Needs {
   platform: Platform;
+  lasting: Opening['lasting'];
+  heardPolicy: Policy | undefined;
   key: Bytes;
   send: Send;
   clock: Clock;
@@ -76,7 +79,8 @@ export async function openWorkspace({
     openSettings(storeOf('settings')),
     openUploads({
       platform,
-      store: storeOf('uploads'),
+      store: createStore(needs.lasting.shelf, 'uploads', platform.crypto, key),
+      finish: needs.lasting.finish,
       calls: uploadCalls(send),
       lifetime,
       maxUploadMb: (): number => policy().maxUploadMb,
@@ -90,6 +94,9 @@ export async function openWorkspace({
     const [first, overview] = await Promise.all([calls.policy(), calls.overview()]);
     catalog.setHead({ cursor: 0, policy: first, confirmedAt: now(), confirmedBefore: 0 });
     catalog.setOverview(overview);
+    await catalog.save().catch(ignoreFailure);
+  } else if (needs.heardPolicy) {
+    catalog.setHead({ ...catalog.head(), policy: needs.heardPolicy });
     await catalog.save().catch(ignoreFailure);
   }
 
@@ -205,6 +212,7 @@ export async function openWorkspace({
     if (overviewChanged) events.emit('overview');
     await (changed ? review() : firstReview());
     offline.downloader.networkReturned();
+    queue.run();
   }
 
   async function syncAll() {
@@ -231,7 +239,7 @@ export async function openWorkspace({
     now,
     overview: smartViews.overview,
     settings,
-    clearCache,
+    clearCache: () => clearCache().then(offline.downloader.roomFreed),
     review,
     user: () => catalog.overview().user,
     actions: rights.actions,

@@ -3,7 +3,7 @@ import { i18n } from '../lib/translation';
 import { reportCrash } from '../platform/crash-reports';
 import { raiseNotice, withdrawNotice } from '../platform/notices';
 
-const warningLead = 24 * 60 * 60 * 1000;
+const hourMs = 60 * 60 * 1000;
 
 /** Tells a user who is not looking of a block, a wipe, or copies about to go stale. */
 export function raiseSystemNotices(container: Container, languageReady: Promise<void>): void {
@@ -35,11 +35,13 @@ export function raiseSystemNotices(container: Container, languageReady: Promise<
 
   async function onCopies() {
     const workspace = container.workspace();
-    const staleAt = workspace?.offline.staleWarning()?.staleAt;
-    if (!workspace || staleAt === lastStaleAt) return;
+    const staleAt = workspace?.offline.staleAt() ?? undefined;
+    // Every sync moves it a little, which is not worth a new notice.
+    if (!workspace || Math.abs((staleAt ?? 0) - (lastStaleAt ?? 0)) < hourMs) return;
     lastStaleAt = staleAt;
     if (staleAt === undefined) return withdrawNotice('stale');
-    const wait = staleAt - warningLead - workspace.now();
+    const leadMs = Math.min(24, 6 * workspace.policy().offlineMaxDays) * hourMs;
+    const wait = staleAt - leadMs - workspace.now();
     await languageReady;
     const text = { title: i18n.t('notices.staleTitle'), body: i18n.t('notices.staleBody') };
     await raiseNotice('stale', text, wait > 0 ? Date.now() + wait : undefined);

@@ -74,6 +74,14 @@ describe('the clock', () => {
     expect([clock.now(), clock.setBack()]).toEqual([501 * day, true]);
   });
 
+  test('goes on counting after a small correction, and gains nothing by it', async () => {
+    const { device, clock, start } = setUp();
+    device.wall -= day / 24;
+    expect([clock.now(), clock.setBack()]).toEqual([500 * day, false]);
+    device.wall += day;
+    expect(start().now()).toBe(501 * day);
+  });
+
   test('trusts the device again once its clock is put right, or the server has answered', () => {
     const { device, clock } = setUp();
     device.wall -= day;

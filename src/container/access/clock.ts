@@ -2,7 +2,8 @@ import type { Surroundings } from '../ports';
 import { ignoreFailure } from '../tasks';
 import type { ClockMark, StoredRecord } from './records';
 
-const toleratedSetBackMs = 5 * 60_000;
+/** Travellers set the clock where they should set the time zone, and are then corrected. */
+const toleratedSetBackMs = 15 * 60 * 60_000;
 const savedEveryMs = 30_000;
 
 export interface Clock {
@@ -26,7 +27,14 @@ export function createClock(
     const elapsed = surroundings.elapsed();
     const before = mark ? { ...mark, wall: mark.wall + elapsed - elapsedAtMark } : record.value;
     elapsedAtMark = elapsed;
-    mark = before && { ...before, wall: Math.max(before.wall, surroundings.now()) };
+    if (!before) return null;
+    const wall = surroundings.now();
+    const behind = before.wall - wall;
+    // A small step back moves into the offset, so that time goes on from where it had come.
+    mark =
+      behind > 1000 && behind <= toleratedSetBackMs
+        ? { wall, offset: before.offset + behind }
+        : { ...before, wall: Math.max(before.wall, wall) };
     return mark;
   }
 

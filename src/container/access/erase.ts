@@ -14,6 +14,10 @@ async function attemptAll(steps: (() => Promise<unknown>)[]) {
 const clearing = ({ shelf }: Storage, chosen: readonly Area[]) =>
   chosen.map((area) => () => shelf.clear(area));
 
+/** What `allowOffline` turned off deletes. It needs no key. */
+export const eraseCopies = (storage: Storage) =>
+  attemptAll(clearing(storage, ['choices', 'offline', 'cache']));
+
 /** What a block deletes. It needs no key, and leaves unsent uploads sealed. */
 export function eraseContent(storage: Storage) {
   return attemptAll([

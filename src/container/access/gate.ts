@@ -5,14 +5,14 @@ import { SatchelError, codeOf, hasCode } from '../../../contract/errors';
 import type { Policy } from '../../../contract/model';
 import { createClient } from '../../api/client';
 import type { Platform } from '../ports';
-import { fenceShelf } from '../sealing/fence';
 import { ignoreFailure } from '../tasks';
 import type { ContainerEvents, SignOutCause } from '../types';
 import { openWorkspace } from '../workspace';
 import { createClock } from './clock';
-import { eraseContainer, eraseContent } from './erase';
+import { eraseContainer, eraseContent, eraseCopies } from './erase';
 import { createFarewells } from './farewells';
 import { createKeys } from './keys';
+import { beginOpening, type Opening } from './opening';
 import { createRecords, type Session } from './records';
 import { linkSession, type SessionLink } from './session-link';
 import { newRunState, statusOf } from './status';
@@ -28,8 +28,7 @@ export function createGate(platform: Platform) {
   const turns = new Mutex();
 
   const state = newRunState();
-  let life = new AbortController();
-  let fence: ReturnType<typeof fenceShelf> | null = null;
+  let opening: Opening | null = null;
   let drained: Promise<unknown> = Promise.resolve();
 
   const send = createClient((...request) => platform.fetch(...request), {
@@ -53,7 +52,8 @@ export function createGate(platform: Platform) {
   function setOnline(online: boolean) {
     if (state.online === online) return;
     state.online = online;
-    if (!online) state.link?.probe();
+    if (online) state.link?.returned();
+    else state.link?.probe();
     // Only this field: a move under way publishes the rest when it is whole.
     status = { ...status, online };
     events.emit('status');
@@ -65,9 +65,7 @@ export function createGate(platform: Platform) {
 
   /** Takes effect at once: every call, read and write of the workspace fails from here on. */
   function closeWorkspace() {
-    life.abort();
-    drained = Promise.all([drained, fence?.drained()]);
-    fence = null;
+    drained = Promise.all([drained, opening?.close()]);
     state.workspace = null;
   }
 
@@ -102,22 +100,23 @@ export function createGate(platform: Platform) {
 
   /** Opens the workspace if the facts allow it. What stands in the way shows in the status. */
   async function open() {
+    await drained;
     const { link } = state;
     const session = records.session.value;
     state.failure = null;
-    if (!link || !session || session.ended || session.blocked) return;
+    if (!link || !session || !records.keyring.value || session.ended || session.blocked) return;
     if (state.workspace || state.passcodeWanted) return;
-    if (!state.released && records.keyring.value?.passcode) return;
-    const { signal } = (life = new AbortController());
+    if (!state.released && records.keyring.value.passcode) return;
+    const { lifetime: signal, shelf, lasting } = (opening = beginOpening(platform.shelf));
     try {
       const released = state.released ?? (await releaseWithoutPasscode(link));
       if (signal.aborted) return;
       if (!released) return await records.session.update({ ended: true });
       state.released = released;
-      await drained;
-      fence = fenceShelf(platform.shelf, signal);
       const workspace = await openWorkspace({
-        platform: { ...platform, shelf: fence.shelf },
+        platform: { ...platform, shelf },
+        lasting,
+        heardPolicy: session.heardPolicy,
         key: released.key,
         send: link.asUser(signal),
         clock,
@@ -127,6 +126,8 @@ export function createGate(platform: Platform) {
         passcodeSet: () => records.keyring.value?.passcode !== undefined,
         onPolicy: applyPolicy,
       });
+      if (session.heardPolicy)
+        await records.session.update({ heardPolicy: undefined }).catch(ignoreFailure);
       state.passcodeWanted = !signal.aborted && passcodeMissing(workspace.policy());
       if (state.passcodeWanted) closeWorkspace();
       if (signal.aborted) return;
@@ -150,6 +151,7 @@ export function createGate(platform: Platform) {
 
   async function wipe(cause: SignOutCause | null, { keepCookie = false } = {}) {
     unlink();
+    opening?.cutShort();
     void shut();
     state.failure = null;
     const erased = eraseContainer(platform, records, drained, farewells.add);
@@ -168,8 +170,26 @@ export function createGate(platform: Platform) {
     else closeWorkspace();
     const noted = records.session.update({ blocked: { reason } }).catch(ignoreFailure);
     publish();
-    await Promise.all([noted, drained]);
-    await eraseContent(platform);
+    const erased = drained.then(() => eraseContent(platform));
+    drained = erased.catch(ignoreFailure);
+    await Promise.all([noted, erased]);
+  }
+
+  /** Syncs if the container is open. A shut one can still hear of policy, and act on some of it. */
+  async function catchUp() {
+    const { link, workspace } = state;
+    if (workspace) return workspace.sync();
+    const isShut = () => state.link === link && !state.released && !records.session.value?.blocked;
+    if (!link || !records.keyring.value?.passcode || !isShut()) return;
+    const heardPolicy = await link.policy();
+    if (!isShut()) return;
+    applyPolicy(heardPolicy);
+    if (JSON.stringify(heardPolicy) !== JSON.stringify(records.session.value?.heardPolicy)) {
+      await records.session.update({ heardPolicy });
+    }
+    publish();
+    if (heardPolicy.allowOffline) return;
+    await (drained = drained.then(() => eraseCopies(platform)).catch(ignoreFailure));
   }
 
   async function deviceReport(): Promise<DeviceReport> {
@@ -180,11 +200,9 @@ export function createGate(platform: Platform) {
 
   function connect(session: Session, sessionToken: string | null): SessionLink {
     unlink();
-    /** Content closes before the turn comes, since the move ahead may be waiting on the network. */
-    const verdict = (move: () => Promise<void>, closes = true) => {
-      if (closes && state.link === link) closeWorkspace();
-      return inTurn(async () => (state.link === link ? move() : undefined));
-    };
+    // A verdict takes hold before its turn, since the move ahead may be waiting for a finger.
+    const inItsTurn = (move: () => Promise<void>) =>
+      inTurn(async () => (state.link === link ? move() : undefined));
     const link: SessionLink = linkSession(
       {
         send,
@@ -194,21 +212,34 @@ export function createGate(platform: Platform) {
         online: () => state.online,
         refreshProof: () => state.released?.refreshProof,
         verdicts: {
-          blocked: (reason) => verdict(() => block(reason)),
-          wiped: () => verdict(() => wipe('wiped')),
-          ended: () =>
-            verdict(async () => {
-              await shut();
-              state.failure = null;
-              await records.session.update({ ended: true });
-            }),
-          compliant: () =>
-            verdict(async () => {
+          blocked: block,
+          async wiped() {
+            void shut();
+            records.keyring.set(null).catch(ignoreFailure);
+            records.installation.update({ signOutCause: 'wiped' }).catch(ignoreFailure);
+            publish();
+            await inItsTurn(() => wipe('wiped'));
+          },
+          async ended() {
+            void shut();
+            state.failure = null;
+            const noted = records.session.update({ ended: true });
+            publish();
+            await noted;
+          },
+          async compliant() {
+            if (
+              ['open', 'locked', 'needsPasscode'].includes(status.access.state) &&
+              !state.awaitingVerdict
+            )
+              return;
+            await inItsTurn(async () => {
               state.awaitingVerdict = false;
               if (records.session.value?.blocked) await records.session.update({ blocked: null });
               await open();
-            }, false),
-          changed: () => void state.workspace?.sync().catch(ignoreFailure),
+            });
+          },
+          changed: () => void catchUp().catch(ignoreFailure),
         },
       },
       session,
@@ -236,5 +267,6 @@ export function createGate(platform: Platform) {
     connect,
     unlink,
     deviceReport,
+    catchUp,
   };
 }

@@ -26,7 +26,10 @@ export function lockMoves(gate: Gate) {
   const unlockBy = (release: () => Promise<Released>) =>
     gate.inTurn(async () => {
       if (gate.status().access.state !== 'locked') return;
-      state.released = await release();
+      const holder = await release();
+      // A block or a wipe may have come while the user was at the prompt.
+      if (gate.status().access.state !== 'locked' || !records.keyring.value) return;
+      state.released = holder;
       await gate.open();
     });
 
@@ -38,7 +41,7 @@ export function lockMoves(gate: Gate) {
       if (!records.keyring.value?.passcode) return;
       const swept = gate.shut();
       gate.publish();
-      await Promise.all([swept, gate.drained(), gate.clock.keep()]);
+      await Promise.all([swept, gate.clock.keep()]);
     },
 
     setPasscode: (passcode: string, current = '') =>

@@ -7,7 +7,7 @@ const longestRetryMs = 15_000;
 
 /** Keeps the event stream open. Its retries are also how the app notices that the server is back. */
 export function keepListening(
-  calls: Pick<DeviceCalls, 'listen'>,
+  calls: Pick<DeviceCalls, 'listen' | 'ping'>,
   onPush: (push: Push) => void,
   lifetime: AbortSignal,
 ) {
@@ -36,6 +36,7 @@ export function keepListening(
       .catch(ignoreFailure)
       .then(() => {
         if (signal.aborted) return;
+        calls.ping().catch(ignoreFailure);
         timer = setTimeout(connect, retryMs * (0.5 + Math.random() / 2));
         retryMs = Math.min(longestRetryMs, retryMs * 2);
       });

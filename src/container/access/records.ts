@@ -1,6 +1,6 @@
 // The small records that stand outside the sealed shelf, because a locked app needs them.
 import { Mutex } from 'async-mutex';
-import type { Organisation } from '../../../contract/model';
+import type { Organisation, Policy } from '../../../contract/model';
 import { decodeRecord, encodeRecord } from '../formats';
 import type { KeyValueStore, PasscodeCost, Platform } from '../ports';
 import type { SignOutCause } from '../types';
@@ -37,6 +37,8 @@ export interface Session {
   ended: boolean;
   blocked: { reason: string | null } | null;
   reportedAt: number | null;
+  /** Heard while locked, and passed to the index at the next unlock. */
+  heardPolicy?: Policy;
 }
 
 export interface PendingSignIn {

@@ -94,7 +94,14 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
       );
     },
     /** One call can fail while the stream lives on, and only a new reply says "online" again. */
-    probe: batched(() => needs.online() || stream?.reconnect(), probeAfterMs, life.signal),
+    probe: batched(
+      () => needs.online() || calls.ping().catch(ignoreFailure),
+      probeAfterMs,
+      life.signal,
+    ),
+    /** Where a proxy blocks the stream, nothing else would start a sync. */
+    returned: batched(verdicts.changed, probeAfterMs, life.signal),
+    policy: calls.policy,
     /** Calls with the bearer token, which end with `lifetime`. */
     asUser: (lifetime: AbortSignal) =>
       scoped(needs.send, { ...shared, lifetime, bearer: tokens }, onFailure),

@@ -19,14 +19,16 @@ export function createTokens(
   first: string | null,
 ): Tokens {
   let sessionToken = first;
+  let locks = 0;
   let refreshing: Promise<Refreshed> | null = null;
 
   async function renew(refreshProof: string) {
+    const locksBefore = locks;
     const reply = await calls.refresh({
       refreshToken: session.value?.refreshToken ?? null,
       refreshProof,
     });
-    sessionToken = reply.sessionToken;
+    sessionToken = locks === locksBefore ? reply.sessionToken : null;
     if (reply.refreshToken) {
       // If this write is lost, the backend takes the last token again as after a lost reply.
       await session.update({ sessionToken, refreshToken: reply.refreshToken }).catch(ignoreFailure);
@@ -48,6 +50,7 @@ export function createTokens(
       if (token === sessionToken) sessionToken = null;
     },
     forget() {
+      locks++;
       sessionToken = null;
       if (session.value?.sessionToken) session.update({ sessionToken: null }).catch(ignoreFailure);
     },

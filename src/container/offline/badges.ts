@@ -1,7 +1,7 @@
 import type { FileView } from '../../../contract/model';
 import type { Lookup } from '../catalog/lookup';
 import type { Item, LocalFile, LocalState } from '../types';
-import type { Copies } from './copies';
+import { passingGaps, type Copies } from './copies';
 import type { Downloader } from './downloader';
 import type { Freshness } from './freshness';
 import type { Meter } from './meter';
@@ -35,7 +35,9 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
     if (copy && freshness.isStale(copy, file)) return { state: 'stale' };
     const waiting = downloader.waiting.get(id);
     if (waiting?.error) return { state: 'failed', error: waiting.error };
-    return { state: waiting || !copy ? 'queued' : 'available' };
+    if (waiting || !copy) return { state: 'queued' };
+    const error = passingGaps(copy)[0]?.code;
+    return error ? { state: 'failed', error } : { state: 'available' };
   }
 
   function folderStates() {
@@ -57,6 +59,17 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
     return { tree: lookup.tree(needs.pinnedFolders()), states };
   }
 
+  function staleAt() {
+    const held = needs.held();
+    if (!held || held.copies.size === 0) return null;
+    let first = freshness.indexStaleAt();
+    for (const { file } of downloader.waiting.values()) {
+      const copy = held.copies.get(file.id);
+      if (copy) first = Math.min(first, freshness.staleAt(copy, file));
+    }
+    return first;
+  }
+
   return {
     /** Call when anything that a folder's state is made of has changed. */
     forget() {
@@ -76,15 +89,10 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
       return { state, keptBy: chosen ?? 'folder' };
     },
 
+    staleAt,
     staleWarning() {
-      const held = needs.held();
-      if (!held || held.copies.size === 0) return null;
-      let staleAt = freshness.indexStaleAt();
-      for (const { file } of downloader.waiting.values()) {
-        const copy = held.copies.get(file.id);
-        if (copy) staleAt = Math.min(staleAt, freshness.staleAt(copy, file));
-      }
-      return freshness.isNear(staleAt) ? { staleAt } : null;
+      const at = staleAt();
+      return at !== null && freshness.isNear(at) ? { staleAt: at } : null;
     },
   };
 }

@@ -17,6 +17,7 @@ export async function openChoices(store: SealedStore) {
   const isOn = (preference: Preference) => journal.table('preferences').get(preference) ?? false;
 
   return {
+    damaged: journal.damaged,
     has: (id: string) => pins.has(id),
     any: () => pins.size > 0,
     pinned: (kind: Item['kind']) =>

@@ -1,10 +1,15 @@
 import type { ServerErrorCode } from '../../../contract/errors';
 import type { FileItem } from '../../../contract/model';
-import type { Part } from '../../../contract/parts';
+import { passingRefusals, type Part } from '../../../contract/parts';
 import type { PlannedPart } from '../../../contract/sync';
+import type { Digest } from '../ports';
+import type { BlobWriter } from '../sealing/blob-writer';
 import { openJournal } from '../sealing/journal';
 import type { SealedStore } from '../sealing/store';
 import { ignoreFailure } from '../tasks';
+
+/** Large downloads that the network cut, by blob, ready to go on from their last byte. */
+export type Suspended = Map<string, { writer: BlobWriter; digest: Digest }>;
 
 export interface StoredPart extends PlannedPart {
   blob: string;
@@ -32,6 +37,13 @@ export interface Incoming {
 /** Binds sealed bytes to one part of one version of one file. */
 export const partLabel = (fileId: string, versionId: string, part: Part) =>
   `${fileId}/${versionId}/${part}`;
+
+/** What keeps a copy from being viewed, though the backend may yet make it. */
+export const passingGaps = ({ refusals }: Pick<Copy, 'refusals'>) =>
+  refusals.filter(
+    ({ part, code }) =>
+      (part === 'preview.pdf' || part === 'rendition') && passingRefusals.includes(code),
+  );
 
 const blobsOf = (holder?: { parts: StoredPart[] }) => holder?.parts.map(({ blob }) => blob) ?? [];
 
@@ -67,6 +79,7 @@ export async function openCopies(store: SealedStore) {
 
   return {
     store,
+    suspended: new Map() as Suspended,
     copies,
     incoming,
     removeOrphans: () =>

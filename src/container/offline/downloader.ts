@@ -17,6 +17,9 @@ interface Waiting {
   file: FileView;
   tries: number;
   polls: number;
+  /** The furthest that a try has come, from 0 to 1. */
+  reached: number;
+  alone: boolean;
   notBefore: number;
   error: ErrorCode | null;
 }
@@ -57,6 +60,7 @@ export function createDownloader(needs: Needs) {
   }
 
   function onOutcome(file: FileView, outcome: Outcome) {
+    const reached = meter.fractionOf(file.id) ?? 0;
     meter.end(file, outcome.state === 'done');
     const entry = waiting.get(file.id);
     if (entry?.file.currentVersionId !== file.currentVersionId) return;
@@ -67,11 +71,20 @@ export function createDownloader(needs: Needs) {
 
     const code = codeOf(outcome.error);
     if (code === 'cancelled' || code === 'container_closed') return;
-    if (code === 'unreachable' || code === 'storage_full') {
-      obstacle = code === 'storage_full' ? 'storageFull' : (obstacle ?? 'waitingForNetwork');
+    if (code === 'storage_full') {
+      obstacle = 'storageFull';
+      // To the back, so that smaller files come first when there is some room.
+      waiting.delete(file.id);
+      waiting.set(file.id, entry);
       return spell.abort();
     }
-    if (code !== 'internal' && code !== 'copy_damaged') needs.onBehindIndex();
+    // The next plan tells whether the network is gone, or only this file is being stopped.
+    if (code === 'unreachable') spell.abort();
+    if (code === 'forbidden' || code === 'not_found' || code === 'version_conflict')
+      needs.onBehindIndex();
+    if (reached > entry.reached && code === 'unreachable')
+      Object.assign(entry, { reached, tries: 0 });
+    entry.alone ||= entry.tries >= 1;
     const delay = retryDelaysMs[entry.tries++];
     entry.error = delay === undefined ? code : null;
     retryIn(delay ?? failedForMs);
@@ -91,6 +104,7 @@ export function createDownloader(needs: Needs) {
     if (waiting.size === 0 || lifetime.aborted) return;
     if (hindrance() === 'waitingForNetwork')
       timer = setTimeout(networkReturned, unreachableRetryMs);
+    if (hindrance() === 'storageFull') timer = setTimeout(roomFreed, failedForMs);
     if (hindrance()) return;
     let soonest = Infinity;
     for (const { notBefore } of waiting.values()) soonest = Math.min(soonest, notBefore);
@@ -101,11 +115,10 @@ export function createDownloader(needs: Needs) {
     connection = await surroundings.connection();
     for (let files = due(); files.length > 0 && !hindrance() && !lifetime.aborted; files = due()) {
       const { signal } = (spell = new AbortController());
-      await needs
-        .fetch(files, onOutcome, signal)
-        .catch((error: unknown) =>
-          files.forEach((file) => onOutcome(file, { state: 'failed', error })),
-        );
+      await needs.fetch(files, onOutcome, signal).catch((error: unknown) => {
+        if (codeOf(error) === 'unreachable') obstacle = 'waitingForNetwork';
+        else for (const file of files) onOutcome(file, { state: 'failed', error });
+      });
       if (obstacle === 'storageFull' && (await needs.makeRoom())) obstacle = null;
     }
     if (waiting.size === 0) {
@@ -126,6 +139,11 @@ export function createDownloader(needs: Needs) {
     run();
   }
 
+  function roomFreed() {
+    if (obstacle === 'storageFull') obstacle = null;
+    run();
+  }
+
   lifetime.addEventListener('abort', () => {
     clearTimeout(timer);
     spell.abort();
@@ -134,6 +152,7 @@ export function createDownloader(needs: Needs) {
   return {
     waiting: waiting as ReadonlyMap<string, Readonly<Waiting>>,
     networkReturned,
+    roomFreed,
     idle: () => underWay,
 
     /** Replaces the list. A file whose version is unchanged keeps its place and its failures. */
@@ -143,7 +162,16 @@ export function createDownloader(needs: Needs) {
       for (const file of files) {
         const entry = waiting.get(file.id);
         if (entry?.file.currentVersionId === file.currentVersionId) entry.file = file;
-        else waiting.set(file.id, { file, tries: 0, polls: 0, notBefore: -Infinity, error: null });
+        else
+          waiting.set(file.id, {
+            file,
+            tries: 0,
+            polls: 0,
+            reached: 0,
+            alone: false,
+            notBefore: -Infinity,
+            error: null,
+          });
       }
       run();
     },
@@ -152,6 +180,9 @@ export function createDownloader(needs: Needs) {
     reconsider(next: Connection = connection) {
       connection = next;
       if (obstacle === 'waitingForNetwork' && next !== 'none') obstacle = null;
+      for (const entry of waiting.values()) {
+        if (entry.error === 'unreachable' && next !== 'none') entry.notBefore = -Infinity;
+      }
       if (hindrance()) spell.abort();
       run();
     },

@@ -5,7 +5,7 @@ import type { FilePlan } from '../../../contract/sync';
 import type { ContentCalls } from '../../api/content-calls';
 import type { Cryptography } from '../ports';
 import { ignoreFailure } from '../tasks';
-import type { Copies, Copy } from './copies';
+import { passingGaps, type Copies, type Copy } from './copies';
 import { fetchBundle, fetchLarge, fitsBundle, type Transfer } from './fetch-parts';
 import type { Meter } from './meter';
 
@@ -24,6 +24,8 @@ interface Needs {
   now(): number;
   /** False once the file was released, revoked or replaced while it downloaded. */
   stillWanted(file: FileView): boolean;
+  /** One bad file fails its whole bundle, so a file that keeps failing gets its own. */
+  goesAlone(file: FileView): boolean;
   onOutcome(file: FileView, outcome: Outcome): void;
 }
 
@@ -43,7 +45,7 @@ export async function fetchCopies(
 ): Promise<void> {
   const { copies, meter, onOutcome } = needs;
   const { store } = copies;
-  const fetching = { store, crypto: needs.crypto, calls: needs.calls };
+  const fetching = { store, suspended: copies.suspended, crypto: needs.crypto, calls: needs.calls };
   const plannedAt = needs.now();
   const plans = new Map(
     (
@@ -116,7 +118,8 @@ export async function fetchCopies(
   }
 
   /** Files with small parts only share a request, a write and a record. */
-  async function fetchTogether(jobs: Job[]) {
+  async function fetchTogether(planned: Job[]) {
+    const jobs = planned.filter(({ file }) => needs.stillWanted(file));
     const transfers = jobs.flatMap(({ small }) => small);
     for (const { file } of jobs) meter.advance(file, 0);
     const { arrived, error } =
@@ -135,11 +138,13 @@ export async function fetchCopies(
     const { file, plan, large, small } = job;
     const total = job.parts.reduce((sum, part) => sum + part.sizeBytes, 0);
     let done = 0;
+    if (!needs.stillWanted(file)) return;
     meter.advance(file, 0);
-    await copies.setIncoming(file.id, {
-      versionId: plan.versionId,
-      parts: large.map(({ stored }) => stored),
-    });
+    if (large.length > 0)
+      await copies.setIncoming(file.id, {
+        versionId: plan.versionId,
+        parts: large.map(({ stored }) => stored),
+      });
     try {
       for (const transfer of large) {
         await fetchLarge(
@@ -157,6 +162,7 @@ export async function fetchCopies(
     } catch (error) {
       // Half a file must not keep the disk full, nor outlive the wish for it.
       if (hasCode(error, 'storage_full') || !needs.stillWanted(file)) {
+        for (const { stored } of large) copies.suspended.delete(stored.blob);
         await store.remove(large.map(({ stored }) => stored.blob)).catch(ignoreFailure);
       }
       throw error;
@@ -171,17 +177,25 @@ export async function fetchCopies(
   const jobs: Job[] = [];
   for (const file of files) {
     const plan = plans.get(file.id);
+    const [gap] = plan ? passingGaps(plan) : [];
+    const older = [copies.copies.get(file.id)].find(
+      (copy) => copy?.file.currentVersionId !== file.currentVersionId,
+    );
     if (!plan) onOutcome(file, { state: 'failed', error: new SatchelError('forbidden') });
     // A newer version than the index knows of waits for the sync.
     else if (plan.versionId !== file.currentVersionId)
       onOutcome(file, { state: 'failed', error: new SatchelError('version_conflict') });
     // An older copy with its previews is of more use than a newer one without.
     else if (plan.pending && copies.copies.has(file.id)) onOutcome(file, { state: 'later' });
+    else if (gap && older && passingGaps(older).length === 0)
+      onOutcome(file, { state: 'failed', error: new SatchelError(gap.code) });
     else jobs.push(jobFor(file, plan));
   }
 
   const isSmall = (job: Job) =>
-    job.large.length === 0 && [...inBundles(job.small, (transfer) => [transfer])].length <= 1;
+    job.large.length === 0 &&
+    !needs.goesAlone(job.file) &&
+    [...inBundles(job.small, (transfer) => [transfer])].length <= 1;
   const requests = new Semaphore(requestsAtOnce);
   const attempt = (group: Job[], fetch: () => Promise<void>) =>
     requests

@@ -4,13 +4,16 @@ import type { ContentCalls, PartAddress } from '../../api/content-calls';
 import type { Bytes, Cryptography, ShelfRecord } from '../ports';
 import { blobSegments } from '../sealing/blob-reader';
 import { createBlobWriter } from '../sealing/blob-writer';
-import { lastSegment, segmentStart } from '../sealing/segments';
+import { lastSegment } from '../sealing/segments';
 import type { SealedStore } from '../sealing/store';
 import { ignoreFailure } from '../tasks';
-import { partLabel, type StoredPart } from './copies';
+import { partLabel, type StoredPart, type Suspended } from './copies';
 
 /** Phones hand over a whole reply however slowly it is read, so this bounds their memory. */
 const bytesPerRequest = 16 * 1024 * 1024;
+
+/** Each holds a segment in memory. */
+const mostSuspended = 4;
 
 export interface Transfer {
   address: PartAddress;
@@ -19,6 +22,7 @@ export interface Transfer {
 
 interface Needs {
   store: SealedStore;
+  suspended: Suspended;
   crypto: Cryptography;
   calls: Pick<ContentCalls, 'stream' | 'bundle'>;
 }
@@ -80,18 +84,15 @@ export async function fetchBundle(
   return { arrived, error };
 }
 
-/** Fetches a large part from where an earlier try stopped. `onPosition` hears how far it is. */
-export async function fetchLarge(
-  { store, crypto, calls }: Needs,
+/** Reads back what an earlier run stored, which both proves it and rebuilds the checksum. */
+async function pickUp(
+  { store, crypto }: Needs,
   { address, stored }: Transfer,
-  onPosition: (position: number, received: number) => void,
   signal: AbortSignal,
-): Promise<void> {
-  const { blob, sizeBytes, checksum } = stored;
+) {
+  const { blob, sizeBytes } = stored;
   const label = labelOf(address);
   const digest = await crypto.startSha256();
-
-  // Reading back what is there both proves it and rebuilds the checksum.
   const read = blobSegments(store, blob, label, sizeBytes);
   let segment = 0;
   for (; segment <= lastSegment(sizeBytes); segment++) {
@@ -101,30 +102,48 @@ export async function fetchLarge(
     });
     if (!plain) break;
     await digest.update(plain);
-    onPosition(segmentStart(segment) + plain.length, 0);
   }
+  if (segment > lastSegment(sizeBytes)) return { digest, writer: null };
 
-  if (segment <= lastSegment(sizeBytes)) {
-    const first = segment > 0 ? await store.get(blob, 0) : null;
-    // Later segments of a try that never stored its first one are under a key that is lost.
-    if (!first) await store.remove([blob]);
-    const cipher = await (first ? store.sealing.resume(label, first) : store.sealing.begin(label));
-    const writer = createBlobWriter(store, blob, cipher, segment);
+  const first = segment > 0 ? await store.get(blob, 0) : null;
+  // Later segments of a try that never stored its first one are under a key that is lost.
+  if (!first) await store.remove([blob]);
+  const cipher = await (first ? store.sealing.resume(label, first) : store.sealing.begin(label));
+  return { digest, writer: createBlobWriter(store, blob, cipher, segment) };
+}
+
+/** Fetches a large part from where an earlier try stopped. `onPosition` hears how far it is. */
+export async function fetchLarge(
+  needs: Needs,
+  transfer: Transfer,
+  onPosition: (position: number, received: number) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const { store, calls, suspended } = needs;
+  const { blob, sizeBytes, checksum } = transfer.stored;
+  const { digest, writer } = suspended.get(blob) ?? (await pickUp(needs, transfer, signal));
+  suspended.delete(blob);
+
+  if (writer) {
     const take = async (chunk: Bytes) => {
       await writer.write(chunk);
       await digest.update(chunk);
       onPosition(writer.position(), chunk.length);
     };
     try {
+      onPosition(writer.position(), 0);
       for (let start = writer.position(); start < sizeBytes; start = writer.position()) {
         const end = Math.min(sizeBytes, start + bytesPerRequest);
-        await calls.stream(address, checksum, { start, end }, take, signal);
+        await calls.stream(transfer.address, checksum, { start, end }, take, signal);
         if (writer.position() !== end)
           throw new SatchelError('unreachable', 'The download was cut short.');
       }
       await writer.finish();
-    } finally {
+    } catch (error) {
       await writer.settle();
+      if (hasCode(error, 'unreachable', 'cancelled')) suspended.set(blob, { writer, digest });
+      if (suspended.size > mostSuspended) suspended.delete(suspended.keys().next().value!);
+      throw error;
     }
   }
 

@@ -88,6 +88,7 @@ export function createOffline(needs: Needs) {
           meter,
           now: needs.now,
           stillWanted,
+          goesAlone: ({ id }) => downloader.waiting.get(id)?.alone ?? false,
           onOutcome,
         },
         files,
@@ -106,10 +107,31 @@ export function createOffline(needs: Needs) {
     held: () => held,
   });
 
+  function chooseSingly(chosen: FileView[]) {
+    for (const file of chosen) catalog.setFile(file.id, file, true);
+    choices.change(
+      chosen.map(({ id }) => ({ kind: 'file', id })),
+      true,
+    );
+  }
+
+  /** A choice was lost with a damaged page, so each copy that nothing explains counts as chosen. */
+  async function chooseAgain(stored: Copies) {
+    await catalog.loadAll();
+    const explained = wantedFiles(needs);
+    chooseSingly(
+      [...stored.copies].flatMap(([id, { folderId }]) =>
+        explained.has(id) ? [] : (lookup.loadedFile(id, folderId) ?? []),
+      ),
+    );
+    await catalog.save().then(choices.save).catch(ignoreFailure);
+  }
+
   /** `released` are files that the user just gave up, which go even while the index has gaps. */
   const reconcile = (released?: ReadonlyMap<string, unknown>) =>
     turns.runExclusive(async () => {
       const stored = await copies();
+      if (choices.damaged && !held) await chooseAgain(stored);
       let generation;
       do {
         generation = catalog.generation();
@@ -133,13 +155,10 @@ export function createOffline(needs: Needs) {
   async function release(items: Item[], instead: FileView[] = []) {
     if (!held) await reconcile();
     const before = held?.wanted;
-    for (const file of instead) catalog.setFile(file.id, file, true);
-    choices.change(
-      instead.map(({ id }) => ({ kind: 'file', id })),
-      true,
-    );
+    chooseSingly(instead);
     choices.change(items, false);
     await reconcile(before);
+    downloader.roomFreed();
     await catalog.save();
     await choices.save();
   }
@@ -157,6 +176,7 @@ export function createOffline(needs: Needs) {
 
   const files: OfflineFiles = {
     stateOf: badges.stateOf,
+    staleAt: badges.staleAt,
     staleWarning: badges.staleWarning,
     progress: downloader.progress,
     wifiOnly: () => choices.preferences().wifiOnly,
@@ -182,6 +202,7 @@ export function createOffline(needs: Needs) {
       sync.wake(item.id);
       platform.shelf.persist().catch(ignoreFailure);
       await reconcile();
+      downloader.roomFreed();
       sync.fill().catch(ignoreFailure);
     },
 

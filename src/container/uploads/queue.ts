@@ -7,6 +7,7 @@ import { newUuid } from '../ids';
 import type { ChosenFile, Platform, Shelf } from '../ports';
 import { blobSegments, chunksOf, sourceOver } from '../sealing/blob-reader';
 import { sealStream } from '../sealing/blob-writer';
+import { assertOpen } from '../sealing/fence';
 import { openJournal } from '../sealing/journal';
 import { isBlob, type SealedStore } from '../sealing/store';
 import { batched, coalesced, ignoreFailure } from '../tasks';
@@ -21,6 +22,8 @@ const passing: ErrorCode[] = [
   'server_storage_full',
   'version_conflict',
   'too_many_attempts',
+  'device_noncompliant',
+  'session_ended',
 ];
 
 interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict' | 'needsFolder'> {
@@ -38,6 +41,8 @@ interface Needs {
   store: SealedStore;
   calls: UploadCalls;
   lifetime: AbortSignal;
+  /** Lets `work` end even if the container locks meanwhile. */
+  finish<Result>(work: Promise<Result>): Promise<Result>;
   maxUploadMb(): number;
   /** Resolves once the index shows the new file. */
   onUploaded(): Promise<void>;
@@ -57,9 +62,7 @@ export async function openUploads(needs: Needs) {
   const names = await store.names();
   const journal = await openJournal<{ queue: Queued }>(store, 'queue', names);
   const queue = journal.table('queue');
-  // A damaged page may have named a blob, which is then the only copy of someone's work.
-  if (!journal.damaged)
-    await store.removeOrphans(names, new Set([...queue.values()].map(({ blob }) => blob)));
+  await store.removeOrphans(names, new Set([...queue.values()].map(({ blob }) => blob)));
 
   const send = createSender(calls, () => surroundings.elapsed());
   const announce = batched(needs.onChange, 100, lifetime);
@@ -159,6 +162,7 @@ export async function openUploads(needs: Needs) {
   type Destination = Pick<Queued, 'folderId' | 'name' | 'replaces'>;
 
   async function seal({ folderId, replaces, ...destination }: Destination, file: ChosenFile) {
+    assertOpen(lifetime);
     const name = cleanName(destination.name);
     if (file.size > needs.maxUploadMb() * bytesPerMb)
       throw new SatchelError('file_too_large', 'File exceeds the size limit.');
@@ -188,7 +192,9 @@ export async function openUploads(needs: Needs) {
   }
 
   async function enqueue(destination: Destination, file: ChosenFile) {
-    const id = await seal(destination, file).finally(() => file.discard().catch(ignoreFailure));
+    const id = await needs
+      .finish(seal(destination, file))
+      .finally(() => file.discard().catch(ignoreFailure));
     announce();
     run();
     return id;
