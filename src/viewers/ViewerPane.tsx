@@ -33,7 +33,12 @@ interface Props {
 
 type Attempt = Props & { onReopen(): void };
 
-function Unopened(props: Attempt & { name?: string; failure: { error: unknown } | null }) {
+function Unopened(
+  props: Pick<Attempt, 'onClose' | 'onReopen'> & {
+    name?: string;
+    failure: { error: unknown } | null;
+  },
+) {
   return (
     <>
       <ViewerHeader name={props.name ?? ''} onBack={props.onClose} />
@@ -44,9 +49,14 @@ function Unopened(props: Attempt & { name?: string; failure: { error: unknown } 
   );
 }
 
-function Opened({ file, opened, ...props }: Attempt & { file: FileView; opened: OpenFile }) {
+function Opened({
+  file,
+  opened,
+  siblings,
+  onShowFile,
+  ...props
+}: Attempt & { file: FileView; opened: OpenFile }) {
   const { t } = useTranslation();
-  const { siblings, onShowFile } = props;
   const allowed = useActions(file);
   const fileMenu = useFileMenu(file, allowed);
   const document = useMemo(() => storedDocument(opened), [opened]);
