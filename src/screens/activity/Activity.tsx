@@ -1,10 +1,8 @@
-import type { ComponentProps } from 'react';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, type FlatListProps } from 'react-native';
+import { StyleSheet, type FlatListProps } from 'react-native';
 import Timeline from 'react-native-timeline-flatlist';
 import type { ActivityEvent } from '../../../contract/collaboration';
-import { useRightToLeft } from '../../lib/translation';
 import { useActivity } from '../../state/collaboration';
 import { useWorkspace } from '../../state/workspace';
 import { EmptyList } from '../../ui/EmptyList';
@@ -17,8 +15,10 @@ import { usePlace } from '../routes';
 import { Unloaded } from '../sharing/parts';
 import { EventMarker, EventRow, markerSize } from './EventRow';
 
-// The timeline keeps the first of these that it is given.
-const renderDetail = (event: ActivityEvent) => <EventRow event={event} />;
+// The timeline puts details inside a button with no role or label, so each row takes the place of
+// the time instead, and the column for details is only the line.
+const renderTime = (event: ActivityEvent) => <EventRow event={event} />;
+const renderDetail = () => null;
 const renderCircle = (event: ActivityEvent) => <EventMarker event={event} />;
 
 export default function Activity() {
@@ -27,8 +27,6 @@ export default function Activity() {
   const { shown, viewedId } = usePlace();
   const { events, error, more, reload } = useActivity(shown || Boolean(viewedId), shown);
   const [refreshing, setRefreshing] = useState(false);
-  // It draws its line on the left, which phones mirror by themselves and browsers do not.
-  const mirrored = useRightToLeft() && Platform.OS === 'web';
 
   function refresh() {
     setRefreshing(true);
@@ -55,14 +53,13 @@ export default function Activity() {
       <PageHeader title={t('activity.title')} />
       <Timeline
         data={events ?? []}
-        showTime={false}
-        columnFormat={mirrored ? 'single-column-right' : 'single-column-left'}
+        columnFormat="single-column-right"
         lineColor={usePalette().track}
-        {...{ renderDetail, renderCircle }}
+        {...{ renderTime, renderDetail, renderCircle }}
         options={list as ComponentProps<typeof Timeline>['options']}
         listViewContainerStyle={[styles.list, { paddingBottom: useBottomClearance() }]}
-        eventContainerStyle={mirrored ? styles.lineRight : styles.lineLeft}
-        eventDetailStyle={styles.detail}
+        eventContainerStyle={styles.line}
+        detailContainerStyle={styles.absent}
       />
     </Page>
   );
@@ -72,7 +69,6 @@ const toLine = markerSize / 2 - 1;
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: metrics.gutter, paddingTop: 12 },
-  lineLeft: { marginLeft: toLine, paddingLeft: toLine + 4 },
-  lineRight: { marginRight: toLine, paddingRight: toLine + 4 },
-  detail: { marginTop: -10, paddingTop: 0, paddingBottom: 14 },
+  line: { flex: 0, marginLeft: toLine, marginRight: toLine, paddingRight: 0 },
+  absent: { display: 'none' },
 });

@@ -4,7 +4,7 @@ import type { ActivityEvent } from '../../../contract/collaboration';
 import { dateTimeText } from '../../lib/format';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { makeStyles, metrics } from '../../ui/theme';
+import { makeStyles } from '../../ui/theme';
 import { Touch } from '../../ui/Touch';
 import { useGo, usePlace } from '../routes';
 
@@ -93,6 +93,15 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.raised,
   },
   mention: { borderColor: palette.accentFill, backgroundColor: palette.accentFill },
-  row: { minHeight: metrics.target, gap: 1, padding: 8, borderRadius: 12, outlineOffset: -2 },
+  row: {
+    flex: 1,
+    gap: 1,
+    marginStart: 4,
+    marginTop: -10,
+    marginBottom: 14,
+    padding: 8,
+    borderRadius: 12,
+    outlineOffset: -2,
+  },
   viewed: { backgroundColor: palette.accentTint },
 }));
