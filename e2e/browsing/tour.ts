@@ -1,8 +1,6 @@
 // Visits every screen and sheet of the demo organisation, in any language.
 import { expect as baseExpect, type Page } from '@playwright/test';
-import type { Compliance } from '../../contract/devices';
 import type english from '../../src/locales/en.json';
-import { connectApi } from '../support/api';
 import { button, enterCredentials, heading, testPasscode } from '../support/app';
 import type { Backend } from '../support/backend';
 
@@ -43,15 +41,7 @@ export async function tour(
   await expect(button(page, words.signIn.action)).toBeVisible();
   await visit('sign-in');
   await press(words.signIn.action);
-  const [report] = await Promise.all([
-    page.waitForRequest('**/devices/report', { timeout: 0 }),
-    enterCredentials(page, backend.accounts.editor),
-  ]);
-  const asDevice = connectApi(
-    backend.origin,
-    report.headers().authorization!.replace('Bearer ', ''),
-  );
-  const { deviceId } = await asDevice.call<Compliance>('GET', '/devices/me/compliance');
+  await enterCredentials(page, backend.accounts.editor);
   await on(words.home.title, 'first-home');
 
   await page.getByRole('searchbox').fill('an');
@@ -115,7 +105,11 @@ export async function tour(
   await pressRow(words.settings.lockNow);
   await on(words.unlock.title, 'unlock');
 
-  await backend.api('admin').call('PUT', `/admin/devices/${deviceId}/compliance`, {
+  const admin = backend.api('admin');
+  type Devices = { devices: { id: string; platform: string }[] };
+  const { devices } = await admin.call<Devices>('GET', '/admin/devices');
+  const browser = devices.find(({ platform }) => platform === 'web');
+  await admin.call('PUT', `/admin/devices/${browser?.id}/compliance`, {
     compliance: 'noncompliant',
     reason: 'Policy: rooted device',
   });

@@ -72,7 +72,7 @@ const useStyles = makeStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     borderRadius: 11,
   },
   label: { fontWeight: '600' },
