@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import mime from 'mime';
+import { locateDirectory } from '../archive/locate-directory';
 import type { ZipSource } from '../archive/zip-format';
 import { isOffice, kindOf } from '../file-kinds';
 import { extensionOf } from '../names';
@@ -59,6 +60,9 @@ export async function typeOf(file: ZipSource, name: string, sniff: Sniff): Promi
   if (textType) return textType;
   const found = canonicalOf((await sniff(bytes).catch(() => undefined))?.mime ?? unknown);
   if (found === unknown) return named;
+  // A self-extracting archive starts as a program.
+  const mayEndAsZip = named === 'application/zip' && kindOf(found) === 'other';
+  if (mayEndAsZip && (await locateDirectory(file).catch(() => null))) return named;
   if (found === 'application/zip' && isOffice(named)) return packageType(file, head, named);
   if (/^video\/(mp4|quicktime|3gpp2?)$/.test(found)) {
     const handlers = await trackHandlers(file);

@@ -37,6 +37,13 @@ test('content decides before the name', async () => {
   );
 });
 
+test('a zip behind a program is a zip if it is named one', async () => {
+  const program = Buffer.concat([Buffer.from('MZ'), Buffer.alloc(200)]);
+  const extractor = Buffer.concat([program, sampleZip({ 'a.txt': 'a' })]);
+  assert.equal(await typeOf('setup.zip', extractor), 'application/zip');
+  assert.equal(kindOf(await typeOf('setup.zip', program)), 'other');
+});
+
 test('text is never taken for the format that its first bytes resemble', async () => {
   assert.equal(await typeOf('cars.csv', 'BMW,320\n'), 'text/csv');
   assert.equal(await typeOf('notes.txt', utf16('Grüße aus Köln')), 'text/plain');
