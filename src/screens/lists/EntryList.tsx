@@ -18,7 +18,7 @@ import { ListKeys } from './ListKeys';
 import { RowList } from './RowList';
 import { useSelection } from './selection';
 import { SelectionBar } from './SelectionBar';
-import { TransferCard } from './TransferCard';
+import { DownloadsCard } from './DownloadsCard';
 import { UploadRow } from './UploadRow';
 
 type Row = Entry | PendingUpload;
@@ -152,7 +152,7 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
         style={[styles.floating, { bottom: clearance }]}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
-        {shown && <TransferCard />}
+        {shown && <DownloadsCard />}
       </View>
       {shown && task && (
         <Tasks

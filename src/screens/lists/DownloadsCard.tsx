@@ -10,7 +10,7 @@ import { makeStyles, metrics } from '../../ui/theme';
 import { showFailure } from '../../ui/toasts';
 
 /** The downloads of offline copies, for as long as any is unfinished. */
-export function TransferCard() {
+export function DownloadsCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { offline } = useWorkspace();
