@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { hasEdits, type ConflictChoice } from '../../contract/edit-kinds';
 import type { Edits, Saved } from '../../contract/editing';
 import { codeOf, hasCode, type ErrorCode } from '../../contract/errors';
@@ -27,11 +27,16 @@ const worthSaving = ({ texts, marks }: Edits): Edits => ({
 });
 
 /** The edits in an editor. Each change is sealed on the device at once. */
-export function useEdits(session: OpenEdit, onSaved: (saved: Saved) => void) {
+export function useEdits(session: OpenEdit, onSaved: (saved: Saved, stillShown: boolean) => void) {
   const [edits, setEdits] = useState(session.draft);
   const [unkept, setUnkept] = useState<ErrorCode | null>(null);
   const [inConflict, setInConflict] = useState(false);
   const { busy, error, submit } = useSubmission();
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
 
   return {
     edits,
@@ -39,6 +44,7 @@ export function useEdits(session: OpenEdit, onSaved: (saved: Saved) => void) {
     saving: busy,
     /** Why the last save failed, or else why the draft could not be stored. */
     problem: error ?? unkept,
+    kept: unkept === null,
     inConflict,
     leaveConflict: () => setInConflict(false),
 
@@ -53,10 +59,13 @@ export function useEdits(session: OpenEdit, onSaved: (saved: Saved) => void) {
     save: (onConflict?: ConflictChoice) =>
       submit(async () => {
         setInConflict(false);
-        await session.save(worthSaving(edits), onConflict).then(onSaved, (failure: unknown) => {
-          if (!hasCode(failure, 'version_conflict')) throw failure;
-          setInConflict(true);
-        });
+        await session.save(worthSaving(edits), onConflict).then(
+          (saved) => onSaved(saved, shown.current),
+          (failure: unknown) => {
+            if (!hasCode(failure, 'version_conflict')) throw failure;
+            setInConflict(true);
+          },
+        );
       }),
   };
 }

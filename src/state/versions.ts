@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { FileVersion } from '../../contract/editing';
 import type { FileView } from '../../contract/model';
 import { i18n } from '../lib/translation';
@@ -17,12 +17,14 @@ export function useVersions(file: FileView) {
     file.version,
   );
   const { busy, error, submit } = useSubmission();
+  const [picking, setPicking] = useState(false);
 
   return {
     ...listing,
     versions: pages?.flatMap(({ versions }) => versions),
     unsent: useUnsentUploads().filter(({ replaces }) => replaces?.fileId === file.id),
     busy,
+    picking,
     refusal: error,
 
     restore: ({ id, number }: FileVersion, onRestored: () => void) =>
@@ -34,7 +36,10 @@ export function useVersions(file: FileView) {
 
     replace: () =>
       submit(async () => {
-        const [chosen] = await container.whileAway(() => pickFiles({ multiple: false }));
+        setPicking(true);
+        const [chosen] = await container
+          .whileAway(() => pickFiles({ multiple: false }))
+          .finally(() => setPicking(false));
         if (chosen) await uploads.replace(file, chosen);
       }),
   };

@@ -98,6 +98,22 @@ describe('editing Office files', () => {
     assert.deepEqual((await change({ Inside: 'Within' })).parts, partsOf(box('Within')));
   });
 
+  test('the blank cells of a table can be filled in, and spacing is not listed', async () => {
+    const cells = [
+      '<w:p/>',
+      `<w:p><w:pPr>${bold}</w:pPr></w:p>`,
+      '<w:tcPr><w:vMerge/></w:tcPr><w:p/>',
+    ];
+    const row = cells.map((cell) => `<w:tc>${cell}</w:tc>`).join('');
+    const form = docxOf(`<w:p/><w:tbl><w:tr>${row}</w:tr></w:tbl><w:p/>`);
+    const { fields, save, file, preview } = await opened('form.docx', form);
+    assert.equal(fields.length, 2);
+    await save({ texts: { [fields[0].key]: 'Name', [fields[1].key]: 'Ada' } });
+    assert.match(await preview(), /Name\s+Ada/);
+    const xml = partsOf(await contentOf(it.member, file.id))['word/document.xml'];
+    assert.ok(xml.includes(run('Ada', bold)));
+  });
+
   const stock = workbookOf(
     `<row r="1"><c r="A1" t="s"><v>0</v></c><c r="B1"><v>1.5</v></c><c r="C1"><f>B1*2</f><v>3</v></c><c r="D1"><f>SUM(Stock!C1:C1)+1000</f><v>1003</v></c></row>` +
       `<row r="2"><c r="A2" t="s"><v>0</v></c><c r="B2" s="1"><v>45352</v></c><c r="D2"><f>B2+1</f><v>45353</v></c></row>` +

@@ -1,45 +1,10 @@
-// The paragraphs of Word and PowerPoint files, which differ only in how a run is written.
+// The paragraphs of Word and PowerPoint files.
 import type { EditableSection } from '../../../contract/editing';
 import { isProtected } from '../refusals';
+import { drawing, word, type Dialect } from './dialects';
 import type { OfficeDocument, OfficePackage } from './office-package';
 import { rewriteRuns, textOfRuns, type Run } from './runs';
-import { childOf, childrenOf, escaped, isOn, textElement, type XmlNode, type XmlPart } from './xml';
-
-interface Dialect {
-  /** The text that this element adds to its paragraph, if it is a run. */
-  textOf(node: XmlNode): string | undefined;
-  render(node: XmlNode, text: string, source: string): string;
-}
-
-const word: Dialect = {
-  textOf({ name, text, attributes }) {
-    const breaksLine = name === 'br' && (attributes[':type'] ?? 'textWrapping') === 'textWrapping';
-    if (breaksLine || name === 'cr') return '\n';
-    return { t: text.replace(/[\r\n]/g, ' '), tab: '\t', noBreakHyphen: '\u2011' }[name];
-  },
-  render({ prefix }, text) {
-    const controls: Record<string, string> = { '\t': `<${prefix}tab/>`, '\n': `<${prefix}br/>` };
-    const pieces = text.match(/[\t\n]|[^\t\n]+/g) ?? [''];
-    return pieces
-      .map((piece) => (/^[\t\n]$/.test(piece) ? controls[piece] : textElement(prefix, piece)))
-      .join('');
-  },
-};
-
-const drawing: Dialect = {
-  textOf: (node) => ({ r: childOf(node, 't')?.text, br: '\n' })[node.name],
-  render(node, text, source) {
-    const { prefix } = node;
-    const properties = childOf(node, 'rPr');
-    const look = properties ? source.slice(properties.start, properties.end) : '';
-    const element = (name: string, content: string) =>
-      `<${prefix}${name}>${content}</${prefix}${name}>`;
-    return text
-      .split('\n')
-      .map((line) => element('r', look + element('t', escaped(line))))
-      .join(element('br', look));
-  },
-};
+import { childOf, childrenOf, isOn, type XmlNode, type XmlPart } from './xml';
 
 interface Paragraph {
   runs: Run[];
@@ -50,10 +15,31 @@ interface Paragraph {
 /** Tab stops, and what tracked changes have removed. */
 const notText = new Set(['pPr', 'del', 'moveFrom']);
 
+/** The blank that a table's cell or a new document is. Other empty paragraphs only make space. */
+function blankOf(node: XmlNode): XmlNode | undefined {
+  if (node.name !== 'tc' && node.name !== 'body') return undefined;
+  const merge = childOf(childOf(node, 'tcPr'), 'vMerge');
+  const { hMerge, vMerge } = node.attributes;
+  if ((merge && merge.attributes[':val'] !== 'restart') || isOn(hMerge ?? vMerge)) return undefined;
+  const [only, other] = childrenOf(childOf(node, 'txBody') ?? node, 'p');
+  const isBlank = only?.children.every(({ name }) => /^(pPr|endParaRPr|bookmark.*)$/.test(name));
+  return isBlank && !other && !childOf(node, 'tbl') ? only : undefined;
+}
+
+function filled(blank: XmlNode, runs: string, source: string): string {
+  if (blank.innerStart === blank.end) {
+    return `${source.slice(blank.start, blank.end - 2)}>${runs}</${blank.prefix}p>`;
+  }
+  const at = childOf(blank, 'endParaRPr')?.start ?? blank.innerEnd;
+  return source.slice(blank.start, at) + runs + source.slice(at, blank.end);
+}
+
 function paragraphsIn(root: XmlNode, dialect: Dialect): Paragraph[] {
   const found: Paragraph[] = [];
   function visit(node: XmlNode, inside?: { paragraph: Paragraph; prefix: string }) {
     if (notText.has(node.name)) return;
+    const blank = blankOf(node);
+    if (blank) return void found.push({ runs: [{ node: blank, text: '' }] });
     if (node.name === 'AlternateContent') {
       const [chosen = [], doubles] = node.children.map((form) => paragraphsIn(form, dialect));
       chosen.forEach((each, index) => found.push({ ...each, fallback: doubles?.[index] }));
@@ -94,7 +80,11 @@ function documentOf(places: Place[], dialect: Dialect): OfficeDocument {
           if (text === undefined) return [];
           const doubled = fallback && textOfRuns(fallback.runs) === textOfRuns(runs);
           return (doubled ? [runs, fallback.runs] : [runs]).flatMap((each) =>
-            rewriteRuns(each, text, (node, piece) => dialect.render(node, piece, part.source)),
+            rewriteRuns(each, text, (node, piece) =>
+              node.name === 'p'
+                ? filled(node, dialect.firstRuns(node, piece, part.source), part.source)
+                : dialect.render(node, piece, part.source),
+            ),
           );
         }),
       ]),

@@ -46,8 +46,10 @@ export function createEditing({ calls, store, crypto, change }: Needs): Editing 
         async save(edits, onConflict) {
           const request = session.save({ ...edits, sequence: ++sequence, onConflict });
           const saved = await change(fileId, document.kind === 'copy' ? 'upload' : 'edit', request);
-          // A draft that stays does no harm: saving it again changes nothing.
-          await kept.set(fileId, null).catch(ignoreFailure);
+          // The user may have reopened the editor and typed on while a slow save was under way.
+          const typedOn = JSON.stringify(kept.get(fileId)?.edits) !== JSON.stringify(edits);
+          // A draft that cannot be removed does no harm: saving it again changes nothing.
+          if (!typedOn) await kept.set(fileId, null).catch(ignoreFailure);
           return saved;
         },
       };

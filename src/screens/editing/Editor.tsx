@@ -25,12 +25,12 @@ import { LeaveDialog } from './LeaveDialog';
 import { TextEditor } from './TextEditor';
 
 /** Going back asks first if anything is unsaved. */
-function useLeaving({ file, onClose }: PanelProps, unsaved: boolean) {
+function useLeaving({ file, onClose }: PanelProps, unsaved: boolean, kept = true) {
   const [asking, setAsking] = useState(false);
   return {
     leave: () => (unsaved ? setAsking(true) : onClose()),
     question: asking && (
-      <LeaveDialog fileId={file.id} onLeave={onClose} onStay={() => setAsking(false)} />
+      <LeaveDialog fileId={file.id} kept={kept} onLeave={onClose} onStay={() => setAsking(false)} />
     ),
   };
 }
@@ -41,15 +41,15 @@ function Session({ session, ...panel }: PanelProps & { session: OpenEdit }) {
   const { document, baseVersion } = session;
   const { savedPosition } = usePosition(file.id);
 
-  function onSaved({ fileId, name, version: number }: Saved) {
+  function onSaved({ fileId, name, version: number }: Saved, stillShown: boolean) {
     const isCopy = fileId !== file.id;
     showToast({ text: isCopy ? t('editing.savedAs', { name }) : t('editing.saved', { number }) });
     // A share reaches no further than its own file.
-    onShow(file.grant ? fileId : file.id);
+    if (stillShown) onShow(file.grant ? fileId : file.id);
   }
 
   const { edits, changed, saving, problem, ...draft } = useEdits(session, onSaved);
-  const { leave, question } = useLeaving(panel, changed);
+  const { leave, question } = useLeaving(panel, changed, draft.kept);
   const editor = { edits, frozen: saving, mayCopy: useActions(file).copy, onChange: draft.change };
   const save = () => draft.save();
 

@@ -6,11 +6,13 @@ import { showFailure } from '../../ui/toasts';
 
 interface Props {
   fileId: string;
+  /** False if the device could not store the changes. */
+  kept: boolean;
   onLeave(): void;
   onStay(): void;
 }
 
-export function LeaveDialog({ fileId, onLeave, onStay }: Props) {
+export function LeaveDialog({ fileId, kept, onLeave, onStay }: Props) {
   const { t } = useTranslation();
   const { editing } = useWorkspace();
   return (
@@ -24,7 +26,7 @@ export function LeaveDialog({ fileId, onLeave, onStay }: Props) {
       }}
       onClose={onStay}
     >
-      <Button label={t('editing.keepDraft')} onPress={onLeave} />
+      {kept && <Button label={t('editing.keepDraft')} onPress={onLeave} />}
     </Dialog>
   );
 }

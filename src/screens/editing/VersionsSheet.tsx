@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { PendingUpload } from '../../container/types';
 import { dateTimeText, dotted, sizeText } from '../../lib/format';
 import { codeText } from '../../lib/translation';
@@ -22,6 +23,8 @@ export function VersionsSheet({ file, onClose, onShow }: PanelProps) {
   const allowed = useActions(file);
   const { versions, error, unsent, busy, refusal, ...history } = useVersions(file);
   const [discarding, setDiscarding] = useState<PendingUpload | null>(null);
+  // iOS keeps a sheet above everything, its own file picker included.
+  if (history.picking && Platform.OS === 'ios') return null;
   if (discarding) {
     return <DiscardUploadDialog upload={discarding} onClose={() => setDiscarding(null)} />;
   }
