@@ -20,15 +20,14 @@ export type ConflictChoice = (typeof conflictChoices)[number];
 export const wholeText = 'text';
 
 export const editLimits = {
-  textBytes: bytesPerMb,
+  /** A text field with much more takes seconds to lay out. */
+  textBytes: 256 * 1024,
   /** Of one XML part of an Office file, unpacked. */
   partBytes: 32 * bytesPerMb,
   unpackedBytes: 400 * bytesPerMb,
   fields: 50_000,
   cellLength: 32_767,
   noteLength: 2000,
-  /** A whole text file must fit, however JSON swells it. */
-  saveBytes: 8 * bytesPerMb,
 } as const;
 
 /** What the editor draws is what the PDF gets. Sizes are fractions of the page's width. */

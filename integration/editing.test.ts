@@ -35,11 +35,27 @@ test('a save whose reply is lost survives a restart, and makes no duplicate or c
   const slow = second.save(second.draft);
   await second.keep(saying('mine, and more'));
   assert.equal((await slow).version, 2);
-  assert.ok(await device.workspace.editing.hasDraft(file.id));
+  assert.equal((await device.workspace.editing.drafts()).length, 1);
   assert.equal((await second.save(saying('mine, and more'))).version, 3);
   assert.deepEqual(await historyOf(admin, file.id), ['mine, and more', 'mine', 'base']);
   assert.equal((await device.workspace.file(file.id)).version, 3);
   assert.equal(await device.container.countUnsentUploads(), 0);
+});
+
+test('a slow save does not overtake one from the editor that was opened after it', async (t) => {
+  const { device, admin, file } = await withFile(t);
+  const { editing } = device.workspace;
+  const first = await editing.open(file.id, 'en');
+  await first.keep(saying('older'));
+  let release;
+  device.intercept = (path, _, pass) =>
+    path.endsWith('/save') && !release ? new Promise((go) => (release = go)).then(pass) : pass();
+  const slow = first.save(saying('older'));
+  await until('it is on its way', () => release);
+  await (await editing.open(file.id, 'en')).save(saying('newer'));
+  release();
+  await slow;
+  assert.deepEqual(await historyOf(admin, file.id), ['newer', 'base']);
 });
 
 test('a draft outlasts a block, and still knows its base', async (t) => {
@@ -55,7 +71,9 @@ test('a draft outlasts a block, and still knows its base', async (t) => {
 
   const { draft, save } = await device.workspace.editing.open(file.id, 'en');
   await assert.rejects(save(draft), { code: 'version_conflict' });
-  assert.ok(await device.workspace.editing.hasDraft(file.id));
+  assert.deepEqual(await device.workspace.editing.drafts(), [
+    { fileId: file.id, name: 'notes.txt' },
+  ]);
   await save(draft, 'overwrite');
   assert.deepEqual(await historyOf(admin, file.id), ['mine', 'theirs', 'base']);
 });

@@ -1,6 +1,5 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { editLimits } from '../../contract/edit-kinds';
 import { editingSession, saved, saveRequest, sessionRequest } from '../../contract/editing';
 import { id } from '../../contract/model';
 import type { Context } from '../context';
@@ -36,7 +35,6 @@ export function editingRoutes(api: Api, context: Context, previews: Previews): v
   api.post(
     '/files/:id/edits/:editId/save',
     {
-      bodyLimit: editLimits.saveBytes,
       schema: {
         summary: "Save a session's edits as a new version, or make its editable copy",
         params: sessionParams,

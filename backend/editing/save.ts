@@ -40,11 +40,11 @@ export async function saveEdits(
   async function assess(access: Access) {
     const { file, session } = await requireSession(access, key);
     const done = sequence < session.sequence || savedDigest === session.savedDigest;
-    // After "keep both" the session goes on in the copy, unless that is beyond the user's reach.
+    // After "keep both" the session goes on in the copy, unless that is gone.
     const [written] = await heldFiles(access, [session.targetId]);
     const [target, baseVersion] = written?.actions.edit
-      ? [written.row, session.targetVersion]
-      : [file.row, 0];
+      ? [written, session.targetVersion]
+      : [file, 0];
     return { file, session, done, target, base: { baseVersion, onConflict } };
   }
 
@@ -54,7 +54,9 @@ export async function saveEdits(
   const original = await requireContent(context, actor, key.fileId, versionId);
   const converts = editKindOf(original.mimeType) === 'copy';
   if (!converts) refuseConflict(before.target, before.base);
-  const name = converts ? nameOfCopy(before.file.row.name, original.mimeType) : before.target.name;
+  const name = converts
+    ? nameOfCopy(before.file.row.name, original.mimeType)
+    : before.target.row.name;
 
   const storageKey = randomUUID();
   let recorded = false;

@@ -47,7 +47,7 @@ export async function checkDestination(
 ) {
   const target =
     'fileId' in destination
-      ? { replaces: (await requireFile(access, destination.fileId, 'edit')).row, ...destination }
+      ? { replaces: await requireFile(access, destination.fileId, 'edit'), ...destination }
       : { into: await requireFolder(access, destination.folderId, 'edit'), ...destination };
   if (sizeBytes > access.policy.maxUploadMb * bytesPerMb) {
     throw new SatchelError('file_too_large', 'File exceeds the size limit.');

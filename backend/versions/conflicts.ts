@@ -1,6 +1,7 @@
 import type { ConflictChoice } from '../../contract/edit-kinds';
 import { SatchelError } from '../../contract/errors';
 import { withSuffix } from '../../contract/names';
+import { loadVersions, type HeldFile } from '../access/held-files';
 import type { FileRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { addFile, addVersion, type Content } from '../files/records';
@@ -10,26 +11,31 @@ export interface Base {
   onConflict?: ConflictChoice;
 }
 
-export function refuseConflict({ version }: FileRow, { baseVersion, onConflict }: Base): void {
-  if (version === baseVersion || onConflict) return;
-  throw new SatchelError('version_conflict', `The file is now at version ${version}.`);
+export function refuseConflict({ row }: HeldFile, { baseVersion, onConflict }: Base): void {
+  if (baseVersion === row.version || (baseVersion < row.version && onConflict)) return;
+  throw new SatchelError('version_conflict', `The file is now at version ${row.version}.`);
 }
 
-/**
- * Gives the file that got the content. A conflict copy lies beside the original even if its author
- * has only a share: anywhere else it would outlive the share.
- */
-export function saveOver(
+/** Gives the file that got the content, as it was just then. */
+export async function saveOver(
   change: Write,
-  file: FileRow,
+  file: HeldFile,
   base: Base,
   authorId: string,
   content: Content,
 ): Promise<FileRow> {
   refuseConflict(file, base);
-  if (file.version === base.baseVersion || base.onConflict === 'overwrite') {
-    return addVersion(change, file, authorId, content);
+  const { row } = file;
+  const keepsBoth = row.version !== base.baseVersion && base.onConflict === 'keepBoth';
+  if (keepsBoth && file.actions.upload) {
+    const name = withSuffix(row.name, 'conflict', 'file');
+    return addFile(change, { folderId: row.folderId, name, createdBy: authorId }, content);
   }
-  const name = withSuffix(file.name, 'conflict', 'file');
-  return addFile(change, { folderId: file.folderId, name, createdBy: authorId }, content);
+  const saved = await addVersion(change, row, authorId, content);
+  if (keepsBoth) {
+    // A share adds no file anywhere, so both stay in this one, with the other's on top.
+    const [theirs] = (await loadVersions(change.db, [row.currentVersionId])).values();
+    await addVersion(change, saved, authorId, { ...theirs!, mimeType: row.mimeType }, 'restore');
+  }
+  return saved;
 }

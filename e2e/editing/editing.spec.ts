@@ -115,9 +115,15 @@ test('the editor follows the copy policy, and closes when access ends', async ({
   await backend.api('admin').setPolicy({ allowCopy: true });
   await expect.poll(() => clipboardAfter('c')).toBe('Wear a helmet');
 
+  await field(page, 'Text').fill('Wear boots');
   await api.call('DELETE', `/shares/${share.id}`);
   await expect(viewer(page)).toContainText('no longer have access');
   await expect(editor(page)).toBeHidden();
+
+  await button(viewer(page), 'Back').click();
+  await button(page, 'Discard · Plan.txt').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Plan.txt')).toHaveCount(0);
 });
 
 test('a cell typed into shows in the preview as it was typed', async ({ page, backend }) => {

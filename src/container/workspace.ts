@@ -252,7 +252,15 @@ export async function openWorkspace({
       change,
       sync: sync.current,
     }),
-    editing: createEditing({ calls, store: storeOf('uploads'), crypto: platform.crypto, change }),
+    editing: createEditing({
+      calls,
+      store: storeOf('uploads'),
+      crypto: platform.crypto,
+      change,
+      now,
+      nameOf: async (id) => (await browsing.file(id)).name,
+      onDrafts: () => events.emit('uploads'),
+    }),
     idle: async () => void (await Promise.all([offline.downloader.idle(), queue.idle()])),
 
     async storageUse() {

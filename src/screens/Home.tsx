@@ -23,6 +23,7 @@ import { PageHeader } from '../ui/PageHeader';
 import { Segments } from '../ui/Segments';
 import { useWide } from '../ui/theme';
 import { Tile } from '../ui/Tile';
+import { UnsavedEdits } from './editing/UnsavedEdits';
 import { EntryList, type Listing } from './lists/EntryList';
 import { badges } from './lists/local-status';
 import { Notices } from './lists/Notices';
@@ -77,6 +78,7 @@ export function Home() {
             onPress={() => setUnfolded(view)}
           />
         )}
+        <UnsavedEdits />
         <Card label={t('home.repositories')}>
           {roots.map((root) => (
             <RootRow key={root.folder.id} root={root} />

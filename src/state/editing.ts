@@ -15,11 +15,6 @@ export function useEditingSession(fileId: string) {
   );
 }
 
-export function useHasDraft(fileId: string): boolean {
-  const { editing } = useWorkspace();
-  return useLoaded(useCallback(() => editing.hasDraft(fileId), [editing, fileId])).value === true;
-}
-
 /** A note with nothing written in it is not worth a place in the PDF. */
 const worthSaving = ({ texts, marks }: Edits): Edits => ({
   texts,

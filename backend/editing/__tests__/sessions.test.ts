@@ -103,15 +103,22 @@ test('editing sessions', async (t) => {
     assert.deepEqual(await historyOf(editor, file.id), ['base']);
   });
 
-  await t.test("the conflict copy of a share's editor stays in the folder", async () => {
+  await t.test("a share's editor keeps both as versions, and adds no file", async () => {
     const file = await newFile('lent.txt');
     const guest = await world.addUser(world.organisation, 'borrower');
     await shareWith(editor, file, guest, { permission: 'edit' });
     const session = await edit(guest, file);
     await editor.uploadVersion(file, 'first');
-    const { fileId } = await session.save(saying('second', { onConflict: 'keepBoth' }));
-    assert.equal(String(await contentOf(editor, fileId)), 'second');
-    await assertRefused(guest.send('GET', `/files/${fileId}`), 404, 'not_found');
+    const kept = await session.save(saying('second', { onConflict: 'keepBoth' }));
+    assert.deepEqual(kept, { fileId: file.id, name: 'lent.txt', version: 3 });
+    assert.deepEqual(await session.save(saying('second')), kept);
+    const replace = (baseVersion) =>
+      guest.sendFile({ fileId: file.id, baseVersion, onConflict: 'keepBoth' }, 'third');
+    await assertRefused(replace(9), 409, 'version_conflict');
+    await replace(1);
+    const history = ['first', 'third', 'first', 'second', 'first', 'base'];
+    assert.deepEqual(await historyOf(guest, file.id), history);
+    assert.deepEqual(await file.names(), ['lent.txt']);
   });
 
   for (const ending of ['revocation', 'expiry']) {

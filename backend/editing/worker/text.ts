@@ -2,7 +2,6 @@ import iconv from 'iconv-lite';
 import { readFile, stat } from 'node:fs/promises';
 import { editLimits, wholeText } from '../../../contract/edit-kinds';
 import type { EditableDocument } from '../../../contract/editing';
-import { bytesPerMb } from '../../../contract/protocol';
 import { codePageOf, isMostlyValid, wideEncodingOf } from '../../../contract/text-encodings';
 import { cannotHold, noSuchField, notEditable, tooLarge } from '../refusals';
 import type { EditJob, ReadJob } from './job';
@@ -16,7 +15,7 @@ const decode = (bytes: Buffer, encoding: string) =>
 /** Refuses a file whose untouched bytes a save would change. */
 async function openText({ input, language }: ReadJob) {
   if ((await stat(input)).size > editLimits.textBytes) {
-    throw tooLarge(`text may have ${editLimits.textBytes / bytesPerMb} MB`);
+    throw tooLarge(`text may have ${editLimits.textBytes / 1024} KB`);
   }
   const bytes = await readFile(input);
   const encoding =

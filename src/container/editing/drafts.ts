@@ -7,6 +7,8 @@ import { coalesced } from '../tasks';
 
 export interface Draft extends Required<SessionRequest> {
   fileId: string;
+  /** The file's, when it was edited. */
+  name: string;
   sessionId: string;
   edits: Edits;
 }
@@ -38,6 +40,7 @@ export async function openDrafts(store: SealedStore, crypto: Cryptography) {
 
   return {
     get: (fileId: string) => slots.get(fileId)?.draft ?? null,
+    all: () => [...slots.values()].flatMap(({ draft }) => draft ?? []),
     set(fileId: string, draft: Draft | null): Promise<void> {
       const slot = slots.get(fileId) ?? slotNamed(prefix + toHex(crypto.random(12)), null);
       slots.set(fileId, Object.assign(slot, { draft }));

@@ -23,6 +23,7 @@ export interface Editing {
   restoreVersion(fileId: string, versionId: string): Promise<void>;
   /** Resumes the session of the file's draft, if it has one. */
   open(fileId: string, language: Language): Promise<OpenEdit>;
-  hasDraft(fileId: string): Promise<boolean>;
+  /** An `uploads` event follows when one comes or goes. */
+  drafts(): Promise<{ fileId: string; name: string }[]>;
   discardDraft(fileId: string): Promise<void>;
 }

@@ -6,7 +6,8 @@ import { SatchelError } from '../../../contract/errors';
 import type { OpenEdit } from '../../container/editing/types';
 import { dotted } from '../../lib/format';
 import { codeText } from '../../lib/translation';
-import { useEditingSession, useEdits, useHasDraft } from '../../state/editing';
+import { useHasDraft } from '../../state/drafts';
+import { useEditingSession, useEdits } from '../../state/editing';
 import { usePosition } from '../../state/viewing/use-position';
 import { useActions } from '../../state/workspace';
 import { Button } from '../../ui/Button';
@@ -44,8 +45,7 @@ function Session({ session, ...panel }: PanelProps & { session: OpenEdit }) {
   function onSaved({ fileId, name, version: number }: Saved, stillShown: boolean) {
     const isCopy = fileId !== file.id;
     showToast({ text: isCopy ? t('editing.savedAs', { name }) : t('editing.saved', { number }) });
-    // A share reaches no further than its own file.
-    if (stillShown) onShow(file.grant ? fileId : file.id);
+    if (stillShown) onShow(fileId);
   }
 
   const { edits, changed, saving, problem, ...draft } = useEdits(session, onSaved);

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Mark, Point } from '../../../contract/editing';
-import { MemoryImage } from '../../platform/image';
 import { dotted } from '../../lib/format';
+import { MemoryImage } from '../../platform/image';
 import { browserOnly } from '../../ui/browser-only';
 import { MarkLayer } from './MarkLayer';
 import { markOf, onPage } from './strokes';
@@ -48,7 +48,7 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
   return (
     <View
       testID="annotation-page"
-      style={[{ width, height }, tool && styles.drawing]}
+      style={[{ width, height }, tool !== null && drawing]}
       onStartShouldSetResponder={() => tool !== null}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
@@ -74,7 +74,8 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
   );
 }
 
+const drawing = browserOnly({ userSelect: 'none', touchAction: 'none', cursor: 'crosshair' });
+
 const styles = StyleSheet.create({
-  drawing: { userSelect: 'none', ...browserOnly({ touchAction: 'none', cursor: 'crosshair' }) },
   untouchable: { pointerEvents: 'none' },
 });

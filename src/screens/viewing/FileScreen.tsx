@@ -2,7 +2,7 @@ import { Suspense, useCallback, useEffect, useState, type ComponentProps } from 
 import { useTranslation } from 'react-i18next';
 import type { FileView } from '../../../contract/model';
 import { useRevision } from '../../state/container';
-import { useHasDraft } from '../../state/editing';
+import { useHasDraft } from '../../state/drafts';
 import { useLoaded } from '../../state/loading';
 import { useActions, useWorkspace } from '../../state/workspace';
 import { IconButton } from '../../ui/IconButton';
