@@ -208,10 +208,37 @@ test('the feed has all eight kinds, newest first, and only what the user may see
   );
 });
 
+test('what is moved into a shared folder does not show its private past', async (t) => {
+  const { editor, member, file, projects, clock } = await start(t);
+  const home = editor.homeFolderId;
+  const drafts = await editor.call('POST', '/folders', { parentId: home, name: 'Drafts' });
+  const inner = await editor.upload(drafts.id, 'Layoffs 1.txt');
+  const loose = await editor.upload(home, 'Layoffs 2.txt');
+  await say(editor, loose, 'Thoughts?', { mentions: [member.id] });
+  await editor.call('PATCH', `/folders/${drafts.id}`, { name: 'Layoffs' });
+  await editor.call('PATCH', `/files/${inner.id}`, { name: 'Notes.txt' });
+  await editor.call('PATCH', `/files/${loose.id}`, { name: 'Plan.txt' });
+  await editor.call('PATCH', `/folders/${drafts.id}`, { name: 'Team' });
+  clock.now++;
+  await editor.call('PATCH', `/files/${loose.id}`, { folderId: projects.id });
+  clock.now++;
+  await editor.call('PATCH', `/folders/${drafts.id}`, { parentId: projects.id });
+  assert.deepEqual(
+    (await feedOf(member)).map(({ kind, summary }) => `${kind} ${summary}`),
+    ['move Team', 'move Plan.txt', 'comment Plan.txt', `upload ${file.name}`],
+  );
+  assert.equal((await feedOf(editor)).length, 10);
+});
+
 test('the feed reaches past long stretches of what the user may not see', async (t) => {
   const { context, editor, member, file, clock, organisation } = await start(t);
   const hidden = await editor.upload(editor.homeFolderId, 'Private.txt');
-  const event = { orgId: organisation.id, actorId: editor.id, kind: 'comment' };
+  const event = {
+    orgId: organisation.id,
+    actorId: editor.id,
+    kind: 'comment',
+    path: `${file.folderId}/`,
+  };
   const expected = [file.name];
   for (let made = 0; made < eventsPerStretch * 2.2; made += 1000) {
     const rows = Array.from({ length: 1000 }, (_, at) => ({

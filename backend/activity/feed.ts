@@ -31,13 +31,20 @@ function foldersReached({ db, grants }: Access) {
 }
 
 function visibleEvents(access: Access, place: Place | null) {
-  const { db, user } = access;
+  const { db, user, grants } = access;
   const event = <Value>(column: string) => sql.ref<Value>(`activityEvents.${column}`);
   const folderOfFile = db
     .selectFrom('files')
     .select('folderId')
     .where('id', '=', event<string>('fileId'));
-  const granted = sql<SqlBool>`coalesce(${event('folderId')}, ${folderOfFile}) in ${foldersReached(access)}`;
+  const reachedNow = sql`coalesce(${event('folderId')}, ${folderOfFile}) in ${foldersReached(access)}`;
+  // What is moved into a shared folder does not bring its private past along.
+  const reachedThen = db
+    .selectFrom('folders')
+    .select('id')
+    .where('id', 'in', ['', ...grants.keys()])
+    .where(sql<SqlBool>`${event('path')} like '%' || folders.id || '%'`);
+  const granted = sql<SqlBool>`(${reachedNow} and exists ${reachedThen})`;
   // A share shows nothing from before it was made, such as the file's earlier names.
   const shared = sql<SqlBool>`exists ${sharesReceived(access)
     .innerJoin('files', 'files.id', 'shares.fileId')
@@ -55,7 +62,11 @@ function visibleEvents(access: Access, place: Place | null) {
     .where('id', '=', event<string>('actorId'));
   return eventsBefore(access, place)
     .selectAll()
-    .select([granted.as('granted'), mentionsMe.as('mentionsMe'), actor.as('actorName')])
+    .select([
+      sql<SqlBool>`(${granted} or ${shared})`.as('witnessed'),
+      mentionsMe.as('mentionsMe'),
+      actor.as('actorName'),
+    ])
     .where((eb) => eb.or([granted, mentionsMe, shared]))
     .orderBy('id', 'desc');
 }
@@ -70,16 +81,20 @@ async function readStretch(access: Access, place: Place | null, limit: number) {
   const idsIn = (column: 'fileId' | 'folderId') => rows.flatMap((row) => row[column] ?? []);
   const files = (await heldFiles(access, idsIn('fileId'))).map(({ row }) => row);
   const folders = await loadFolders(access, idsIn('folderId'));
-  const open = new Set<string | null>([...files, ...folders].map(({ id }) => id));
-  const events = rows.map(({ granted, fileId, folderId, ...row }): ActivityEvent => ({
-    ...row,
-    actorName: row.actorName ?? '',
-    fileId: open.has(fileId) ? fileId : null,
-    folderId: open.has(folderId) ? folderId : null,
-    summary: granted || open.has(fileId) ? row.summary : '',
-    mentionsMe: Boolean(row.mentionsMe),
-    createdAt: isoTime(row.createdAt),
-  }));
+  const open = new Map<string | null, string>(
+    [...files, ...folders].map(({ id, name }) => [id, name]),
+  );
+  const events = rows.map(
+    ({ witnessed, path: _path, fileId, folderId, ...row }): ActivityEvent => ({
+      ...row,
+      actorName: row.actorName ?? '',
+      fileId: open.has(fileId) ? fileId : null,
+      folderId: open.has(folderId) ? folderId : null,
+      summary: witnessed ? row.summary : (open.get(fileId) ?? ''),
+      mentionsMe: Boolean(row.mentionsMe),
+      createdAt: isoTime(row.createdAt),
+    }),
+  );
   return { events, onward: end === undefined ? null : { value: end, id: '' } };
 }
 

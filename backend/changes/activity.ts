@@ -10,9 +10,14 @@ export async function recordActivity(
   event: Pick<ActivityRow, 'kind' | 'actorId' | 'summary'> & Subject,
 ): Promise<string> {
   const id = randomUUID();
+  const folderId =
+    'folderId' in event
+      ? event.folderId
+      : db.selectFrom('files').select('folderId').where('id', '=', event.fileId);
+  const path = db.selectFrom('folders').select('path').where('id', '=', folderId);
   await db
     .insertInto('activityEvents')
-    .values({ ...event, id, orgId, createdAt: now })
+    .values({ ...event, id, orgId, path, createdAt: now })
     .execute();
   return id;
 }

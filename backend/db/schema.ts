@@ -203,6 +203,8 @@ export interface ActivityRow {
   folderId: string | null;
   kind: 'upload' | 'newVersion' | 'share' | 'comment' | 'rename' | 'move' | 'delete' | 'restore';
   summary: string;
+  /** That of the folder, or of the file's folder, at the time. */
+  path: string;
   createdAt: number;
 }
 

@@ -1,4 +1,6 @@
 export const mentions = `
+alter table "activityEvents" add column path text not null default '';
+
 create table mentions (
   "eventId" text not null references "activityEvents" on delete cascade,
   "userId" text not null references users,
