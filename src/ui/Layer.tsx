@@ -1,6 +1,7 @@
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import {
   Animated,
+  AppState,
   Keyboard,
   KeyboardAvoidingView,
   Modal,
@@ -47,7 +48,10 @@ export function Layer({ label, onClose, onOutside, dimmed = true, style, childre
   // iOS drops a modal, picker or print panel that is presented while another modal is leaving.
   if (Platform.OS === 'ios') {
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        {content}
+        <SwitcherCover />
+      </FullWindowOverlay>
     );
   }
   return (
@@ -61,6 +65,19 @@ export function Layer({ label, onClose, onOutside, dimmed = true, style, childre
       {content}
     </Modal>
   );
+}
+
+function watchAppState(onChange: () => void) {
+  const changes = AppState.addEventListener('change', onChange);
+  return () => changes.remove();
+}
+
+/** The blur that hides the app in iOS's app switcher lies in the root view, under every layer. */
+function SwitcherCover() {
+  const { page } = usePalette();
+  const active = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  if (active) return null;
+  return <View testID="layer-cover" style={[StyleSheet.absoluteFill, { backgroundColor: page }]} />;
 }
 
 function Backdrop({ colour, onPress }: { colour?: string; onPress(): void }) {

@@ -7,6 +7,7 @@ import { defaultPolicy } from '../../../contract/protocol';
 import { launchApp, launchSignedIn } from '../../../testing/app';
 import { phone } from '../../../testing/phone';
 
+const isIos = process.env.EXPO_OS === 'ios';
 let backend;
 beforeAll(async () => (backend = await startBackend()), 600_000);
 afterAll(() => backend.dispose());
@@ -231,4 +232,19 @@ test('screenshots are blocked while a file is open, as long as the policy says s
   await app.until(blocked, true);
   await app.leave();
   await app.until(blocked, false);
+});
+
+test('a dialog is covered for the app switcher, and keeps what was typed', async () => {
+  const app = await browseTo({ 'Manual.pdf': await chapters(3, 'Wear a helmet.') });
+  const covers = () => app.screen.queryAllByTestId('layer-cover').length;
+  await app.open('Manual.pdf');
+  await app.sees('1 / 3');
+  await app.fromMenu('Go to page');
+  await app.type('Page', '2');
+  expect(covers()).toBe(0);
+  phone.toBackground();
+  await app.until(covers, isIos ? 1 : 0);
+  phone.toForeground();
+  await app.until(covers, 0);
+  expect(app.screen.getByLabelText('Page').props.value).toBe('2');
 });
