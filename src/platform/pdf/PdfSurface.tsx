@@ -26,11 +26,14 @@ function useInFront(): boolean {
   return inFront;
 }
 
-export function PdfSurface({ ref, selectable, label, ...props }: PdfSurfaceProps) {
-  const [{ source, password, startPage, events, readPageTexts }] = useState(props);
+export function PdfSurface({ ref, selectable, ...props }: PdfSurfaceProps) {
+  // Any change to the native view's props would take it back to page 1.
+  const [{ source, password, startPage, label, events, readPageTexts }] = useState(props);
   const pdf = useRef<PdfRef>(null);
   const page = useRef(startPage);
-  const [shown, setShown] = useState<{ uri: string; page: number; view: number } | null>(null);
+  const [shown, setShown] = useState<{ uri: string; view: number } | null>(null);
+  /** Which `shown` has loaded and been sent to its page. */
+  const placed = useRef(shown);
   const goTo = (to: number) => pdf.current?.setPage(to);
   useImperativeHandle(
     ref,
@@ -45,7 +48,7 @@ export function PdfSurface({ ref, selectable, label, ...props }: PdfSurfaceProps
     const wanted = new AbortController();
     const file = handOver(source, 'document.pdf', wanted.signal);
     file.then(
-      ({ uri }) => wanted.signal.aborted || setShown({ uri, page: page.current, view: 0 }),
+      ({ uri }) => wanted.signal.aborted || setShown({ uri, view: 0 }),
       (error: unknown) => wanted.signal.aborted || events.onError(error),
     );
     return () => {
@@ -61,11 +64,23 @@ export function PdfSurface({ ref, selectable, label, ...props }: PdfSurfaceProps
   useEffect(() => {
     if (!selected || selectable) return;
     const timer = setTimeout(() => {
-      setShown((last) => last && { ...last, page: page.current, view: last.view + 1 });
+      setShown((last) => last && { ...last, view: last.view + 1 });
       setSelected(false);
     }, selectionGraceMs);
     return () => clearTimeout(timer);
   }, [selected, selectable]);
+
+  function arriveAt(to: number) {
+    page.current = to;
+    events.onPage(to);
+  }
+
+  // Not by the `page` prop, which iOS applies again at every resize unless it is 1.
+  function returnToPage(pages: number) {
+    placed.current = shown;
+    arriveAt(Math.max(1, Math.min(page.current, pages)));
+    if (page.current > 1) goTo(page.current);
+  }
 
   if (!shown) return null;
   return (
@@ -76,7 +91,7 @@ export function PdfSurface({ ref, selectable, label, ...props }: PdfSurfaceProps
       style={styles.pages}
       source={{ uri: shown.uri }}
       password={password ?? ''}
-      page={shown.page}
+      page={1}
       fitPolicy={0}
       maxScale={8}
       trustAllCerts={false}
@@ -85,13 +100,11 @@ export function PdfSurface({ ref, selectable, label, ...props }: PdfSurfaceProps
         setSelected(nativeEvent.type === 'selectionChanged')
       }
       onLoadComplete={(pages, _path, _size, contents) => {
+        if (placed.current !== shown) returnToPage(pages);
         events.onLoad(pages);
         events.onOutline(Array.isArray(contents) ? flatten(contents, goTo) : []);
       }}
-      onPageChanged={(to) => {
-        page.current = to;
-        events.onPage(to);
-      }}
+      onPageChanged={(to) => placed.current === shown && arriveAt(to)}
       onPressLink={events.onLink}
       onError={({ message }) => {
         const locked = message.startsWith('Password required');

@@ -71,7 +71,15 @@ test('acceptance check 3: a PDF is rendered, with contents, find, page jump and 
   await app.leave();
   await app.open('Manual.pdf');
   await app.sees('25 / 30');
-  expect((await app.nativePdf()).props.page).toBe(25);
+  const view = await app.nativePdf();
+  await app.until(() => view.props.askedPage, 25);
+
+  await new Promise(setImmediate);
+  app.fireEvent(view, 'change', { nativeEvent: { message: 'pageChanged|27|30' } });
+  await app.sees('27 / 30');
+  app.fireEvent(view, 'layout', { nativeEvent: { layout: { width: 844, height: 390 } } });
+  expect(app.screen.queryByText('25 / 30')).toBeNull();
+  expect(view.props.page).toBe(1);
 });
 
 test('the plain copy of a PDF lasts only while it is on screen', async () => {
