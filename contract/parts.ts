@@ -1,6 +1,7 @@
 import type { PlatformName } from './devices';
 import type { ErrorCode } from './errors';
 import { isOffice, kindOf } from './file-kinds';
+import { bytesPerMb } from './protocol';
 
 /**
  * The bytes that viewing a file can need, each served at `/files/{id}/{part}`.
@@ -76,6 +77,14 @@ export function shownPart(
   return knowsType && (traits?.codecs ?? []).every(knowsCodec) ? 'content' : 'rendition';
 }
 
+/** A picture is held several times over on its way to the screen, so a heavy one is not shown. */
+export const pictureBytes = {
+  /** Above this its rendition is. */
+  comfortable: 32 * bytesPerMb,
+  /** Up to this the original stands in for a rendition that cannot be had. */
+  most: 64 * bytesPerMb,
+};
+
 /** Whether the `text` part exists. Browsers do without it, since pdf.js reads text itself. */
 export function hasPageTexts(mimeType: string): boolean {
   return mimeType === 'application/pdf' || isOffice(mimeType);
@@ -87,14 +96,16 @@ export function hasThumbnail(mimeType: string): boolean {
 
 /** Every derived part that a viewer asks for, whether of a file or of an entry in a zip. */
 export function partsToView(
-  mimeType: string,
+  { mimeType, sizeBytes }: { mimeType: string; sizeBytes: number },
   platform: PlatformName,
   traits: Traits | null,
 ): DerivedPart[] {
   const shown = shownPart(mimeType, platform, traits);
+  const heavy = kindOf(mimeType) === 'image' && sizeBytes > pictureBytes.comfortable;
   return [
     ...(hasTraits(mimeType) ? (['traits'] as const) : []),
     ...(shown === 'content' ? [] : [shown]),
+    ...(shown === 'content' && heavy ? (['rendition'] as const) : []),
     ...(hasPageTexts(mimeType) && platform !== 'web' ? (['text'] as const) : []),
   ];
 }

@@ -51,7 +51,7 @@ export function planFile(
   function addViewing(original: Original, nameOf: (part: DerivedPart) => Part) {
     const traits = hasTraits(original.mimeType) ? poll(original, 'traits') : undefined;
     if (traits === null) return;
-    for (const part of partsToView(original.mimeType, platform, traitsIn(traits ?? null))) {
+    for (const part of partsToView(original, platform, traitsIn(traits ?? null))) {
       add(nameOf(part), poll(original, part));
     }
   }

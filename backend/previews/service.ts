@@ -81,7 +81,7 @@ export function createPreviews(
       const traits = hasTraits(mimeType)
         ? traitsIn(await maker.make(original, 'traits', demand))
         : null;
-      const parts = devicePlatforms.flatMap((platform) => partsToView(mimeType, platform, traits));
+      const parts = devicePlatforms.flatMap((platform) => partsToView(original, platform, traits));
       if (hasThumbnail(mimeType)) parts.unshift('thumbnail');
       for (const part of new Set(parts)) void maker.make(original, part, demand);
     },

@@ -1,4 +1,5 @@
 import { hasThumbnail, partsToView, shownPart } from '../parts';
+import { bytesPerMb } from '../protocol';
 
 const docx = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 const platforms = ['web', 'ios', 'android'] as const;
@@ -28,16 +29,28 @@ test.each([
   );
 });
 
+const file = (mimeType, sizeBytes = 1000) => ({ mimeType, sizeBytes });
+
+test('a picture over 32 MB needs its rendition on every platform', () => {
+  for (const platform of platforms) {
+    expect(partsToView(file('image/jpeg', 32 * bytesPerMb), platform, null)).toEqual([]);
+    for (const type of ['image/jpeg', 'image/heic']) {
+      expect(partsToView(file(type, 32 * bytesPerMb + 1), platform, null)).toEqual(['rendition']);
+    }
+    expect(partsToView(file('text/plain', 99 * bytesPerMb), platform, null)).toEqual([]);
+  }
+});
+
 test('only phones need page text', () => {
-  expect(partsToView('application/pdf', 'web', null)).toEqual([]);
-  expect(partsToView('application/pdf', 'ios', null)).toEqual(['text']);
-  expect(partsToView(docx, 'android', null)).toEqual(['preview.pdf', 'text']);
+  expect(partsToView(file('application/pdf'), 'web', null)).toEqual([]);
+  expect(partsToView(file('application/pdf'), 'ios', null)).toEqual(['text']);
+  expect(partsToView(file(docx), 'android', null)).toEqual(['preview.pdf', 'text']);
 });
 
 test('a recording needs its traits, and a rendition only where it does not play', () => {
   const traits = { codecs: ['hevc'] };
-  expect(partsToView('video/mp4', 'web', traits)).toEqual(['traits', 'rendition']);
-  expect(partsToView('video/mp4', 'ios', traits)).toEqual(['traits']);
+  expect(partsToView(file('video/mp4'), 'web', traits)).toEqual(['traits', 'rendition']);
+  expect(partsToView(file('video/mp4'), 'ios', traits)).toEqual(['traits']);
 });
 
 test('pictures, videos and paged files have thumbnails', () => {

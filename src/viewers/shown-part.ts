@@ -1,6 +1,12 @@
 import { Platform } from 'react-native';
 import { hasCode } from '../../contract/errors';
-import { hasTraits, shownPart, type ShownPart, type Traits } from '../../contract/parts';
+import {
+  hasTraits,
+  pictureBytes,
+  shownPart,
+  type ShownPart,
+  type Traits,
+} from '../../contract/parts';
 import type { ViewedDocument } from './types';
 
 export async function readJsonPart<Value>(
@@ -27,4 +33,17 @@ async function traitsOf(document: ViewedDocument): Promise<Traits | null> {
 export async function shownPartOf(document: ViewedDocument): Promise<ShownPart> {
   const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
   return shownPart(document.mimeType, platform, await traitsOf(document));
+}
+
+/** The original of an image where this platform shows it and it is not heavy, else its rendition. */
+export async function shownPictureOf(document: ViewedDocument): Promise<'content' | 'rendition'> {
+  if ((await shownPartOf(document)) !== 'content') return 'rendition';
+  if (document.sizeBytes <= pictureBytes.comfortable) return 'content';
+  try {
+    await document.part('rendition');
+    return 'rendition';
+  } catch (error) {
+    if (document.sizeBytes > pictureBytes.most) throw error;
+    return 'content';
+  }
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import type { PlatformName } from '../../../contract/devices';
+import { pictureBytes } from '../../../contract/parts';
 import { limits } from '../../../contract/protocol';
 import type { FilePlan, Plans } from '../../../contract/sync';
-import { sampleDocx, samplePdf, sampleWav, sampleZip } from '../../demo/samples';
+import { sampleDocx, samplePdf, samplePicture, sampleWav, sampleZip } from '../../demo/samples';
 import { eventually, previewBackend } from '../../previews/__tests__/harness';
 import { sampleHeic } from '../../previews/__tests__/made-files';
 import { signIn, type Client } from '../../testing';
@@ -68,6 +69,20 @@ test('a plan holds what viewing needs on the platform, and a bundle holds those 
     }
     assert.equal(rest.length, 0);
   }
+});
+
+test('a plan holds the rendition of a heavy picture, in a zip too', async () => {
+  const photo = await samplePicture(300, 200).jpeg().toBuffer();
+  const heavy = Buffer.concat([photo, Buffer.alloc(pictureBytes.comfortable, randomBytes(50_000))]);
+  const ids = [
+    await server.upload('heavy.jpg', heavy),
+    await server.upload('photos.zip', sampleZip({ 'heavy.jpg': heavy, 'light.jpg': photo })),
+  ];
+  const plans = await planOf(await device('ios'), ids);
+  assert.deepEqual(
+    plans.map(({ parts }) => parts.map(({ part }) => part).join(' ')),
+    ['content thumbnail rendition', `content entries/${sha256(heavy)}/rendition`],
+  );
 });
 
 test('a plan names the cause for each part that cannot be made', async () => {

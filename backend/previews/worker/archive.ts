@@ -18,18 +18,20 @@ import { withFile } from '../with-file';
 /** Entries can overlap and nest, so the total has a bound of its own. */
 const inflateBudget = (zipBytes: number) => 64 * bytesPerMb + 10 * zipBytes;
 
-const needsParts = (mimeType: string) =>
-  devicePlatforms.some((platform) => partsToView(mimeType, platform, null).length > 0);
+const needsParts = (mimeType: string, sizeBytes: number) =>
+  devicePlatforms.some(
+    (platform) => partsToView({ mimeType, sizeBytes }, platform, null).length > 0,
+  );
 
 /** A container's type is known only from the whole of it. */
-async function worthExtracting(head: Buffer<ArrayBuffer>, name: string): Promise<boolean> {
+async function worthExtracting(head: Buffer<ArrayBuffer>, name: string, sizeBytes: number) {
   const start = head.toString('latin1', 0, 8);
   if (start.startsWith('PK\x03\x04') || start === compoundSignature) return true;
   const source: ZipSource = {
     size: head.length,
     read: async (at, length) => head.subarray(at, at + length),
   };
-  return needsParts(await typeOf(source, name, fileTypeFromBuffer));
+  return needsParts(await typeOf(source, name, fileTypeFromBuffer), sizeBytes);
 }
 
 async function headOf(chunks: AsyncIterable<Uint8Array>) {
@@ -79,12 +81,12 @@ export async function extractEntries({ input, output, folder }: Conversion & { f
     async function visit(index: number, name: string) {
       const entry = zip.entry(index);
       const chunks = () => readEntry(zip, entry, { maxBytes: budget });
-      if (!(await worthExtracting(await headOf(chunks()), name))) return;
+      if (!(await worthExtracting(await headOf(chunks()), name, entry.size))) return;
       const saving = save(chunks(), path);
       const checksum = await saving.finally(() => (budget -= entry.size));
       const mimeType = await detectType(path, name);
       if (mimeType === 'application/zip') return withFile(path, (inner) => walk(inner, depth + 1));
-      if (!needsParts(mimeType)) return;
+      if (!needsParts(mimeType, entry.size)) return;
       found.set(checksum, { checksum, mimeType, sizeBytes: entry.size });
       await rename(path, join(folder, checksum));
     }

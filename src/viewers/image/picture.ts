@@ -3,7 +3,7 @@ import { hasCode, SatchelError } from '../../../contract/errors';
 import { bytesPerMb, limits } from '../../../contract/protocol';
 import type { TypedSource } from '../../container/types';
 import type { PixelSize } from '../../platform/image-types';
-import { shownPartOf } from '../shown-part';
+import { shownPictureOf } from '../shown-part';
 import type { ViewedDocument } from '../types';
 
 export interface Picture {
@@ -13,9 +13,6 @@ export interface Picture {
   /** What the original's header says, which may lie on its side. */
   stated: PixelSize | null;
 }
-
-// A picture is held several times over on its way to the screen.
-const comfortableBytes = 32 * bytesPerMb;
 
 /** The original where this platform shows it, unless it is `undecodable` or heavy. */
 export async function loadPicture(
@@ -27,11 +24,9 @@ export async function loadPicture(
   if (stated && stated.width * stated.height > limits.imagePixels) {
     throw new SatchelError('image_too_large', 'The image is over 250 megapixels.');
   }
-  const showable = !undecodable && (await shownPartOf(document)) === 'content';
   let source = original;
-  if (!showable || original.size > comfortableBytes) {
+  if (undecodable || (await shownPictureOf(document)) === 'rendition') {
     source = await document.part('rendition').catch((error: unknown) => {
-      if (showable) return original;
       const outOfReach = hasCode(error, 'not_available_offline', 'preview_tool_missing');
       throw undecodable && outOfReach ? undecodableError() : error;
     });

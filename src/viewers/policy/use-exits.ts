@@ -5,7 +5,7 @@ import { print } from '../../platform/print';
 import type { Printable } from '../../platform/print-types';
 import { useContainer } from '../../state/container';
 import { showFailure } from '../../ui/toasts';
-import { shownPartOf } from '../shown-part';
+import { shownPictureOf } from '../shown-part';
 import type { Chrome, ViewedDocument, ViewerProps } from '../types';
 
 export interface Exits {
@@ -16,7 +16,7 @@ export interface Exits {
 }
 
 async function printableImage(document: ViewedDocument): Promise<Printable> {
-  const part = await shownPartOf(document);
+  const part = await shownPictureOf(document);
   const source = await document.part(part);
   return { kind: 'image', source, mimeType: source.mimeType };
 }
