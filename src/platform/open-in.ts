@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { ByteSource } from '../container/ports';
 import { handOver } from './hand-over';
 
@@ -8,12 +9,19 @@ export interface Outgoing {
   source: ByteSource;
 }
 
+/** Android's sheet can return before the chosen app has read the file, as a mail app does later. */
+const lateReadMs = 5 * 60_000;
+
 /** Offers a file to other apps through the system's share sheet. */
 export async function openIn({ name, mimeType, source }: Outgoing, signal: AbortSignal) {
   const file = await handOver(source, name, signal);
+  let mayBeReadLater = false;
   try {
-    if (!signal.aborted) await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    if (signal.aborted) return;
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    mayBeReadLater = Platform.OS === 'android';
   } finally {
-    file.release();
+    if (mayBeReadLater) setTimeout(file.release, lateReadMs);
+    else file.release();
   }
 }

@@ -181,8 +181,18 @@ test('acceptance check 10: print and open in work when allowed, and go with allo
     const { read, close, name } = await panel(kind);
     expect(read().equals(manual)).toBe(true);
     expect(name).toBe(kind === 'share' ? 'Größe (2).pdf' : 'document.pdf');
+    const timers = jest.spyOn(globalThis, 'setTimeout');
     close();
     await app.nativePdf();
+    if (kind === 'share' && !isIos) {
+      const lateRelease = () => timers.mock.calls.findIndex(([run]) => run.name === 'release');
+      await app.until(() => lateRelease() >= 0, true);
+      const [release, afterMs] = timers.mock.calls[lateRelease()];
+      clearTimeout(timers.mock.results[lateRelease()].value);
+      expect([afterMs, read().equals(manual)]).toEqual([5 * 60_000, true]);
+      release();
+    }
+    timers.mockRestore();
     await app.until(() => phone.handedOverFiles().length, 1);
   }
   expect(app.screen.queryByText(/Something went wrong/)).toBeNull();
