@@ -1,7 +1,6 @@
 import { printAsync } from 'expo-print';
 import { AppState, Platform } from 'react-native';
 import { fromByteArray } from 'react-native-quick-base64';
-import { SatchelError } from '../../contract/errors';
 import { handOver } from './hand-over';
 import type { Print, Printable } from './print-types';
 
@@ -38,10 +37,11 @@ async function showDialog(options: { uri: string } | { html: string }, signal: A
   if (Platform.OS === 'android' && !signal.aborted) await untilBackInFront(signal);
 }
 
+/** Neither system's print service takes a password. */
+export const printsLockedPdfs: boolean = false;
+
 export const print: Print = async (printable, signal) => {
   if (printable.kind !== 'pdf') return showDialog({ html: await pageOf(printable) }, signal);
-  // Neither system's print service takes a password.
-  if (printable.password) throw new SatchelError('file_password_protected');
   const file = await handOver(printable.source, 'document.pdf', signal);
   try {
     await showDialog({ uri: file.uri }, signal);

@@ -2,6 +2,8 @@ import { SatchelError } from '../../contract/errors';
 import { openPdf } from './pdf/pdfjs';
 import type { Print, Printable } from './print-types';
 
+export const printsLockedPdfs = true;
+
 const dotsPerPoint = 150 / 72;
 const longestSide = 4096;
 

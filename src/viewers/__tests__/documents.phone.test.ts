@@ -266,3 +266,17 @@ test('a dialog is covered for the app switcher, and keeps what was typed', async
   await app.until(covers, 0);
   expect(app.screen.getByLabelText('Page').props.value).toBe('2');
 });
+
+test('a PDF with a password can be opened in another app, but not printed', async () => {
+  await setPolicy({ allowOpenIn: true, allowPrint: true });
+  const app = await browseTo({
+    'Pay.pdf': await samplePdf('Pay', [{ heading: 'Pay', paragraphs: [] }], { password: 'sesame' }),
+  });
+  await app.open('Pay.pdf');
+  await app.type('File password', 'sesame');
+  await app.press('Open');
+  await app.sees('1 / 1');
+  await app.openMenu();
+  await app.sees('Open in another app');
+  expect(app.screen.queryByText('Print')).toBeNull();
+});

@@ -5,6 +5,7 @@ import { kindOf } from '../../../contract/file-kinds';
 import { hasPageTexts, type PageTexts } from '../../../contract/parts';
 import { PdfSurface } from '../../platform/pdf/PdfSurface';
 import type { PdfControls } from '../../platform/pdf/types';
+import { printsLockedPdfs } from '../../platform/print';
 import { PasswordPrompt } from '../parts/PasswordPrompt';
 import { Waiting } from '../parts/Waiting';
 import { copyText } from '../policy/copy-text';
@@ -33,6 +34,7 @@ export default function PdfViewer({ document, frame, allowed }: ViewerProps) {
   const [finding, setFinding] = useState(false);
   const findField = useRef<TextInput>(null);
   const ready = source && controls && pages > 0;
+  const prints = !password || printsLockedPdfs;
   const hasText = hasPageTexts(document.mimeType);
 
   function find(query: string) {
@@ -84,7 +86,7 @@ export default function PdfViewer({ document, frame, allowed }: ViewerProps) {
             : [],
           menu: menu.filter((tool) => !!tool),
           onBack: finding ? stopFinding : undefined,
-          printable: async () => ({ kind: 'pdf', source, password }),
+          printable: prints ? async () => ({ kind: 'pdf', source, password }) : undefined,
         }
       : {},
   );
