@@ -58,6 +58,11 @@ const built: Record<PlatformName, { types: string[]; codecs: string[] }> = {
   },
 };
 
+/** Whether a recording that some platform plays as it is has a picture, with or without sound. */
+export function hasPictureTrack({ codecs = [] }: Traits): boolean {
+  return codecs.some((codec) => /^(h264|hevc|vp8|vp9)\b/.test(codec));
+}
+
 /** Whether a viewer reads the `traits` part before it calls `shownPart`. */
 export function hasTraits(mimeType: string): boolean {
   return mimeType === 'image/tiff' || /^(audio|video)\//.test(mimeType);

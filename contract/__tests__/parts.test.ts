@@ -1,4 +1,4 @@
-import { hasThumbnail, partsToView, shownPart } from '../parts';
+import { hasPictureTrack, hasThumbnail, partsToView, shownPart } from '../parts';
 import { bytesPerMb } from '../protocol';
 
 const docx = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
@@ -63,4 +63,9 @@ test('pictures, videos and paged files have thumbnails', () => {
     'application/zip',
   ];
   expect(types.map(hasThumbnail)).toEqual([true, true, true, true, false, false]);
+});
+
+test('a lone track is told apart as picture or sound', () => {
+  const codecs = ['h264', 'hevc/yuv420p10le', 'vp8', 'vp9', 'aac', 'opus'];
+  expect(codecs.filter((codec) => !hasPictureTrack({ codecs: [codec] }))).toEqual(['aac', 'opus']);
 });

@@ -25,6 +25,7 @@ beforeAll(async () => {
   const files = {
     'film.mp4': madeVideo('mp4', 60, `${h264} -metadata title=${marker}`),
     'vp8.webm': madeVideo('webm', 3, '-c:v libvpx -deadline realtime'),
+    'silent.webm': madeVideo('webm', 3, '-an -c:v libvpx -deadline realtime'),
     'memo.wma': madeSound('wma', 3, '-b:a 32k'),
     'huge.png': pngStating(20_000, 12_501),
     'photo 1.jpg': madeImage('jpg', '1200x800'),
@@ -102,6 +103,13 @@ test('what the phone cannot decode plays as a rendition', async () => {
     await app.press('Back');
     await app.waitFor(() => expect(app.player()).toBeUndefined());
   }
+});
+
+test('a silent video that the phone cannot decode plays as a rendition', async () => {
+  const app = await inMyFiles();
+  app.players.lacking.add('vp8');
+  await app.open('silent.webm');
+  await app.playerIs({ playing: true, codecs: ['h264'] });
 });
 
 test('an image shows from memory, zooms, and swipes to the next', async () => {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { hasCode, SatchelError } from '../../../contract/errors';
-import type { Traits } from '../../../contract/parts';
+import { hasPictureTrack, type Traits } from '../../../contract/parts';
 import { serveMedia } from '../../platform/media-url';
 import { readJsonPart, shownPartOf } from '../shown-part';
 import type { ViewedDocument, ViewerFrame } from '../types';
@@ -57,7 +57,7 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
   async function hidesPicture(): Promise<boolean> {
     if (loaded?.part !== 'content') return false;
     const traits = await readJsonPart<Traits>(document, 'traits').catch(() => null);
-    return (traits?.codecs?.length ?? 0) > 1;
+    return traits !== null && hasPictureTrack(traits);
   }
 
   return {
