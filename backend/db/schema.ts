@@ -150,7 +150,7 @@ export interface FileVersionRow {
   createdAt: number;
 }
 
-export interface ShareRow {
+export interface StoredShare {
   id: string;
   fileId: string;
   sharedBy: string;
@@ -248,7 +248,7 @@ export interface Tables {
   fileVersions: FileVersionRow;
   /** Files that have left a folder, kept as long as the folder so that any delta is complete. */
   departures: { folderId: string; fileId: string; revision: number };
-  shares: ShareRow;
+  shares: StoredShare;
   comments: {
     id: string;
     fileId: string;

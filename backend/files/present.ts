@@ -1,5 +1,5 @@
 import type { FileItem, ShareTerms } from '../../contract/model';
-import { isoTime, isoTimeOrNull, type FileRow, type ShareRow } from '../db/schema';
+import { isoTime, isoTimeOrNull, type FileRow, type StoredShare } from '../db/schema';
 
 export const fileItemColumns = [
   'id',
@@ -31,7 +31,7 @@ export function presentFile(row: Pick<FileRow, (typeof fileItemColumns)[number]>
   };
 }
 
-export function presentShareTerms(row: ShareRow): ShareTerms {
+export function presentShareTerms(row: StoredShare): ShareTerms {
   return {
     permission: row.permission,
     allowDownload: row.allowDownload === 1,

@@ -6,7 +6,7 @@ import type { Access } from '../access/grants';
 import { heldFiles, requireAction, requireFile, type HeldFile } from '../access/held-files';
 import { notFound } from '../access/refusals';
 import { recordActivity } from '../changes/activity';
-import { flag, isoTime, type Db, type ShareRow } from '../db/schema';
+import { flag, isoTime, type Db, type StoredShare } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { presentShareTerms } from '../files/present';
 import { loadColleagues } from './colleagues';
@@ -15,7 +15,7 @@ import { linkPrefix } from './end-links';
 // A later one has a year of five digits, which the API's format cannot hold.
 const latestMoment = Date.parse('9999-12-31T23:59:59Z');
 
-function presentShare(row: ShareRow): Share {
+function presentShare(row: StoredShare): Share {
   const { id, fileId, sharedBy, recipientId } = row;
   return { id, fileId, sharedBy, recipientId, ...presentShareTerms(row), revoked: false };
 }
@@ -40,7 +40,7 @@ export async function addShare(
     throw new SatchelError('invalid_request', 'expiresAt is in the past.');
   }
   const fileId = file.id;
-  const row: ShareRow = {
+  const row: StoredShare = {
     ...terms,
     id: randomUUID(),
     fileId,
