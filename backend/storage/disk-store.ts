@@ -1,6 +1,7 @@
-import { createHash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { createHash, type Hash } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { BlobStore } from './blob-store';
 import { fileSource } from './file-source';
@@ -12,27 +13,69 @@ async function syncDirectory(path: string): Promise<void> {
   await directory.sync().finally(() => directory.close());
 }
 
+const batchBytes = 1024 * 1024;
+const flushBytes = 32 * batchBytes;
+
+type Chunks = Parameters<BlobStore['append']>[2];
+
+async function* inBatches(chunks: Chunks): AsyncIterable<Uint8Array[]> {
+  let [batch, size] = [[] as Uint8Array[], 0];
+  for await (const chunk of chunks) {
+    batch.push(chunk);
+    if ((size += chunk.length) < batchBytes) continue;
+    yield batch;
+    [batch, size] = [[], 0];
+  }
+  yield batch;
+}
+
+/** Receiving, writing and flushing overlap, so that the last flush has little left to do. */
+async function writeAll(file: FileHandle, chunks: Chunks, hash?: Hash): Promise<number> {
+  let [length, flushed] = [0, 0];
+  let [writing, flushing] = [Promise.resolve(), Promise.resolve()];
+  for await (const batch of inBatches(chunks)) {
+    const bytes = Buffer.concat(batch);
+    await writing;
+    if (length - flushed >= flushBytes) {
+      await flushing;
+      [flushing, flushed] = [file.datasync(), length];
+    }
+    writing = file.appendFile(bytes);
+    // Their failures are thrown where they are awaited.
+    void Promise.allSettled([writing, flushing]);
+    hash?.update(bytes);
+    length += bytes.length;
+  }
+  await Promise.all([writing, flushing]);
+  return length;
+}
+
 export function createDiskStore(root: string): BlobStore {
+  /** The digests so far of blobs that are being written, which saves reading them again. */
+  const digests = new LRUCache<string, { hash: Hash; length: number }>({ max: 10_000 });
   const pathOf = (storageKey: string) => join(root, storageKey.slice(0, 2), storageKey);
 
   return {
     async append(storageKey, offset, chunks) {
       const path = pathOf(storageKey);
       const isNew = offset === 0;
+      const before = isNew ? { hash: createHash('sha256'), length: 0 } : digests.get(storageKey);
+      const hash = before?.length === offset ? before.hash : undefined;
+      digests.delete(storageKey);
       if (isNew && (await mkdir(dirname(path), { recursive: true, mode: 0o700 }))) {
         await syncDirectory(root);
       }
-      const flags = constants.O_WRONLY | constants.O_APPEND | (isNew ? constants.O_CREAT : 0);
+      const flags =
+        constants.O_WRONLY |
+        constants.O_APPEND |
+        (isNew ? constants.O_CREAT | constants.O_TRUNC : 0);
       const file = await open(path, flags, 0o600);
       try {
         // What a crash left beyond the acknowledged length is dropped.
-        await file.truncate(offset);
-        let length = offset;
-        for await (const chunk of chunks) {
-          await file.appendFile(chunk);
-          length += chunk.length;
-        }
+        if (!isNew) await file.truncate(offset);
+        const length = offset + (await writeAll(file, chunks, hash));
         await Promise.all([file.sync(), isNew && syncDirectory(dirname(path))]);
+        if (hash) digests.set(storageKey, { hash, length });
         return length;
       } finally {
         await file.close();
@@ -40,6 +83,8 @@ export function createDiskStore(root: string): BlobStore {
     },
 
     async checksum(storageKey) {
+      const written = digests.get(storageKey);
+      if (written) return written.hash.copy().digest('hex');
       const hash = createHash('sha256');
       const chunks = createReadStream(pathOf(storageKey), { highWaterMark: 256 * 1024 });
       for await (const chunk of chunks) hash.update(chunk);
