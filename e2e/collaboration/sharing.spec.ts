@@ -109,6 +109,16 @@ test('markup in a comment or a name stays text, and a mention shows no file to a
   expect(await findPlaintext(device, [marker])).toEqual([]);
 });
 
+test('the feed keeps what it shows when a refresh fails', async ({ page, backend, api }) => {
+  await addFile(api);
+  await signIn(page, backend);
+  await button(page, 'Activity').click();
+  await expect(row(page, 'Rules.txt')).toBeVisible();
+  await backend.stop();
+  await expect(text(page, 'Cannot reach the server. Check your connection.')).toBeVisible();
+  await expect(row(page, 'Rules.txt')).toBeVisible();
+});
+
 test('an external link downloads the file, until the policy is turned off', async ({
   page,
   context,

@@ -1,6 +1,6 @@
 // Hooks that turn the container's promises into what a render can show.
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { codeOf, type ErrorCode } from '../../contract/errors';
+import { codeOf, hasCode, type ErrorCode } from '../../contract/errors';
 
 /** The value once it has stopped changing for a moment. */
 export function useSettled<Value>(value: Value, milliseconds: number): Value {
@@ -53,8 +53,14 @@ export function usePages<Page extends { next: string | null }>(
     async (signal: AbortSignal) => {
       const fresh = held.current.fetchPage === fetchPage && held.current.revision === revision;
       const pages = fresh && held.current.pages.length < count ? [...held.current.pages] : [];
-      while (pages.length < count && pages.at(-1)?.next !== null) {
-        pages.push(await fetchPage(pages.at(-1)?.next ?? undefined, signal));
+      try {
+        while (pages.length < count && pages.at(-1)?.next !== null) {
+          pages.push(await fetchPage(pages.at(-1)?.next ?? undefined, signal));
+        }
+      } catch (failure) {
+        if (hasCode(failure, 'not_found', 'forbidden')) held.current.pages = [];
+        if (held.current.fetchPage !== fetchPage || held.current.pages.length === 0) throw failure;
+        return { fetchPage, pages: held.current.pages, failure: codeOf(failure) };
       }
       if (!signal.aborted) held.current = { fetchPage, revision, pages };
       return { fetchPage, pages };
@@ -64,12 +70,14 @@ export function usePages<Page extends { next: string | null }>(
   const { value, error, current, reload } = useLoaded(load);
   return {
     pages: value?.pages,
-    error: current ? error : undefined,
+    /** Comes beside the pages already held, unless it says that access has ended. */
+    error: current ? (error ?? value?.failure) : undefined,
     /** False while the pages are those of an earlier `fetchPage`. */
     current: value?.fetchPage === fetchPage,
     reload,
     more() {
-      if (current && value?.pages.at(-1)?.next) setWanted({ fetchPage, count: count + 1 });
+      if (value?.failure) reload();
+      else if (current && value?.pages.at(-1)?.next) setWanted({ fetchPage, count: count + 1 });
     },
   };
 }

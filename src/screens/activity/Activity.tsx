@@ -41,6 +41,7 @@ export default function Activity() {
     keyExtractor: ({ id }) => id,
     onEndReached: more,
     refreshControl: <PullToRefresh refreshing={refreshing} onRefresh={refresh} />,
+    ListFooterComponent: events && error ? <Unloaded {...{ error, reload }} /> : null,
     ListEmptyComponent: events ? (
       <EmptyList icon="pulse-outline" text={t('activity.none')} />
     ) : (

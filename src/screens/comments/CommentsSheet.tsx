@@ -52,6 +52,7 @@ export default function CommentsSheet({ file, onClose }: { file: FileView; onClo
         renderItem={({ item }) => <CommentRow comment={item} />}
         keyboardShouldPersistTaps="handled"
         onEndReached={more}
+        ListFooterComponent={comments && error ? <Unloaded {...{ error, reload }} /> : null}
         ListEmptyComponent={
           comments ? (
             <EmptyList icon="chatbubble-outline" text={t('comments.none')} />
