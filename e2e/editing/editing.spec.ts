@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { samplePdf, sampleXlsx } from '../../backend/demo/samples';
+import { wideViewport } from '../browsing/support';
 import { button, openPath, signIn, unlock } from '../support/app';
 import { launchDevice } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -136,6 +137,8 @@ test('a cell typed into shows in the preview as it was typed', async ({ page, ba
   await button(page, 'Edit').click();
   await expect(field(page, 'B3 · Read-only')).not.toBeEditable();
   await field(page, 'B2').fill('111');
+  await page.setViewportSize(wideViewport);
+  await expect(page.getByRole('region', { name: 'Viewer' }).getByTestId('editor')).toBeVisible();
   await field(page, 'Find in document').fill('bolts');
   await expect(field(page, 'B2')).toBeHidden();
   await field(page, 'A2').fill('=Nuts');

@@ -23,7 +23,11 @@ export function Viewer({ route, navigation }: NativeStackScreenProps<Routes, 'Fi
   return (
     <PaletteContext value={palettes.viewer}>
       <View
-        role={wide ? 'region' : 'main'}
+        role="region"
+        // A changed `role` prop would change the element's tag, and so drop all that is open in it.
+        ref={(view) =>
+          (view as Partial<Element> | null)?.setAttribute?.('role', wide ? 'region' : 'main')
+        }
         aria-label={t('navigation.viewer')}
         style={{ flex: 1, backgroundColor: palettes.viewer.page }}
       >

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,10 +18,15 @@ interface Row extends EditableField {
   number: number;
 }
 
-function FieldRow({ row, edits, frozen, mayCopy, onChange }: EditorProps & { row: Row }) {
+interface RowProps extends Pick<EditorProps, 'frozen' | 'mayCopy'> {
+  row: Row;
+  value: string;
+  onType(row: Row, text: string): void;
+}
+
+const FieldRow = memo(function FieldRow({ row, value, frozen, mayCopy, onType }: RowProps) {
   const { t } = useTranslation();
-  const { key, cell, number, locked } = row;
-  const value = edits.texts[key] ?? row.text;
+  const { cell, number, locked } = row;
   return (
     <Field
       {...useCopyPolicy(mayCopy)}
@@ -33,11 +38,11 @@ function FieldRow({ row, edits, frozen, mayCopy, onChange }: EditorProps & { row
       readOnly={frozen || locked}
       maxLength={cell ? editLimits.cellLength : undefined}
       value={value}
-      onChangeText={(typed) => onChange(withText(edits, key, typed, row.text))}
+      onChangeText={(typed) => onType(row, typed)}
       style={[styles.input, locked && styles.locked]}
     />
   );
-}
+});
 
 /** Paragraphs, cells or slide text, each in a field of its own. */
 export function FieldsEditor({
@@ -47,6 +52,13 @@ export function FieldsEditor({
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + metrics.gutter;
   const [query, setQuery] = useState('');
+  const latest = useRef(editor);
+  useLayoutEffect(() => void (latest.current = editor));
+  // Always the same function, so that a key renders one field and not all.
+  const onType = useCallback(({ key, text }: Row, typed: string) => {
+    const { edits, onChange } = latest.current;
+    onChange(withText(edits, key, typed, text));
+  }, []);
   // By the text as it was opened, so that a field does not vanish while it is typed in.
   const rows = useMemo(() => {
     const wanted = query.trim().toLowerCase();
@@ -88,7 +100,13 @@ export function FieldsEditor({
                 {titleOf(item.section)}
               </Text>
             )}
-            <FieldRow row={item} {...editor} />
+            <FieldRow
+              row={item}
+              value={editor.edits.texts[item.key] ?? item.text}
+              frozen={editor.frozen}
+              mayCopy={editor.mayCopy}
+              onType={onType}
+            />
           </View>
         )}
       />

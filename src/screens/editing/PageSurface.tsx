@@ -39,7 +39,9 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
     setDrawn(tool && markOf(tool, page, [...path]));
   }
 
-  function end() {
+  function end(event: GestureResponderEvent) {
+    // After a tap a browser would take the focus from a new note's field.
+    if (event.cancelable) event.preventDefault();
     const mark = tool && markOf(tool, page, stroke.current.path);
     setDrawn(null);
     if (mark) props.onMark(mark);
