@@ -10,12 +10,16 @@ const odfNamespaces = [
   'xmlns:xlink="http://www.w3.org/1999/xlink"',
 ].join(' ');
 
-function odt(body: string) {
+function odt(body: string, scripts = '', files: Record<string, string> = {}) {
   const type = 'application/vnd.oasis.opendocument.text';
+  const listed = ['content.xml', ...Object.keys(files)].map(
+    (path) => `<m:file-entry m:full-path="${path}" m:media-type="text/xml"/>`,
+  );
   return sampleZip({
     mimetype: type,
-    'content.xml': `<office:document-content ${odfNamespaces} office:version="1.2"><office:body><office:text><text:p>Own words</text:p>${body}</office:text></office:body></office:document-content>`,
-    'META-INF/manifest.xml': `<m:manifest xmlns:m="urn:oasis:names:tc:opendocument:xmlns:manifest:1.0" m:version="1.2"><m:file-entry m:full-path="/" m:media-type="${type}"/><m:file-entry m:full-path="content.xml" m:media-type="text/xml"/></m:manifest>`,
+    ...files,
+    'content.xml': `<office:document-content ${odfNamespaces} office:version="1.2">${scripts}<office:body><office:text><text:p>Own words</text:p>${body}</office:text></office:body></office:document-content>`,
+    'META-INF/manifest.xml': `<m:manifest xmlns:m="urn:oasis:names:tc:opendocument:xmlns:manifest:1.0" m:version="1.2"><m:file-entry m:full-path="/" m:media-type="${type}"/>${listed.join('')}</m:manifest>`,
   });
 }
 
@@ -54,4 +58,20 @@ export function linkingDocuments(
     'frame.doc': html(`<iframe src="${text}"></iframe><link rel="stylesheet" href="${text}">`),
     'picture.xls': html(`<img src="${picture}">`),
   };
+}
+
+/** A document whose Basic macro is set to run as it opens and as it is exported. */
+export function documentWithMacro(statements: string): Uint8Array {
+  const library = 'xmlns:library="http://openoffice.org/2000/library"';
+  // The older way to name a macro, as Debian's LibreOffice may lack the provider of the newer.
+  const listeners = ['dom:load', 'office:load-finished', 'office:copy-to'].map(
+    (event) =>
+      `<script:event-listener script:language="ooo:StarBasic" script:event-name="${event}" script:macro-name="document:Standard.Auto.Main"/>`,
+  );
+  const scripts = `<office:scripts xmlns:script="urn:oasis:names:tc:opendocument:xmlns:script:1.0" xmlns:ooo="http://openoffice.org/2004/office" xmlns:dom="http://www.w3.org/2001/xml-events"><office:event-listeners>${listeners.join('')}</office:event-listeners></office:scripts>`;
+  return odt('', scripts, {
+    'Basic/script-lc.xml': `<library:libraries ${library}><library:library library:name="Standard" library:link="false"/></library:libraries>`,
+    'Basic/Standard/script-lb.xml': `<library:library ${library} library:name="Standard" library:readonly="false" library:passwordprotected="false"><library:element library:name="Auto"/></library:library>`,
+    'Basic/Standard/Auto.xml': `<script:module xmlns:script="http://openoffice.org/2000/script" script:name="Auto" script:language="StarBasic">Sub Main\n${statements}\nEnd Sub</script:module>`,
+  });
 }

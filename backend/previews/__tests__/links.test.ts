@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { samplePicture } from '../../demo/samples';
 import { canCutNetwork } from '../processes/confine';
 import { previewBackend } from './harness';
-import { linkingDocuments } from './linking-documents';
+import { documentWithMacro, linkingDocuments } from './linking-documents';
 import { encode, folder, onDisk, picture } from './made-files';
 
 // As on a system that cannot take the network away, so that the converters' own settings are tried.
@@ -50,6 +50,12 @@ test('a document loads nothing that it links to, from the network or the disk', 
       assert.deepEqual(requests, [], name);
     }
   }
+});
+
+test('a macro that is set to run by itself does not run', async () => {
+  const bytes = documentWithMacro('ThisComponent.Text.String = "The macro ran"');
+  const text = (await pages(await upload('macro.odt', bytes))).join();
+  assert.equal(text.trim(), 'Own words');
 });
 
 test('an SVG loads nothing that it links to', async () => {
