@@ -7,6 +7,7 @@ import {
   type ShownPart,
   type Traits,
 } from '../../contract/parts';
+import type { TypedSource } from '../container/types';
 import type { ViewedDocument } from './types';
 
 export async function readJsonPart<Value>(
@@ -35,15 +36,12 @@ export async function shownPartOf(document: ViewedDocument): Promise<ShownPart> 
   return shownPart(document.mimeType, platform, await traitsOf(document));
 }
 
-/** The original of an image where this platform shows it and it is not heavy, else its rendition. */
-export async function shownPictureOf(document: ViewedDocument): Promise<'content' | 'rendition'> {
-  if ((await shownPartOf(document)) !== 'content') return 'rendition';
-  if (document.sizeBytes <= pictureBytes.comfortable) return 'content';
-  try {
-    await document.part('rendition');
-    return 'rendition';
-  } catch (error) {
-    if (document.sizeBytes > pictureBytes.most) throw error;
-    return 'content';
-  }
+/** The rendition of an image that is heavy or foreign to this platform, else null. */
+export async function standInFor(image: ViewedDocument): Promise<TypedSource | null> {
+  const showable = (await shownPartOf(image)) === 'content';
+  if (showable && image.sizeBytes <= pictureBytes.comfortable) return null;
+  return image.part('rendition').catch((error: unknown) => {
+    if (showable && image.sizeBytes <= pictureBytes.most) return null;
+    throw error;
+  });
 }

@@ -3,7 +3,7 @@ import { hasCode, SatchelError } from '../../../contract/errors';
 import { bytesPerMb, limits } from '../../../contract/protocol';
 import type { TypedSource } from '../../container/types';
 import type { PixelSize } from '../../platform/image-types';
-import { shownPictureOf } from '../shown-part';
+import { standInFor } from '../shown-part';
 import type { ViewedDocument } from '../types';
 
 export interface Picture {
@@ -24,13 +24,12 @@ export async function loadPicture(
   if (stated && stated.width * stated.height > limits.imagePixels) {
     throw new SatchelError('image_too_large', 'The image is over 250 megapixels.');
   }
-  let source = original;
-  if (undecodable || (await shownPictureOf(document)) === 'rendition') {
-    source = await document.part('rendition').catch((error: unknown) => {
-      const outOfReach = hasCode(error, 'not_available_offline', 'preview_tool_missing');
-      throw undecodable && outOfReach ? undecodableError() : error;
-    });
-  }
+  const source = undecodable
+    ? await document.part('rendition').catch((error: unknown) => {
+        const outOfReach = hasCode(error, 'not_available_offline', 'preview_tool_missing');
+        throw outOfReach ? undecodableError() : error;
+      })
+    : ((await standInFor(document)) ?? original);
   const isRendition = source !== original;
   const mimeType = isRendition ? source.mimeType : document.mimeType;
   return { bytes: await source.read(0, source.size), mimeType, isRendition, stated };

@@ -5,7 +5,7 @@ import { print } from '../../platform/print';
 import type { Printable } from '../../platform/print-types';
 import { useContainer } from '../../state/container';
 import { showFailure } from '../../ui/toasts';
-import { shownPictureOf } from '../shown-part';
+import { standInFor } from '../shown-part';
 import type { Chrome, ViewedDocument, ViewerProps } from '../types';
 
 export interface Exits {
@@ -16,8 +16,7 @@ export interface Exits {
 }
 
 async function printableImage(document: ViewedDocument): Promise<Printable> {
-  const part = await shownPictureOf(document);
-  const source = await document.part(part);
+  const source = (await standInFor(document)) ?? (await document.part('content'));
   return { kind: 'image', source, mimeType: source.mimeType };
 }
 
