@@ -12,10 +12,10 @@ import {
   reaches,
   restartOffline,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const stateOf = (device, file) => device.workspace.offline.stateOf(fileItem(file));
 
 /** Lets the waits between tries pass without sitting through them. */

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contentOf, historyOf } from '../backend/editing/__tests__/support';
 import { faults } from './support/faults';
-import { becomes, chosenFile, until, useWorld } from './support/world';
+import { becomes, chosenFile, until, sharedWorld } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const saying = (text) => ({ texts: { text }, marks: [] });
 
 async function withFile(t) {

@@ -12,10 +12,10 @@ import {
   reaches,
   restartOffline,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 
 test('a copy warns, goes stale, and is renewed without a download', async (t) => {
   const { device, admin, folder, time } = await signedIn(t, { offlineMaxDays: 14 });

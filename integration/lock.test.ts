@@ -9,10 +9,10 @@ import {
   keep,
   restartOffline,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const wrong = (device) =>
   assert.rejects(device.container.unlock('000000'), { code: 'passcode_wrong' });
 const contentRecords = (device) =>

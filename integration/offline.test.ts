@@ -14,10 +14,10 @@ import {
   reaches,
   restartOffline,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const rangeStarts = (device) =>
   device.requests
     .filter(({ path }) => path.endsWith('/content'))

@@ -13,10 +13,10 @@ import {
   mib,
   noise,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const count = (device, path) => device.requests.filter((request) => request.path === path).length;
 const withoutPushes = (path, _request, pass) => (isEventStream(path) ? faults.refused() : pass());
 const secretsOf = (device) =>

@@ -13,10 +13,10 @@ import {
   reaches,
   restartOffline,
   until,
-  useWorld,
+  sharedWorld,
 } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const uploadIs = (device, state) =>
   until(`the upload is ${state}`, () => device.workspace.uploads.list()[0]?.state === state);
 

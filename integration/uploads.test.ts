@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { Upload } from 'tus-js-client';
 import { silenceMs } from '../src/api/transport';
 import { faults } from './support/faults';
-import { blobsIn, chosenFile, mib, noise, until, useWorld } from './support/world';
+import { blobsIn, chosenFile, mib, noise, until, sharedWorld } from './support/world';
 
-const signedIn = useWorld();
+const signedIn = sharedWorld();
 const uploadOf = (device) => device.workspace.uploads.list()[0];
 const uploadIs = (device, state) =>
   until(`the upload is ${state}`, () => uploadOf(device)?.state === state);

@@ -59,7 +59,7 @@ export async function addTeam(world, policy = {}) {
 }
 
 /** One backend for the file. Gives the function with which each test gets a signed-in device. */
-export function useWorld() {
+export function sharedWorld() {
   let world;
   before(async () => (world = await startWorld()));
   after(() => world.backend.close());
