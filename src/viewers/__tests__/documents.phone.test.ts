@@ -18,6 +18,16 @@ const setPolicy = (changes) => backend.api('admin').setPolicy(changes);
 const outside = () => require('../../../testing/phone/modules/exits').outside;
 let folders = 0;
 
+/** Collects the timers of this length for the test to run. Jest's own would stop the network. */
+function holdTimers(heldMs) {
+  const held = [];
+  globalThis.setTimeout = (run, ms, ...rest) =>
+    ms === heldMs ? void held.push(run) : realTimeout(run, ms, ...rest);
+  return held;
+}
+const realTimeout = setTimeout;
+afterEach(() => void (globalThis.setTimeout = realTimeout));
+
 /** Signs in, and shows a new folder that holds these files. */
 async function browseTo(files) {
   const api = backend.api();
@@ -181,18 +191,14 @@ test('acceptance check 10: print and open in work when allowed, and go with allo
     const { read, close, name } = await panel(kind);
     expect(read().equals(manual)).toBe(true);
     expect(name).toBe(kind === 'share' ? 'Größe (2).pdf' : 'document.pdf');
-    const timers = jest.spyOn(globalThis, 'setTimeout');
+    const lateReleases = holdTimers(5 * 60_000);
     close();
     await app.nativePdf();
     if (kind === 'share' && !isIos) {
-      const lateRelease = () => timers.mock.calls.findIndex(([run]) => run.name === 'release');
-      await app.until(() => lateRelease() >= 0, true);
-      const [release, afterMs] = timers.mock.calls[lateRelease()];
-      clearTimeout(timers.mock.results[lateRelease()].value);
-      expect([afterMs, read().equals(manual)]).toEqual([5 * 60_000, true]);
-      release();
+      await app.until(() => lateReleases.length, 1);
+      expect(read().equals(manual)).toBe(true);
+      lateReleases[0]();
     }
-    timers.mockRestore();
     await app.until(() => phone.handedOverFiles().length, 1);
   }
   expect(app.screen.queryByText(/Something went wrong/)).toBeNull();
