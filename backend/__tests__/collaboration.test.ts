@@ -136,7 +136,7 @@ test('a comment has 1 to 2,000 characters, is kept as typed, and is added once',
   for (const body of bodies) {
     const id = randomUUID();
     clock.now++;
-    for (const _try of [1, 2])
+    for (let tries = 0; tries < 2; tries++)
       assert.equal((await say(member, file, body, { id })).statusCode, 201);
     await assertRefused(say(editor, file, body, { id }), 409, 'already_exists');
   }
