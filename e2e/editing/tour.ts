@@ -62,4 +62,10 @@ export async function tourEditing(
   await page.getByTestId('annotation-page').click({ position: { x: 200, y: 150 } });
   await editor.getByRole('textbox').fill('Which slings?');
   await visit('annotation');
+  await button(editor, words.common.back).click();
+  await press(words.editing.keepDraft);
+  await button(page.getByTestId('viewer'), words.common.back).click();
+  const drafts = page.getByText(words.settings.unsentUploads);
+  await drafts.scrollIntoViewIfNeeded();
+  await once(drafts, 'drafts');
 }

@@ -39,9 +39,7 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
     setDrawn(tool && markOf(tool, page, [...path]));
   }
 
-  function end(event: GestureResponderEvent) {
-    // After a tap a browser would take the focus from a new note's field.
-    if (event.cancelable) event.preventDefault();
+  function end() {
     const mark = tool && markOf(tool, page, stroke.current.path);
     setDrawn(null);
     if (mark) props.onMark(mark);
@@ -57,6 +55,7 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
       onResponderMove={extend}
       onResponderRelease={end}
       onResponderTerminate={end}
+      {...(tool && leavesFocus)}
     >
       <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
         <MemoryImage
@@ -76,6 +75,8 @@ export function PageSurface({ page, picture, width, height, tool, ...props }: Pr
   );
 }
 
+// A browser follows a tap with a mouse press, which would take the focus from a new note's field.
+const leavesFocus = browserOnly({ onMouseDown: (event: MouseEvent) => event.preventDefault() });
 const drawing = browserOnly({ userSelect: 'none', touchAction: 'none', cursor: 'crosshair' });
 
 const styles = StyleSheet.create({
