@@ -202,7 +202,10 @@ export async function openUploads(needs: Needs) {
 
   async function restart(id: string, change: Partial<Queued> | undefined) {
     notBefore.delete(id);
-    await amend(id, { attempts: 0, error: null, failed: false, ...change });
+    const stored = amend(id, { attempts: 0, error: null, failed: false, ...change });
+    // At once, or a try that fails within the batch would look as if it had never been made.
+    needs.onChange();
+    await stored;
     run();
   }
 
