@@ -29,17 +29,16 @@ export function useUploading(folderId: string) {
   const add = useCallback(
     async (files: ChosenFile[]) => {
       const refusals: string[] = [];
-      const addAll = async () => {
-        for (const file of files) {
-          await workspace.uploads.add(folderId, file).catch((error) => {
-            if (hasCode(error, 'container_closed')) return;
-            const cause = errorText(error);
-            const named = i18n.t('uploads.refused', { name: file.name, cause });
-            refusals.push(files.length > 1 ? named : cause);
-          });
-        }
-      };
-      await whileBusy(addAll());
+      // All at once, so that a lock lets every one of them finish sealing.
+      const added = files.map((file) =>
+        workspace.uploads.add(folderId, file).catch((error) => {
+          if (hasCode(error, 'container_closed')) return;
+          const cause = errorText(error);
+          const named = i18n.t('uploads.refused', { name: file.name, cause });
+          refusals.push(files.length > 1 ? named : cause);
+        }),
+      );
+      await whileBusy(Promise.all(added));
       if (refusals.length === 0) return;
       haptics.refused();
       const summary = i18n.t('uploads.refusedMany', { count: refusals.length });

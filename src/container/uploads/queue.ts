@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { SatchelError, codeOf, type ErrorCode } from '../../../contract/errors';
 import { cleanName } from '../../../contract/names';
 import { bytesPerMb } from '../../../contract/protocol';
@@ -70,6 +71,7 @@ export async function openUploads(needs: Needs) {
   const sentBytes = new Map<string, number>();
   const finished = new Map<string, Queued>();
   const versions = ownVersions();
+  const sealing = new Mutex();
   let active: { id: string; stop: AbortController } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let underWay: Promise<void> = Promise.resolve();
@@ -162,7 +164,6 @@ export async function openUploads(needs: Needs) {
   type Destination = Pick<Queued, 'folderId' | 'name' | 'replaces'>;
 
   async function seal({ folderId, replaces, ...destination }: Destination, file: ChosenFile) {
-    assertOpen(lifetime);
     const name = cleanName(destination.name);
     if (file.size > needs.maxUploadMb() * bytesPerMb)
       throw new SatchelError('file_too_large', 'File exceeds the size limit.');
@@ -192,9 +193,11 @@ export async function openUploads(needs: Needs) {
   }
 
   async function enqueue(destination: Destination, file: ChosenFile) {
-    const id = await needs
-      .finish(seal(destination, file))
-      .finally(() => file.discard().catch(ignoreFailure));
+    const sealed = async () => {
+      assertOpen(lifetime);
+      return needs.finish(sealing.runExclusive(() => seal(destination, file)));
+    };
+    const id = await sealed().finally(() => file.discard().catch(ignoreFailure));
     announce();
     run();
     return id;
