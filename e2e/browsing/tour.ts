@@ -80,7 +80,7 @@ export async function tour(
   await visit('selection');
   await press(words.selection.clear);
   await pdf.click();
-  await expect(page.getByTestId('viewer').locator('canvas').first()).toBeVisible();
+  await expect(page.getByTestId('viewer').locator('.page canvas').first()).toBeVisible();
   await visit('viewer');
   await page.goBack();
   await press(words.home.title);

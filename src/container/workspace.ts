@@ -35,6 +35,7 @@ import { openUploads } from './uploads/queue';
 
 /** Lets the first screen draw before the index is read in full. */
 const firstScreenMs = 150;
+const openedDelayMs = 700;
 
 interface Needs {
   platform: Platform;
@@ -147,7 +148,16 @@ export async function openWorkspace({
     syncAll,
     change,
   });
-  const syncSoon = batched(() => void sync.current().catch(ignoreFailure), 1000, lifetime);
+  // Later, so that the lists behind the Viewer do not redraw ahead of its first page.
+  const announceOpened = batched(
+    () => {
+      events.emit('overview');
+      catalog.save().catch(ignoreFailure);
+      sync.current().catch(ignoreFailure);
+    },
+    openedDelayMs,
+    lifetime,
+  );
   const reader = createReader({
     calls,
     cache,
@@ -166,9 +176,7 @@ export async function openWorkspace({
     onOpened(file: FileView) {
       if (!catalog.files.has(file.id)) catalog.setFile(file.id, file, true);
       outbox.opened(file, now());
-      events.emit('overview');
-      catalog.save().catch(ignoreFailure);
-      syncSoon();
+      announceOpened();
     },
   });
 

@@ -14,15 +14,18 @@ const scroller: CSSProperties = {
   touchAction: 'pan-x pan-y',
 };
 
+const overlay: CSSProperties = { position: 'absolute', top: 0, pointerEvents: 'none' };
+
 export function PdfSurface({ ref, ...props }: PdfSurfaceProps) {
   const container = useRef<HTMLDivElement>(null);
+  const firstLook = useRef<HTMLCanvasElement>(null);
   const [opening] = useState(props);
   const [controls, setControls] = useState(idle);
   useImperativeHandle(ref, () => controls, [controls]);
 
   useEffect(() => {
     const shown = new AbortController();
-    showPages(container.current!, opening, shown.signal).then(
+    showPages(container.current!, firstLook.current!, opening, shown.signal).then(
       setControls,
       (error: unknown) => shown.signal.aborted || opening.events.onError(error),
     );
@@ -30,15 +33,18 @@ export function PdfSurface({ ref, ...props }: PdfSurfaceProps) {
   }, [opening]);
 
   return (
-    <div
-      ref={container}
-      role="document"
-      aria-label={props.label}
-      tabIndex={0}
-      dir="ltr"
-      style={scroller}
-    >
-      <div className="pdfViewer" />
-    </div>
+    <>
+      <div
+        ref={container}
+        role="document"
+        aria-label={props.label}
+        tabIndex={0}
+        dir="ltr"
+        style={scroller}
+      >
+        <div className="pdfViewer" />
+      </div>
+      <canvas ref={firstLook} data-testid="first-look" hidden aria-hidden style={overlay} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { PDFLinkService } from 'pdfjs-dist/web/pdf_viewer.mjs';
+import { drawFirstLook } from './browser-first-look';
 import { attachZoom } from './browser-zoom';
 import { loadComponents, loadCore, openPdf, pdfjsAsset } from './pdfjs';
 import type { Findings, OutlineEntry, PdfControls, PdfSurfaceProps } from './types';
@@ -16,6 +17,7 @@ function flatten(bookmarks: Bookmarks | null, links: PDFLinkService, depth = 0):
 /** Shows a PDF in `container` with pdf.js, which keeps only the pages near the view drawn. */
 export async function showPages(
   container: HTMLDivElement,
+  firstLook: HTMLCanvasElement,
   { source, password, startPage, events }: Omit<PdfSurfaceProps, 'ref'>,
   signal: AbortSignal,
 ): Promise<PdfControls> {
@@ -26,7 +28,17 @@ export async function showPages(
   ]);
   signal.throwIfAborted();
 
+  const firstPage = Math.min(startPage, pdf.numPages);
+  // Whatever goes wrong here goes wrong again in the viewer, which reports it.
+  await drawFirstLook(core, pdf, firstPage, {
+    canvas: firstLook,
+    width: container.clientWidth,
+  }).catch(() => {});
+  signal.throwIfAborted();
+
   const eventBus = new components.EventBus();
+  const dropFirstLook = () => Object.assign(firstLook, { hidden: true, width: 0 });
+  eventBus.on('pagerendered', dropFirstLook, { once: true });
   const linkService = new components.PDFLinkService({
     eventBus,
     externalLinkTarget: components.LinkTarget.BLANK,
@@ -55,7 +67,7 @@ export async function showPages(
   await Promise.race([laidOut, viewer.pagesPromise]);
   signal.throwIfAborted();
   const zoom = attachZoom(core, viewer, signal);
-  viewer.currentPageNumber = Math.min(startPage, pdf.numPages);
+  viewer.currentPageNumber = firstPage;
   // So that the keyboard scrolls, unless the user is busy in a list beside the Viewer.
   if (document.activeElement === document.body) container.focus({ preventScroll: true });
   events.onLoad(pdf.numPages);

@@ -8,6 +8,11 @@ const largestFit = 1.5;
 const drawingDelay = 300;
 const zoomKeys: Record<string, number> = { '+': 1, '=': 1, '-': -1, '0': 0 };
 
+export function fittedScale(viewWidth: number, pageWidth: number): number {
+  const scale = (viewWidth - 2 * sideMargin) / pageWidth;
+  return Math.min(Math.floor(scale * 1000) / 1000, largestFit);
+}
+
 /** Fits pages to the width until the user zooms by pinch, wheel, keys or the returned function. */
 export function attachZoom(core: PdfCore, viewer: PDFViewer, signal: AbortSignal) {
   const { container } = viewer;
@@ -16,8 +21,7 @@ export function attachZoom(core: PdfCore, viewer: PDFViewer, signal: AbortSignal
   function fit() {
     const page = viewer.getPageView(viewer.currentPageNumber - 1);
     if (!page || container.clientWidth === 0) return;
-    const scale = ((container.clientWidth - 2 * sideMargin) / page.width) * page.scale;
-    viewer.currentScale = Math.min(Math.floor(scale * 1000) / 1000, largestFit);
+    viewer.currentScale = fittedScale(container.clientWidth, page.width / page.scale);
     fitted = true;
   }
 

@@ -62,9 +62,8 @@ interface Opening {
 
 /** A large file is read only in the ranges that pdf.js asks for. */
 async function feed(core: PdfCore, { source, signal, onReadError }: Opening) {
-  // Copies, because pdf.js moves each buffer to its worker.
-  const read = async (begin: number, end: number) =>
-    (await source.read(begin, end - begin)).slice();
+  // pdf.js moves each buffer to its worker, and the container gives each read one of its own.
+  const read = (begin: number, end: number) => source.read(begin, end - begin);
   if (source.size <= wholeUpTo) return { data: await read(0, source.size) };
   const range = new core.PDFDataRangeTransport(source.size, null);
   range.requestDataRange = (begin, end) => {

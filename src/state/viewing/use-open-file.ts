@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { hasCode } from '../../../contract/errors';
+import { kindOf } from '../../../contract/file-kinds';
 import type { FileView } from '../../../contract/model';
 import type { OpenFile, Workspace } from '../../container/types';
 import { useContainer } from '../container';
@@ -23,6 +24,16 @@ async function recheck(workspace: Workspace, opened: OpenFile, last: FileView): 
     if (hasCode(error, 'not_found', 'forbidden')) throw error;
     return last;
   });
+}
+
+/** A PDF is read from both ends, and that can go on while the Viewer is being drawn. */
+function readAhead(opened: OpenFile) {
+  if (kindOf(opened.file.mimeType) !== 'pdf') return;
+  opened
+    .part('content')
+    .then((source) => Promise.all([source.read(0, 1), source.read(source.size - 1, 1)]))
+    // The viewer meets the same failure, and shows it.
+    .catch(() => {});
 }
 
 /** Opens a file for as long as the component is mounted and the user may see it. */
@@ -71,6 +82,7 @@ export function useOpenFile(fileId: string, versionId?: string): Opening {
       (result) => {
         if (ended) return result.close();
         [opened, file] = [result, result.file];
+        readAhead(result);
         setOpening({ file, opened, failure: null });
         // For the file's details as they are now.
         if (versionId) void check();
