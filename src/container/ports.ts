@@ -5,7 +5,7 @@ import type { DeviceReport, PlatformName } from '../../contract/devices';
 export type { Bytes };
 export type Unsubscribe = () => void;
 
-/** Bytes with random access. A read past the end is cut short. */
+/** Bytes with random access. Each read has its own buffer, and is cut short at the end. */
 export interface ByteSource {
   size: number;
   read(offset: number, length: number): Promise<Bytes>;

@@ -56,8 +56,8 @@ async function answerTo({ mediaToken, range }: RangeQuestion): Promise<RangeAnsw
   if (!opening) return { ...notFound, body: null };
   const { start, end, ...reply } = replyToRange(opening.source, range, bytesPerMb);
   try {
-    // A copy, since handing over the source's own buffer would empty its cache.
-    return { ...reply, body: (await opening.source.read(start, end - start)).slice().buffer };
+    // Each read has a buffer of its own, so it can be handed over.
+    return { ...reply, body: (await opening.source.read(start, end - start)).buffer };
   } catch (error) {
     if (served.has(mediaToken)) opening.listener.onError(error);
     return null;

@@ -5,7 +5,7 @@ import { partLabel } from '../offline/copies';
 import type { Bytes } from '../ports';
 import { blobSegments } from '../sealing/blob-reader';
 import { openJournal } from '../sealing/journal';
-import { lastSegment } from '../sealing/segments';
+import { lastSegment, type SegmentCipher } from '../sealing/segments';
 import type { SealedStore } from '../sealing/store';
 import { ignoreFailure } from '../tasks';
 
@@ -19,6 +19,8 @@ export interface CacheEntry extends PartFacts {
   versionId: string;
   folderId: string;
   blob: string;
+  /** Which are stored, so that a miss need not wait for the disk. */
+  segments: number[];
   storedBytes: number;
   usedAt: number;
 }
@@ -65,6 +67,16 @@ export async function openCache(
     return true;
   }
 
+  let lastWritten: { blob: string; cipher: SegmentCipher } | undefined;
+  async function cipherFor(key: string, entry: CacheEntry | undefined) {
+    if (!entry) return store.sealing.begin(key);
+    if (lastWritten?.blob !== entry.blob) {
+      const first = (await store.get(entry.blob, 0)) ?? new Uint8Array();
+      lastWritten = { blob: entry.blob, cipher: await store.sealing.resume(key, first) };
+    }
+    return lastWritten.cipher;
+  }
+
   async function write(
     address: PartAddress,
     folderId: string,
@@ -77,9 +89,8 @@ export async function openCache(
       await evict([key]);
     const before = entries.get(key);
     // The first segment holds the header that the others are sealed by.
-    const first = before && (await store.get(before.blob, 0));
-    if ((segment > 0 && !first) || !(await makeRoom(key, plain.length))) return;
-    const cipher = await (first ? store.sealing.resume(key, first) : store.sealing.begin(key));
+    if ((segment > 0 && !before) || !(await makeRoom(key, plain.length))) return;
+    const cipher = await cipherFor(key, before);
     const { fileId, versionId } = address;
     const blob = before?.blob ?? store.newBlobName();
     await store.put([
@@ -95,6 +106,7 @@ export async function openCache(
       versionId,
       folderId,
       blob,
+      segments: [...(before?.segments ?? []), segment],
       storedBytes: (before?.storedBytes ?? 0) + plain.length,
       usedAt: now(),
     });
@@ -117,7 +129,7 @@ export async function openCache(
     /** Null for a segment that was never read, or is damaged. */
     async segment(address: PartAddress, checksum: string, segment: number) {
       const entry = entries.get(keyOf(address));
-      if (entry?.checksum !== checksum) return null;
+      if (entry?.checksum !== checksum || !entry.segments.includes(segment)) return null;
       return blobSegments(
         store,
         entry.blob,

@@ -10,6 +10,7 @@ import type { Cache, PartFacts } from './cache';
 
 const firstPollMs = 200;
 const longestPollMs = 2000;
+const mostUnkept = 12;
 
 interface Needs {
   calls: Pick<ContentCalls, 'piece'>;
@@ -31,6 +32,7 @@ export async function remotePart(
   const address: PartAddress = { fileId: file.id, versionId: file.currentVersionId, part };
   const mayKeep = () => needs.mayKeep(file);
   const cache = await needs.cache();
+  const unkept: Promise<unknown>[] = [];
 
   async function fetchSegment(segment: number, known?: PartFacts): Promise<PartPiece> {
     const span = { start: segmentStart(segment), end: segmentStart(segment + 1) };
@@ -47,9 +49,9 @@ export async function remotePart(
           await cache.retain((entry) => entry.fileId !== file.id);
           throw damaged();
         }
-        const kept = cache.keep(mayKeep, address, file.folderId, facts, segment, bytes);
+        unkept.push(cache.keep(mayKeep, address, file.folderId, facts, segment, bytes));
         // A long read waits for the disk, or its segments would pile up in memory.
-        if (segment % 4 === 3) await kept;
+        if (unkept.length > mostUnkept) await unkept.shift();
         return piece;
       }
       await pause(waitMs, signal);
