@@ -13,13 +13,20 @@ export function reusableStart(fields: object): ReusableStart {
   return { bytes: Buffer.from(JSON.stringify(fields)).subarray(0, -1) };
 }
 
+const sliceBytes = 512 * 1024;
+
 /** A flush in place of the finish leaves a gzip stream that more deflate blocks may follow. */
 async function compressOpenEnded(bytes: Buffer) {
-  const options = { level: 1, chunkSize: 1024 * 1024, finishFlush: constants.Z_SYNC_FLUSH };
-  const compressing = promisify(gzip)(bytes, options);
+  const options = { level: 1, chunkSize: sliceBytes / 2, finishFlush: constants.Z_SYNC_FLUSH };
+  // In slices, so that several threads share the work. Only the first gets the gzip header.
+  const compressing = Array.from({ length: Math.ceil(bytes.length / sliceBytes) }, (_, at) =>
+    promisify(at === 0 ? gzip : deflateRaw)(
+      bytes.subarray(at * sliceBytes, (at + 1) * sliceBytes),
+      options,
+    ),
+  );
   const crc = crc32(bytes);
-  // A copy, so that the cache does not hold on to the whole output chunk.
-  return { crc, stream: Buffer.from(await compressing) };
+  return { crc, stream: Buffer.concat(await Promise.all(compressing)) };
 }
 
 async function gzipPieces(start: ReusableStart, end: Buffer): Promise<Buffer[]> {
