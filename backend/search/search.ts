@@ -9,6 +9,7 @@ import { inBatches } from '../db/batches';
 import { within } from '../folders/paths';
 import { readAs } from '../http/api';
 import { cursorAt, readCursor } from '../http/page-cursor';
+import { bucketPrefix } from './buckets';
 import { matching, probe, trigramQuery, walk, type Match, type Stretch } from './matches';
 
 type Reached = Stretch['reached'];
@@ -69,13 +70,25 @@ async function readNarrowScope({ access, query, terms, scopePath }: Search, afte
   return { matches, reached: null };
 }
 
-async function nextStretch(search: Search, step: number, after: Reached): Promise<Stretch> {
-  const { access, terms } = search;
-  const quest = { db: access.db, orgId: access.user.orgId, terms };
-  const rest = step === stepsBeforeScopeCheck && (await readNarrowScope(search, after));
-  if (rest) return rest;
-  const trigrams = step % 2 === 0 && trigramQuery(terms);
-  return trigrams ? probe(quest, trigrams, after) : walk(quest, after);
+/** Gives each next stretch of one search, by whichever way gets furthest for least. */
+function stretches() {
+  let probedLast = false;
+  /** The bucket at which the last probe stopped. Another would stop there too, until it is passed. */
+  let crowded: string | undefined;
+
+  return async (search: Search, step: number, after: Reached): Promise<Stretch> => {
+    const { access, terms } = search;
+    const quest = { db: access.db, orgId: access.user.orgId, terms };
+    const rest = step === stepsBeforeScopeCheck && (await readNarrowScope(search, after));
+    if (rest) return rest;
+    const stuck = probedLast || (after !== null && bucketPrefix(after.value) === crowded);
+    const trigrams = !stuck && trigramQuery(terms);
+    probedLast = Boolean(trigrams);
+    if (!trigrams) return walk(quest, after);
+    const stretch = await probe(quest, trigrams, after);
+    crowded = bucketPrefix(stretch.reached?.value ?? '');
+    return stretch;
+  };
 }
 
 /** Works through the names in short steps, between which other requests are served. */
@@ -87,6 +100,7 @@ export async function searchFiles(
   const terms = [...new Set(queryTerms(query.q.replaceAll('\0', ' ')))];
   const start = readCursor(query.cursor, 'search');
   const hits: Match[] = [];
+  const nextStretch = stretches();
   let reached: Reached = start && { value: String(start.value), id: start.id };
 
   for (let step = 0; terms.length > 0 && hits.length <= query.limit; step += 1) {
