@@ -54,7 +54,8 @@ export function differences(
     const copy = copies.get(file.id);
     const outdated = copy !== undefined && copy.file.currentVersionId !== file.currentVersionId;
     if (!copy || outdated || copy.pending || mayNowBeMade(copy)) toFetch.push(file);
-    if (outdated && !copy.superseded) {
+    // Until the next sync, a folder that the file has left may still list an earlier version.
+    if (copy && copy.file.version < file.version && !copy.superseded) {
       superseded.push([
         file.id,
         { ...copy, superseded: true, confirmedAt: freshness.confirmedAt(copy, file) },
