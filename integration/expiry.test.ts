@@ -65,6 +65,18 @@ test('setting the clock back gains no time, even if the app was only seen locked
   await assertRefused(device, viewed, 'copy_stale');
 });
 
+test('a file viewed just before a kill opens from the cache', async (t) => {
+  const { device, admin, folder } = await signedIn(t);
+  // With no sync, opening the file is all that can put it in the index.
+  device.intercept = (path, _request, pass) =>
+    path === 'GET /changes' ? faults.refused() : pass();
+  const file = await admin.upload(folder.id, 'viewed');
+  await assertReads(device, file, 'viewed');
+  await until('it is cached', () => device.disk.keysIn('cache').length > 1);
+  await restartOffline(device);
+  await assertReads(device, file, 'viewed');
+});
+
 test('a copy whose newer version cannot be fetched keeps ageing through syncs', async (t) => {
   const { device, admin, folder, time } = await signedIn(t, { offlineMaxDays: 2 });
   const file = await admin.upload(folder.id, 'manual');

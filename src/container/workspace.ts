@@ -174,9 +174,12 @@ export async function openWorkspace({
     askVersion: calls.version,
     sync: sync.current,
     onOpened(file: FileView) {
-      if (!catalog.files.has(file.id)) catalog.setFile(file.id, file, true);
       outbox.opened(file, now());
       announceOpened();
+      if (catalog.files.has(file.id)) return;
+      // Stored at once: after a lock or a kill, cached bytes open only through this entry.
+      catalog.setFile(file.id, file, true);
+      catalog.save().catch(ignoreFailure);
     },
   });
 
