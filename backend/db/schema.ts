@@ -1,4 +1,5 @@
 import type { Kysely, Transaction } from 'kysely';
+import type { RecordedAction } from '../../contract/admin-record';
 import type { Compliance, PlatformName } from '../../contract/devices';
 import type { Permission, ShareTerms, User } from '../../contract/model';
 
@@ -37,6 +38,9 @@ export interface UserRow extends User {
   firstSignInAt: number | null;
   /** The log position at which this user's access last may have changed. */
   accessRevision: number;
+  /** A disabled user has no session, and can start none. */
+  disabled: Flag;
+  searchText: string;
 }
 
 export interface DeviceRow {
@@ -219,11 +223,22 @@ export interface ChangeRow {
   createdAt: number;
 }
 
+export interface AdminActionRow extends Omit<RecordedAction, 'details' | 'createdAt'> {
+  orgId: string;
+  /** Counts the organisation's actions, since two may share a millisecond. */
+  position: number;
+  /** A JSON object. */
+  details: string;
+  searchText: string;
+  createdAt: number;
+}
+
 export interface Tables {
+  adminActions: AdminActionRow;
   policies: PolicyRow;
   organisations: OrganisationRow;
   users: UserRow;
-  groups: { id: string; orgId: string; name: string; nameKey: string };
+  groups: { id: string; orgId: string; name: string; nameKey: string; searchText: string };
   groupMembers: { groupId: string; userId: string };
   devices: DeviceRow;
   sessions: SessionRow;

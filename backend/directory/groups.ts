@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SatchelError } from '../../contract/errors';
 import { duplicateKey } from '../../contract/names';
+import { searchKey } from '../../contract/text-keys';
 import { accessChanged, usersOf } from '../access/audience';
 import { notFound } from '../access/refusals';
 import type { Db } from '../db/schema';
@@ -10,7 +11,13 @@ import { requirePrincipal } from '../folders/members';
 export async function addGroup({ db, orgId }: Write, name: string) {
   const group = await db
     .insertInto('groups')
-    .values({ id: randomUUID(), orgId, name, nameKey: duplicateKey(name) })
+    .values({
+      id: randomUUID(),
+      orgId,
+      name,
+      nameKey: duplicateKey(name),
+      searchText: searchKey(name),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'name'])
     .executeTakeFirst();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { SatchelError } from '../../contract/errors';
 import type { User } from '../../contract/model';
+import { searchText } from '../../contract/text-keys';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { write } from '../db/transactions';
@@ -53,7 +54,13 @@ export async function createUser(context: Context, details: NewUser) {
     }
     await db
       .insertInto('users')
-      .values({ ...user, passwordHash, accessRevision: 0 })
+      .values({
+        ...user,
+        passwordHash,
+        accessRevision: 0,
+        disabled: 0,
+        searchText: searchText(displayName, [email]),
+      })
       .execute();
     const { id: repositoryId, name } = await db
       .selectFrom('repositories')

@@ -5,12 +5,13 @@ import { content } from './002-content';
 import { sqliteSearch } from './003-sqlite-search';
 import { mentions } from './004-mentions';
 import { editing } from './005-editing';
+import { administration } from './006-administration';
 
-/** Statements end at a semicolon that is followed by an unindented `create`. */
+/** Statements end at a semicolon that is followed by an unindented `create` or `alter`. */
 function script(text: string): Migration {
   return {
     async up(db) {
-      for (const statement of text.split(/(?<=;)\n+(?=create)/)) {
+      for (const statement of text.split(/(?<=;)\n+(?=create|alter)/)) {
         await sql.raw(statement).execute(db);
       }
     },
@@ -23,6 +24,7 @@ const migrations = {
   '003-sqlite-search': script(sqliteSearch),
   '004-mentions': script(mentions),
   '005-editing': script(editing),
+  '006-administration': script(administration),
 };
 
 /** Refuses a database that a newer Satchel has migrated further. */
