@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Context } from '../context';
+import { dialectOf } from './dialect';
 import type { ChangeRow, Db, Trx } from './schema';
 
 // SQLite has one connection, so work inside either transaction awaits queries and nothing else.
@@ -47,6 +49,14 @@ export async function write<Result>(
   });
   if (logged) context.events.emit('logged');
   return result;
+}
+
+/** Runs `work` in a transaction, one at a time on all nodes, for a rule above organisations. */
+export function writeAlone<Result>(db: Db, work: (db: Trx) => Promise<Result>): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    if (dialectOf(db) === 'postgres') await sql`select pg_advisory_xact_lock(1)`.execute(trx);
+    return work(trx);
+  });
 }
 
 /** Runs `work` against one unchanging state of the database. */
