@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from './model';
+import { id, moment } from './model';
 
 export const platformName = z.enum(['ios', 'android', 'web', 'script']);
 export type PlatformName = z.infer<typeof platformName>;
@@ -19,6 +19,8 @@ export const deviceReport = z.object({
   macAddress: exposed,
   ssid: exposed,
   rooted: z.boolean().default(false),
+  /** From managed app config. */
+  enrolmentToken: z.string().max(255).nullish(),
 });
 export type DeviceReport = z.infer<typeof deviceReport>;
 
@@ -29,6 +31,41 @@ export const compliance = z.object({
   reason: z.string().nullable(),
 });
 export type Compliance = z.infer<typeof compliance>;
+
+/** A device as administrators see it. */
+export const listedDevice = deviceReport.omit({ enrolmentToken: true }).extend({
+  ...compliance.omit({ deviceId: true }).shape,
+  id,
+  userId: id,
+  email: z.string(),
+  platform: platformName,
+  /** An administrator's flag, and whether a flag on another device holds this one back. */
+  flagReason: z.string().nullable(),
+  held: z.boolean(),
+  /** The MDM's flag, which only the MDM clears. */
+  mdmReason: z.string().nullable(),
+  /** `removed`: the MDM says that it is not enrolled, which overrides the other ways. */
+  enrolment: z.enum(['none', 'removed', 'token', 'mdm', 'administrator']),
+  lastReportAt: moment.nullable(),
+  wipeRequestedAt: moment.nullable(),
+  wipeConfirmedAt: moment.nullable(),
+});
+export type ListedDevice = z.infer<typeof listedDevice>;
+
+/** `GET /admin/devices`. */
+export const deviceList = z.object({ devices: z.array(listedDevice) });
+export type DeviceList = z.infer<typeof deviceList>;
+
+/** `PUT /admin/devices/{id}/compliance`: sets or clears the administrators' flag. */
+export const deviceVerdict = z.object({
+  compliance: z.enum(['compliant', 'noncompliant']),
+  reason: z.string().trim().max(255).nullish(),
+});
+export type DeviceVerdict = z.infer<typeof deviceVerdict>;
+
+/** `PUT /admin/devices/{id}/enrolment`: enrols a device by hand, or takes that back. */
+export const deviceEnrolment = z.object({ enrolled: z.boolean() });
+export type DeviceEnrolment = z.infer<typeof deviceEnrolment>;
 
 /**
  * The `data` of an event on `GET /devices/me/events`, a server-sent event stream opened with the
