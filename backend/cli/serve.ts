@@ -5,18 +5,9 @@ import { minutes } from '../durations';
 import { tidy } from '../housekeeping';
 import { createServer } from '../server';
 import { prepareDemo } from './demo';
+import type { ServeSettings } from './settings';
 
-export interface ServeOptions {
-  data: string;
-  port: number;
-  host: string;
-  web: string;
-  publicUrl?: URL;
-  trustProxy?: string;
-  demo?: boolean;
-}
-
-export async function serve(options: ServeOptions): Promise<void> {
+export async function serve(options: ServeSettings): Promise<void> {
   const { port, host, web, publicUrl, trustProxy } = options;
   const context = await openContext({ dataDir: options.data });
   const webDir = existsSync(join(web, 'index.html')) ? web : undefined;

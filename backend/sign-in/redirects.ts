@@ -5,6 +5,9 @@ const loopbackNames = ['localhost', '127.0.0.1', '[::1]'];
 
 export const isLoopback = (url: URL) => loopbackNames.includes(url.hostname);
 
+export const isSafeAddress = (url: URL) =>
+  url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));
+
 /** Without a public address, the web app is wherever on loopback the browser found this server. */
 function webOrigins(publicUrl: URL | undefined, host: string): string[] {
   const url = publicUrl ?? URL.parse(`http://${host}`);

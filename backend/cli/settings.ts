@@ -1,0 +1,60 @@
+import { isIP } from 'node:net';
+import { join } from 'node:path';
+import { z } from 'zod';
+import { setting, toggle, wholeNumber, type SettingsOf } from '../operations/settings';
+import { isSafeAddress } from '../sign-in/redirects';
+
+/** Where the data is. Every command that opens it takes these. */
+export const dataSettings = {
+  data: setting('dir', 'the folder that holds the database and the files', z.string().min(1)),
+};
+export type DataSettings = SettingsOf<typeof dataSettings>;
+
+const origin = z
+  .string()
+  .transform((text) => URL.parse(text))
+  .refine(
+    (url): url is URL => url !== null && isSafeAddress(url) && url.href === `${url.origin}/`,
+    'Give an https:// address with no path.',
+  );
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxies = z
+  .string()
+  .refine(
+    (text) => text.split(',').every((part) => addressOrRange.safeParse(part.trim()).success),
+    'Give IP addresses or ranges such as 10.0.0.0/8, separated by commas.',
+  );
+
+const host = z.string().refine((text) => isIP(text) || text === 'localhost', 'Give an IP address.');
+const file = z.string().optional();
+
+export const serveSettings = {
+  port: setting('number', 'the port; 0 takes a free one', wholeNumber(0, 65_535).default(8080)),
+  host: setting('address', 'the address to listen on', host.default('127.0.0.1')),
+  publicUrl: setting('url', 'where users reach the server, if not on loopback', origin.optional()),
+  trustProxy: setting('addresses', 'proxies whose X-Forwarded-For is believed', proxies.optional()),
+  tlsCert: setting('file', 'the certificate chain in PEM, to serve HTTPS', file),
+  tlsKey: setting('file', 'its private key in PEM', file),
+  metricsToken: setting(
+    'token',
+    'the bearer token that opens /metrics',
+    z
+      .string()
+      .regex(/^[!-~]{20,}$/, 'Give 20 or more characters, with no spaces.')
+      .optional(),
+  ),
+  logLevel: setting(
+    'level',
+    'info logs every request; warn only what goes wrong',
+    z.enum(['info', 'warn'], 'Give info or warn.').default('info'),
+  ),
+  shutdownSeconds: setting(
+    'number',
+    'how long running requests get to end',
+    wholeNumber(0, 3600).default(20),
+  ),
+  web: setting('dir', 'the built web app', z.string().default(join(__dirname, '../../dist/web'))),
+  demo: toggle('create the demo organisation if it is absent, and print its passwords'),
+};
+export type ServeSettings = DataSettings & SettingsOf<typeof serveSettings>;
