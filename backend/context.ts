@@ -1,10 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openDatabase } from './db/open';
 import type { Db } from './db/schema';
+import { openSqlite } from './db/sqlite';
+import { loadSecretKey } from './secrets';
 import type { BlobStore, StoredBlob } from './storage/blob-store';
 import { createDiskStore } from './storage/disk-store';
+import { createObjectStore } from './storage/object-store';
 
 /** Hints within this process, sent after the commit. Nothing that must happen depends on them. */
 interface Events {
@@ -18,7 +20,10 @@ interface Events {
 export interface Context {
   db: Db;
   blobs: BlobStore;
+  /** With several nodes, each has its own, and it holds only what can be made again. */
   dataDir: string;
+  /** Other nodes may be serving the same data. */
+  hasPeers: boolean;
   /** Epoch milliseconds. */
   now(): number;
   events: EventEmitter<Events>;
@@ -26,16 +31,37 @@ export interface Context {
 
 export interface ContextOptions {
   dataDir: string;
+  /** PostgreSQL and an object store, both or neither, in place of `dataDir`. */
+  databaseUrl?: string;
+  storeUrl?: string;
   inMemory?: boolean;
   now?: () => number;
 }
 
 export const databaseFile = (dataDir: string) => join(dataDir, 'satchel.db');
 
-export async function openContext(options: ContextOptions): Promise<Context> {
-  const { dataDir, inMemory, now = Date.now } = options;
+async function openLocal({ dataDir, inMemory }: ContextOptions) {
   const blobDir = join(dataDir, 'blobs');
   await mkdir(blobDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(inMemory ? ':memory:' : databaseFile(dataDir));
-  return { db, blobs: createDiskStore(blobDir), dataDir, now, events: new EventEmitter() };
+  const db = await openSqlite(inMemory ? ':memory:' : databaseFile(dataDir));
+  return { db, blobs: createDiskStore(blobDir), hasPeers: false };
+}
+
+async function openShared({ dataDir, databaseUrl, storeUrl }: ContextOptions) {
+  if (!databaseUrl || !storeUrl) {
+    throw new Error('Give --database-url and --store-url together: nodes must share both.');
+  }
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  // A single server never loads these libraries.
+  const bucket = await (await import('./storage/bucket')).openBucket(storeUrl);
+  const db = await (await import('./db/postgres')).openPostgres(databaseUrl);
+  // The server empties this folder when it starts.
+  const lendingDir = join(dataDir, 'previews', 'scratch');
+  return { db, blobs: createObjectStore(db, bucket, lendingDir), hasPeers: true };
+}
+
+export async function openContext(options: ContextOptions): Promise<Context> {
+  const { dataDir, databaseUrl, storeUrl, now = Date.now } = options;
+  const storage = await (databaseUrl || storeUrl ? openShared : openLocal)(options);
+  return { ...storage, dataDir, now, events: new EventEmitter() };
 }
