@@ -24,6 +24,8 @@ export interface Context {
   dataDir: string;
   /** Other nodes may be serving the same data. */
   hasPeers: boolean;
+  /** Seals stored credentials. The same on every node. */
+  secretKey: Buffer;
   /** Epoch milliseconds. */
   now(): number;
   events: EventEmitter<Events>;
@@ -35,6 +37,8 @@ export interface ContextOptions {
   databaseUrl?: string;
   storeUrl?: string;
   inMemory?: boolean;
+  /** Without it, a key is kept in `dataDir`. */
+  secretKey?: string;
   now?: () => number;
 }
 
@@ -63,5 +67,6 @@ async function openShared({ dataDir, databaseUrl, storeUrl }: ContextOptions) {
 export async function openContext(options: ContextOptions): Promise<Context> {
   const { dataDir, databaseUrl, storeUrl, now = Date.now } = options;
   const storage = await (databaseUrl || storeUrl ? openShared : openLocal)(options);
-  return { ...storage, dataDir, now, events: new EventEmitter() };
+  const secretKey = await loadSecretKey(dataDir, options.secretKey);
+  return { ...storage, dataDir, secretKey, now, events: new EventEmitter() };
 }

@@ -7,6 +7,11 @@ import { isSafeAddress } from '../sign-in/redirects';
 /** Where the data is. Every command that opens it takes these. */
 export const dataSettings = {
   data: setting('dir', 'the folder that holds the database and the files', z.string().min(1)),
+  secretKey: setting(
+    'secret',
+    'what stored credentials are encrypted with; by default, secret.key in the data folder',
+    z.string().min(32, 'Give 32 or more random characters.').optional(),
+  ),
 };
 export type DataSettings = SettingsOf<typeof dataSettings>;
 
