@@ -106,7 +106,7 @@ export async function createServer(context: Context, options: ServerOptions = {}
     }
     forgetTypeOfAbsentBody(request);
     const { admits = 'compliant' } = request.routeOptions.config;
-    if (admits !== 'anyone' && !request.is404)
+    if (admits !== 'anyone' && admits !== 'key' && !request.is404)
       request.caller = await admit(context, request, admits);
   });
   api.addHook('onSend', compressText);

@@ -52,10 +52,6 @@ export const listedDevice = deviceReport.omit({ enrolmentToken: true }).extend({
 });
 export type ListedDevice = z.infer<typeof listedDevice>;
 
-/** `GET /admin/devices`. */
-export const deviceList = z.object({ devices: z.array(listedDevice) });
-export type DeviceList = z.infer<typeof deviceList>;
-
 /** `PUT /admin/devices/{id}/compliance`: sets or clears the administrators' flag. */
 export const deviceVerdict = z.object({
   compliance: z.enum(['compliant', 'noncompliant']),

@@ -52,7 +52,15 @@ const ownOrganisation = [
   'GET /admin/groups',
   'POST /admin/groups',
   'PATCH /policy',
+  'GET /admin/device-management',
+  'PATCH /admin/device-management',
+  'POST /admin/device-management/enrolment-token',
+  'DELETE /admin/device-management/enrolment-token',
+  'POST /admin/device-management/mdm-key',
+  'DELETE /admin/device-management/mdm-key',
 ];
+/** These take a key of their own, and no user's token. */
+const keyed = ['PUT /mdm/devices/{serial}'];
 const webApp = ['GET /', 'GET /app', 'GET /app/*', 'GET /*'];
 
 async function prepare(t) {
@@ -116,6 +124,7 @@ async function prepare(t) {
     'PATCH /uploads/{id}': { body: 'x', headers: { ...tusHeaders, 'upload-offset': 0 } },
     'POST /devices/report': { body: report },
     'PUT /admin/devices/{id}/compliance': { body: { compliance: 'noncompliant' } },
+    'PUT /admin/devices/{id}/enrolment': { body: { enrolled: true } },
     'POST /admin/groups': { body: { name: 'x' } },
   };
 
@@ -123,7 +132,7 @@ async function prepare(t) {
     const [method, path] = route.split(' ');
     const id = Object.entries(idByPrefix).find(([prefix]) => path.startsWith(prefix))?.[1];
     const url = path.replace(/\{(\w+)\}/g, (_, name) => {
-      const value = { id, code: 'acme', secret: 'guessed', ...parameters }[name];
+      const value = { id, code: 'acme', serial: 'A1', secret: 'guessed', ...parameters }[name];
       assert.ok(value, `Give this test a real value for ${name} in ${route}.`);
       return value;
     });
@@ -185,7 +194,14 @@ test('every route is closed to those who have no right to it', async (t) => {
   const stranger = await world.addUser(world.organisation, 'stranger');
   const foreigner = (await world.addOrganisation('other')).admin;
 
+  const mdmKey = await admin.call('POST', '/admin/device-management/mdm-key');
+
   const intruders = {
+    "the MDM's key": {
+      client: clientOf(app, mdmKey.secret),
+      refusal: 401,
+      skips: ['POST /auth/sign-out', 'PUT /mdm/devices/{serial}'],
+    },
     nobody: { client: clientOf(app), refusal: 401, skips: [] },
     'a made-up token': {
       client: clientOf(app, 'made-up'),
@@ -225,7 +241,8 @@ test('every route is closed to those who have no right to it', async (t) => {
         for (const secret of hidden)
           assert.ok(!(body + JSON.stringify(headers)).includes(secret), said);
         if (among(open, route)) continue;
-        if (among(answered, route)) assert.ok(statusCode < 300, said);
+        if (among(keyed, route)) assert.equal(statusCode, 401, said);
+        else if (among(answered, route)) assert.ok(statusCode < 300, said);
         else if (client === stranger && / \/admin\/|PATCH \/policy/.test(route))
           assert.equal(statusCode, 403, said);
         else assert.equal(statusCode, refusal, said);

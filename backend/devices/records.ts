@@ -2,19 +2,24 @@ import { randomUUID } from 'node:crypto';
 import type { Compliance, PlatformName } from '../../contract/devices';
 import { complianceReasons } from '../../contract/protocol';
 import { notFound } from '../access/refusals';
-import { flag, type Db, type DeviceRow } from '../db/schema';
+import { flag, type Db, type DeviceRow, type Flag } from '../db/schema';
 import type { Write } from '../db/transactions';
+import { isEnrolled, standingOf } from './enrolment';
+import { loadManagement } from './management';
 
-type Facts = Pick<DeviceRow, 'flagReason' | 'held' | 'rooted' | 'lastReportAt' | 'platform'>;
-
-function judge(facts: Facts): Omit<Compliance, 'deviceId'> {
+function judge(device: DeviceRow, requireEnrolment: Flag): Omit<Compliance, 'deviceId'> {
+  // A script's token comes from whoever runs the server, so it has nothing to report or enrol.
+  const isScript = device.platform === 'script';
+  const reported = device.lastReportAt !== null;
+  const unenrolled = requireEnrolment && reported && !isScript && !isEnrolled(device);
   const reason =
-    facts.flagReason ??
-    (facts.rooted ? complianceReasons.rooted : null) ??
-    (facts.held ? complianceReasons.otherDeviceFlagged : null);
+    device.flagReason ??
+    device.mdmReason ??
+    (device.rooted ? complianceReasons.rooted : null) ??
+    (unenrolled ? complianceReasons.notEnrolled : null) ??
+    (device.held ? complianceReasons.otherDeviceFlagged : null);
   if (reason !== null) return { compliance: 'noncompliant', reason };
-  const known = facts.lastReportAt !== null || facts.platform === 'script';
-  return { compliance: known ? 'compliant' : 'unknown', reason };
+  return { compliance: reported || isScript ? 'compliant' : 'unknown', reason };
 }
 
 export function devicesOf(db: Db, orgId: string) {
@@ -37,14 +42,19 @@ export async function reviseDevice(
   device: DeviceRow,
   facts: Partial<DeviceRow>,
 ): Promise<Compliance> {
-  const verdict = judge({ ...device, ...facts });
+  const standing = await standingOf(change, { ...device, ...facts });
+  const { requireEnrolment } = await loadManagement(change.db, change.orgId);
+  const verdict = judge({ ...device, ...facts, ...standing }, requireEnrolment);
   await change.db
     .updateTable('devices')
-    .set({ ...facts, ...verdict })
+    .set({ ...facts, ...standing, ...verdict })
     .where('id', '=', device.id)
     .execute();
   if (verdict.compliance !== device.compliance || verdict.reason !== device.reason) {
     await change.log({ kind: 'device', subjectId: device.id });
+  }
+  if (isFlagged(device) && !isFlagged({ ...device, ...facts, ...standing })) {
+    await freeHeldDevices(change, device.userId);
   }
   return { deviceId: device.id, ...verdict };
 }
@@ -52,7 +62,23 @@ export async function reviseDevice(
 const devicesOfUser = (db: Db, userId: string) =>
   db.selectFrom('devices').selectAll().where('userId', '=', userId).execute();
 
-const isFlagged = (device: DeviceRow) => device.flagReason !== null;
+const isFlagged = (device: DeviceRow) => device.flagReason !== null || device.mdmReason !== null;
+
+/** Clearing a user's last flag frees the devices that it held. */
+async function freeHeldDevices(change: Write, userId: string) {
+  const devices = await devicesOfUser(change.db, userId);
+  if (devices.some(isFlagged)) return;
+  for (const device of devices) if (device.held) await reviseDevice(change, device, { held: 0 });
+}
+
+/** Judges each of the devices again. Each is read afresh, since one's verdict can free another. */
+export async function reviseDevices(
+  change: Write,
+  devices: Pick<DeviceRow, 'id'>[],
+  facts: Partial<DeviceRow> = {},
+) {
+  for (const { id } of devices) await reviseDevice(change, await requireDevice(change, id), facts);
+}
 
 export interface DeviceClaim {
   userId: string;
@@ -66,27 +92,29 @@ export async function findOrAddDevice({ db, now }: Write, claim: DeviceClaim): P
   if (known) return known;
   // Otherwise a reinstall, which looks like a new device, would shed a flag.
   const held = flag(claim.platform !== 'script' && devices.some(isFlagged));
-  const facts = { ...claim, held, flagReason: null, rooted: flag(false), lastReportAt: null };
-  return db
+  const blank = {
+    rooted: 0,
+    enrolledByAdmin: 0,
+    enrolment: 'none',
+    compliance: 'unknown',
+  } as const;
+  const added = await db
     .insertInto('devices')
-    .values({ ...facts, ...judge(facts), id: randomUUID(), createdAt: now })
+    .values({ ...claim, ...blank, held, id: randomUUID(), createdAt: now })
     .returningAll()
     .executeTakeFirstOrThrow();
+  const verdict = judge(added, 0);
+  await db.updateTable('devices').set(verdict).where('id', '=', added.id).execute();
+  return { ...added, ...verdict };
 }
 
-/** A null reason clears the flag. Clearing a user's last flag frees the devices that it held. */
-export async function setFlag(change: Write, device: DeviceRow, flagReason: string | null) {
-  const verdict = await reviseDevice(change, device, { flagReason, held: 0 });
-  const devices = await devicesOfUser(change.db, device.userId);
-  if (!devices.some(isFlagged)) {
-    for (const other of devices) if (other.held) await reviseDevice(change, other, { held: 0 });
-  }
-  return verdict;
-}
+/** The administrators' flag, which a null reason clears. The MDM's is not touched. */
+export const setFlag = (change: Write, device: DeviceRow, flagReason: string | null) =>
+  reviseDevice(change, device, { flagReason, held: 0 });
 
 export async function requestWipe(change: Write, device: DeviceRow): Promise<void> {
   const wipe = { wipeRequestedAt: change.now, wipeConfirmedAt: null, recoverySecret: null };
-  await reviseDevice(change, device, wipe);
+  await reviseDevice(change, device, { ...wipe, enrolledByAdmin: 0 });
   await change.db
     .updateTable('sessions')
     .set({ state: 'wiped' })

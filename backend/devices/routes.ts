@@ -1,31 +1,19 @@
-import { z } from 'zod';
-import { compliance, deviceReport, platformName } from '../../contract/devices';
-import { id, moment, policy } from '../../contract/model';
-import { complianceReasons } from '../../contract/protocol';
+import { compliance, deviceReport } from '../../contract/devices';
+import { policy } from '../../contract/model';
 import type { Context } from '../context';
-import { flag, isoTimeOrNull } from '../db/schema';
+import { flag } from '../db/schema';
 import { write } from '../db/transactions';
-import { idParams, noContent, type Api } from '../http/api';
+import type { Api } from '../http/api';
 import { unauthenticated } from '../sign-in/admission';
-import { devicesOf, requestWipe, requireDevice, reviseDevice, setFlag } from './records';
-
-const device = deviceReport.extend({
-  ...compliance.omit({ deviceId: true }).shape,
-  id,
-  userId: id,
-  email: z.string(),
-  platform: platformName,
-  lastReportAt: moment.nullable(),
-  wipeRequestedAt: moment.nullable(),
-  wipeConfirmedAt: moment.nullable(),
-});
-
-const verdict = z.object({
-  compliance: z.enum(['compliant', 'noncompliant']),
-  reason: z.string().trim().max(255).nullish(),
-});
+import { deviceAdminRoutes } from './admin-routes';
+import { claimsOf } from './enrolment';
+import { managementRoutes } from './management-routes';
+import { mdmRoutes } from './mdm-routes';
+import { requireDevice, reviseDevice } from './records';
 
 export function deviceRoutes(api: Api, context: Context) {
+  for (const routes of [deviceAdminRoutes, managementRoutes, mdmRoutes]) routes(api, context);
+
   api.post(
     '/devices/report',
     {
@@ -40,9 +28,14 @@ export function deviceRoutes(api: Api, context: Context) {
       write(context, caller.user.orgId, async (change) => {
         if (caller.superseded) throw unauthenticated();
         // The token says which device this is, whatever the report claims.
-        const { platform: _platform, deviceUid: _deviceUid, rooted, ...identity } = body;
-        const facts = { ...identity, rooted: flag(rooted), lastReportAt: change.now };
-        return reviseDevice(change, await requireDevice(change, caller.device.id), facts);
+        const device = await requireDevice(change, caller.device.id);
+        const { platform: _platform, deviceUid: _uid, enrolmentToken: _token, ...identity } = body;
+        return reviseDevice(change, device, {
+          ...identity,
+          ...(await claimsOf(change, device, body)),
+          rooted: flag(body.rooted),
+          lastReportAt: change.now,
+        });
       }),
   );
 
@@ -62,64 +55,5 @@ export function deviceRoutes(api: Api, context: Context) {
       schema: { summary: 'Get the policy, even while locked', response: { 200: policy } },
     },
     async ({ caller }) => caller.policy,
-  );
-
-  api.get(
-    '/admin/devices',
-    {
-      config: { admits: 'admin' },
-      schema: {
-        summary: "List the organisation's devices",
-        response: { 200: z.object({ devices: z.array(device) }) },
-      },
-    },
-    async ({ caller }) => {
-      const rows = await devicesOf(context.db, caller.user.orgId)
-        .select('email')
-        .orderBy('email')
-        .orderBy('createdAt')
-        .execute();
-      const devices = rows.map((row) => ({
-        ...row,
-        rooted: row.rooted === 1,
-        lastReportAt: isoTimeOrNull(row.lastReportAt),
-        wipeRequestedAt: isoTimeOrNull(row.wipeRequestedAt),
-        wipeConfirmedAt: isoTimeOrNull(row.wipeConfirmedAt),
-      }));
-      return { devices };
-    },
-  );
-
-  api.put(
-    '/admin/devices/:id/compliance',
-    {
-      config: { admits: 'admin' },
-      schema: {
-        summary: 'Flag a device, or clear its flag',
-        params: idParams,
-        body: verdict,
-        response: { 200: compliance },
-      },
-    },
-    ({ caller, params, body }) =>
-      write(context, caller.user.orgId, async (change) => {
-        const flagged = body.compliance === 'noncompliant';
-        const reason = flagged ? body.reason || complianceReasons.flagged : null;
-        return setFlag(change, await requireDevice(change, params.id), reason);
-      }),
-  );
-
-  api.post(
-    '/admin/devices/:id/wipe',
-    {
-      config: { admits: 'admin' },
-      schema: { summary: 'Wipe a device', params: idParams, response: noContent },
-    },
-    async ({ caller, params }, reply) => {
-      await write(context, caller.user.orgId, async (change) =>
-        requestWipe(change, await requireDevice(change, params.id)),
-      );
-      return reply.code(204).send();
-    },
   );
 }

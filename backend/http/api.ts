@@ -24,8 +24,9 @@ export type Api = FastifyInstance<
 /**
  * Who gets as far as a route's handler. A route that names none admits `compliant` devices only.
  * `device` takes a session token or a device token, whatever the compliance.
+ * `key` is for other programs: the route checks a key of its own, in its `onRequest`.
  */
-export type Admission = 'anyone' | 'device' | 'compliant' | 'admin';
+export type Admission = 'anyone' | 'key' | 'device' | 'compliant' | 'admin';
 
 export interface Caller extends Actor {
   device: Pick<DeviceRow, 'id' | 'platform' | 'compliance' | 'reason'>;
@@ -38,7 +39,7 @@ declare module 'fastify' {
     admits?: Admission;
   }
   interface FastifyRequest {
-    /** Set on every route but those that admit `anyone`. */
+    /** Set on every route but those that admit `anyone` or a `key`. */
     caller: Caller;
   }
 }

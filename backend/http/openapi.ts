@@ -9,6 +9,7 @@ import { errorBody } from './errors';
 const bearer = [{ bearer: [] }];
 const security: Record<Admission, Record<string, string[]>[]> = {
   anyone: [],
+  key: [{ key: [] }],
   device: [...bearer, { deviceToken: [] }],
   compliant: bearer,
   admin: bearer,
@@ -23,6 +24,7 @@ export async function describeRoutes(api: Api): Promise<void> {
       components: {
         securitySchemes: {
           bearer: { type: 'http', scheme: 'bearer' },
+          key: { type: 'http', scheme: 'bearer', description: 'A key for this route alone' },
           deviceToken: { type: 'apiKey', in: 'header', name: headers.deviceToken },
         },
       },

@@ -12,13 +12,16 @@ import { findToken, isUsable, refuseIfWiped, type FoundToken } from './tokens';
 export const unauthenticated = () =>
   new SatchelError('unauthenticated', 'Send a valid bearer token, or sign in.');
 
+export const bearerOf = (request: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
 /** The token that a request carries. The device token comes first where it counts. */
 export function credentialOf(request: FastifyRequest, deviceTokenCounts: boolean) {
   const deviceToken = request.headers[headers.deviceToken];
   if (deviceTokenCounts && typeof deviceToken === 'string') {
     return { kind: 'device', secret: deviceToken } as const;
   }
-  const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const secret = bearerOf(request);
   if (!secret) throw unauthenticated();
   return { kind: 'session', secret } as const;
 }
@@ -42,7 +45,7 @@ async function callerOf(db: Db, token: FoundToken): Promise<Caller> {
 export async function admit(
   { db, now }: Context,
   request: FastifyRequest,
-  admits: Exclude<Admission, 'anyone'>,
+  admits: Exclude<Admission, 'anyone' | 'key'>,
 ): Promise<Caller> {
   const { kind, secret } = credentialOf(request, admits === 'device');
   const token = await findToken(db, kind, secret);
