@@ -66,7 +66,7 @@ async function purgeDeleted(context: Context, orgId: string) {
         db.selectFrom('folders').select('id').where(within(path)),
       ),
     );
-    await context.db.deleteFrom('folders').where(within(path)).execute();
+    await write(context, orgId, ({ db }) => db.deleteFrom('folders').where(within(path)).execute());
   }
 }
 

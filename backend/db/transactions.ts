@@ -16,6 +16,9 @@ export interface Write {
   log(change: Change): Promise<number>;
 }
 
+/** Each statement must see what the last holder of the lock committed, whatever the default is. */
+const writing = (db: Db) => db.transaction().setIsolationLevel('read committed');
+
 /**
  * Runs `work` as the organisation's only writer, so that its checks still hold at the commit and
  * log positions become visible in order. Resolves once the commit is durable.
@@ -26,7 +29,7 @@ export async function write<Result>(
   work: (change: Write) => Promise<Result>,
 ): Promise<Result> {
   let logged = false;
-  const result = await context.db.transaction().execute(async (db) => {
+  const result = await writing(context.db).execute(async (db) => {
     const advance = (by: number) =>
       db
         .updateTable('organisations')
@@ -34,6 +37,7 @@ export async function write<Result>(
         .where('id', '=', orgId)
         .returning('logPosition')
         .executeTakeFirstOrThrow();
+    // Takes the organisation's row lock, which is held until the commit is visible.
     await advance(0);
     const now = context.now();
     async function log(change: Change) {
@@ -53,7 +57,7 @@ export async function write<Result>(
 
 /** Runs `work` in a transaction, one at a time on all nodes, for a rule above organisations. */
 export function writeAlone<Result>(db: Db, work: (db: Trx) => Promise<Result>): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
+  return writing(db).execute(async (trx) => {
     if (dialectOf(db) === 'postgres') await sql`select pg_advisory_xact_lock(1)`.execute(trx);
     return work(trx);
   });

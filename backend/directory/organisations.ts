@@ -5,6 +5,7 @@ import { cleanOrganisationCode } from '../../contract/names';
 import { defaultPolicy } from '../../contract/protocol';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
+import { writeAlone } from '../db/transactions';
 import { policyColumns, type PolicySettings } from './policy';
 
 export function findOrganisation(db: Db, typedCode: string): Promise<Organisation | undefined> {
@@ -34,7 +35,7 @@ export async function createOrganisation(
 ): Promise<Organisation> {
   const code = cleanOrganisationCode(details.code);
   const organisation = { id: randomUUID(), code, name: details.name.trim() || code };
-  await context.db.transaction().execute(async (db) => {
+  await writeAlone(context.db, async (db) => {
     const policy = { id: randomUUID(), ...policyColumns({ ...defaultPolicy, ...details.policy }) };
     await db.insertInto('policies').values(policy).execute();
     if (await findOrganisation(db, code)) {

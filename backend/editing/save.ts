@@ -59,7 +59,8 @@ export async function saveEdits(
     : before.target.row.name;
 
   const storageKey = randomUUID();
-  let recorded = false;
+  // A commit that fails may still have happened, if only the database's answer was lost.
+  let mayBeRecorded = false;
   try {
     const changes = { edits, language, author: user.displayName, now: context.now() };
     const sizeBytes = await documents.edit(user.id, original, changes, (bytes) =>
@@ -82,12 +83,12 @@ export async function saveEdits(
         .set({ ...written, sequence, savedDigest, touchedAt: change.now })
         .where((eb) => eb.and(key))
         .execute();
+      mayBeRecorded = true;
       return { target: written, isNew: true };
     });
-    recorded = outcome.isNew;
-    if (recorded) context.events.emit('versionAdded', content);
+    if (outcome.isNew) context.events.emit('versionAdded', content);
     return savedAs(outcome.target);
   } finally {
-    if (!recorded) await context.blobs.remove(storageKey);
+    if (!mayBeRecorded) await context.blobs.remove(storageKey);
   }
 }

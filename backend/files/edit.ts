@@ -50,7 +50,7 @@ async function retype(context: Context, actor: Actor, id: string, typedName: str
   requireAction(file, 'rename');
   const name = storedName(typedName);
   if (extensionOf(name) === extensionOf(file.row.name)) return null;
-  return { ...file.version, mimeType: await typeOfBlob(context, file.version.storageKey, name) };
+  return { ...file.version, mimeType: await typeOfBlob(context, file.version, name) };
 }
 
 const cleanTags = (tags: string[]) => [

@@ -2,22 +2,25 @@ import type { Actor } from '../access/grants';
 import { requireVersion } from '../access/held-files';
 import type { Context } from '../context';
 import { readAs } from '../http/api';
-import { detectType } from '../previews/detect-type';
+import { detectTypeOf } from '../previews/detect-type';
+import { randomAccess } from '../storage/random-access';
 import type { Content } from './records';
 
-export function typeOfBlob({ blobs }: Context, storageKey: string, name: string): Promise<string> {
-  return blobs.withPath(storageKey, (path) => detectType(path, name));
+type Blob = Pick<Content, 'storageKey' | 'sizeBytes'>;
+
+export function typeOfBlob({ blobs }: Context, blob: Blob, name: string): Promise<string> {
+  return detectTypeOf(randomAccess(blobs.source(blob.storageKey), blob.sizeBytes), name);
 }
 
 /** What a version records about a blob that is whole. */
 export async function inspectBlob(
   context: Context,
-  { storageKey, sizeBytes }: Pick<Content, 'storageKey' | 'sizeBytes'>,
+  { storageKey, sizeBytes }: Blob,
   name: string,
 ): Promise<Content> {
   const [checksum, mimeType] = await Promise.all([
     context.blobs.checksum(storageKey),
-    typeOfBlob(context, storageKey, name),
+    typeOfBlob(context, { storageKey, sizeBytes }, name),
   ]);
   return { storageKey, sizeBytes, checksum, mimeType };
 }
@@ -33,8 +36,6 @@ export async function requireContent(
     requireVersion(access, fileId, versionId),
   );
   const isCurrent = version.id === row.currentVersionId;
-  const mimeType = isCurrent
-    ? row.mimeType
-    : await typeOfBlob(context, version.storageKey, row.name);
+  const mimeType = isCurrent ? row.mimeType : await typeOfBlob(context, version, row.name);
   return { ...version, mimeType };
 }

@@ -10,6 +10,9 @@ const knownCauses: Record<string, [ServerErrorCode, string]> = {
   ENOSPC: ['server_storage_full', 'The server has no space left.'],
   EDQUOT: ['server_storage_full', 'The server has no space left.'],
   SQLITE_FULL: ['server_storage_full', 'The server has no space left.'],
+  // PostgreSQL's.
+  53100: ['server_storage_full', 'The server has no space left.'],
+  22021: ['invalid_request', 'Text must not contain the character U+0000.'],
 };
 
 function explain(error: FastifyError): [ServerErrorCode, string] {

@@ -7,6 +7,11 @@ export interface StoredBlob {
   sizeBytes: number;
 }
 
+export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+export const shorterThanRecorded = () =>
+  new Error('A stored file is shorter than its record says.');
+
 /** Bytes that can be sent in part. */
 export interface BlobSource {
   read(start: number, length: number): Promise<Buffer>;
@@ -16,12 +21,11 @@ export interface BlobSource {
 
 /** Where the bytes of file versions live. A blob is written once, front to back. */
 export interface BlobStore {
-  /** Writes from `offset` on, and resolves with the blob's length once it is durable. */
-  append(
-    storageKey: string,
-    offset: number,
-    chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-  ): Promise<number>;
+  /**
+   * Writes from `offset` on, and resolves with the end of what it wrote once that is durable.
+   * Bytes that are sent again must be the same: a store may keep either.
+   */
+  append(storageKey: string, offset: number, chunks: Chunks): Promise<number>;
   checksum(storageKey: string): Promise<string>;
   source(storageKey: string): BlobSource;
   /** Lends the blob as a local file, for programs that need a path. They must not change it. */

@@ -3,8 +3,9 @@ import { createHash, type Hash } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
 import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { BlobStore } from './blob-store';
+import type { BlobStore, Chunks } from './blob-store';
 import { fileSource } from './file-source';
+import { gathered } from './streams';
 
 async function syncDirectory(path: string): Promise<void> {
   // Windows cannot flush a directory, and journals its entries by itself.
@@ -16,25 +17,11 @@ async function syncDirectory(path: string): Promise<void> {
 const batchBytes = 1024 * 1024;
 const flushBytes = 32 * batchBytes;
 
-type Chunks = Parameters<BlobStore['append']>[2];
-
-async function* inBatches(chunks: Chunks): AsyncIterable<Uint8Array[]> {
-  let [batch, size] = [[] as Uint8Array[], 0];
-  for await (const chunk of chunks) {
-    batch.push(chunk);
-    if ((size += chunk.length) < batchBytes) continue;
-    yield batch;
-    [batch, size] = [[], 0];
-  }
-  yield batch;
-}
-
 /** Receiving, writing and flushing overlap, so that the last flush has little left to do. */
 async function writeAll(file: FileHandle, chunks: Chunks, hash?: Hash): Promise<number> {
   let [length, flushed] = [0, 0];
   let [writing, flushing] = [Promise.resolve(), Promise.resolve()];
-  for await (const batch of inBatches(chunks)) {
-    const bytes = Buffer.concat(batch);
+  for await (const bytes of gathered(chunks, batchBytes)) {
     await writing;
     if (length - flushed >= flushBytes) {
       await flushing;

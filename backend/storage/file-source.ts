@@ -1,26 +1,13 @@
 import { open, type FileHandle } from 'node:fs/promises';
-import type { Writable } from 'node:stream';
-import type { BlobSource } from './blob-store';
+import { shorterThanRecorded, type BlobSource } from './blob-store';
+import { handOver } from './streams';
 
 const chunkBytes = 1024 * 1024;
 
 async function readExactly(file: FileHandle, into: Buffer, position: number): Promise<Buffer> {
   const { bytesRead } = await file.read(into, 0, into.length, position);
-  if (bytesRead < into.length) throw new Error('A stored file is shorter than its record says.');
+  if (bytesRead < into.length) throw shorterThanRecorded();
   return into;
-}
-
-/** Resolves when the sink no longer needs `bytes`. A closed socket may never call back. */
-function handOver(sink: Writable, bytes: Buffer): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const closed = () => reject(new Error('The receiver has gone.'));
-    sink.once('close', closed);
-    sink.write(bytes, (error) => {
-      sink.off('close', closed);
-      if (error) reject(error);
-      else resolve();
-    });
-  });
 }
 
 export function fileSource(path: string): BlobSource {

@@ -4,6 +4,7 @@ import type { Actor } from '../access/grants';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
 import type { Db, UploadRow } from '../db/schema';
+import { write } from '../db/transactions';
 import { loadPolicy } from '../directory/policy';
 import { inspectBlob } from '../files/inspect';
 import { addFile } from '../files/records';
@@ -40,7 +41,15 @@ export function openUpload(context: Context, actor: Actor, metadata: string, siz
 
 /** Drops an upload and its bytes, unless it has become a version. */
 export async function abandonUpload(context: Context, id: string): Promise<void> {
-  await context.db.transaction().execute(async (db) => {
+  const owner = await context.db
+    .selectFrom('uploads')
+    .innerJoin('users', 'users.id', 'uploads.userId')
+    .select('orgId')
+    .where('uploads.id', '=', id)
+    .executeTakeFirst();
+  if (!owner) return;
+  // As the only writer, so that another node is not making it a version meanwhile.
+  await write(context, owner.orgId, async ({ db }) => {
     const blob = await db
       .deleteFrom('uploads')
       .where('id', '=', id)

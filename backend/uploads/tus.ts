@@ -56,6 +56,8 @@ class UploadStore extends DataStore {
       .updateTable('uploads')
       .set({ receivedBytes, touchedAt: now() })
       .where('id', '=', id)
+      // The sender may have given this request up, and got further through another node.
+      .where('receivedBytes', '<=', receivedBytes)
       .execute();
     return receivedBytes;
   }

@@ -5,7 +5,7 @@ import { migrate } from './migrations';
 import type { Db, Tables } from './schema';
 
 /** Opens and migrates the database in `file`, which may be `:memory:`. */
-export async function openDatabase(file: string): Promise<Db> {
+export async function openSqlite(file: string): Promise<Db> {
   const sqlite = new Sqlite(file, { timeout: 15_000 });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
