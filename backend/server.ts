@@ -8,12 +8,14 @@ import { z } from 'zod';
 import { limits } from '../contract/protocol';
 import { notFound } from './access/refusals';
 import { activityRoutes } from './activity/routes';
+import { adminListRoutes } from './admin/routes';
 import { changeRoutes } from './changes/routes';
 import { commentRoutes } from './comments/routes';
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
 import { groupRoutes } from './directory/group-routes';
 import { directoryRoutes } from './directory/routes';
+import { userRoutes } from './directory/user-routes';
 import { fileRoutes } from './files/routes';
 import { memberRoutes } from './folders/member-routes';
 import { folderRoutes } from './folders/routes';
@@ -62,7 +64,9 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   signInPageRoutes,
   tokenRoutes,
   deviceRoutes,
+  userRoutes,
   groupRoutes,
+  adminListRoutes,
   folderRoutes,
   memberRoutes,
   fileRoutes,

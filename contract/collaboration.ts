@@ -16,6 +16,7 @@ export type Colleague = z.infer<typeof colleague>;
 export const colleagueQuery = z.object({
   q: z.string().trim().max(255).default(''),
   only: z.literal('users').optional(),
+  with: z.literal('me').optional().describe('Without it, the user who asks is left out'),
 });
 export type ColleagueQuery = z.infer<typeof colleagueQuery>;
 

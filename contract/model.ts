@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { policyRanges } from './admin-rules';
 import { languages } from './protocol';
 
 export const id = z.uuid();
@@ -21,18 +22,20 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+const between = ({ min, max }: { min: number; max: number }) => z.int().min(min).max(max);
+
 export const policy = z.object({
   id,
   allowOffline: z.boolean(),
-  offlineMaxDays: z.int().min(1).max(30),
+  offlineMaxDays: between(policyRanges.offlineMaxDays),
   allowOpenIn: z.boolean(),
   allowPrint: z.boolean(),
   allowCopy: z.boolean(),
   allowScreenshot: z.boolean(),
   allowExternalLinks: z.boolean(),
-  maxUploadMb: z.int().min(1).max(1_000_000),
+  maxUploadMb: between(policyRanges.maxUploadMb),
   passcodeRequired: z.boolean(),
-  wipeAfterFailedUnlocks: z.int().min(1).max(100),
+  wipeAfterFailedUnlocks: between(policyRanges.wipeAfterFailedUnlocks),
 });
 export type Policy = z.infer<typeof policy>;
 

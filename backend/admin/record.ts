@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { ListQuery } from '../../contract/admin';
 import type { RecordDetails, RecordTopic, RecordVerb } from '../../contract/admin-record';
 import type { User } from '../../contract/model';
 import { searchKey } from '../../contract/text-keys';
+import { forbidden } from '../access/refusals';
+import { isoTime, type Db } from '../db/schema';
 import type { Write } from '../db/transactions';
+import { holdingWords, pageOf, searchTextOf } from './listing';
 
 export interface AdminAction {
   topic: RecordTopic;
@@ -12,12 +16,27 @@ export interface AdminAction {
   details?: Partial<RecordDetails>;
 }
 
-/** Call inside the write that makes the change, so that neither is stored without the other. */
+export function activeAdministrators(db: Db, orgId: string) {
+  return db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'admin')
+    .where('disabled', '=', 0);
+}
+
+/**
+ * Call inside the write that makes the change, so that neither is stored without the other. It
+ * also refuses an actor who has lost the role since the request was admitted.
+ */
 export async function recordAction(
   { db, orgId, now }: Write,
   actor: Pick<User, 'id' | 'email'>,
   { topic, verb, subject = '', details = {} }: AdminAction,
 ): Promise<void> {
+  if (!(await activeAdministrators(db, orgId).where('id', '=', actor.id).executeTakeFirst())) {
+    throw forbidden('Only an administrator may do this.');
+  }
   const { last } = await db
     .selectFrom('adminActions')
     .select((eb) => eb.fn.max<number | null>('position').as('last'))
@@ -40,4 +59,20 @@ export async function recordAction(
       createdAt: now,
     })
     .execute();
+}
+
+export async function listActions(db: Db, orgId: string, { q, ...page }: ListQuery) {
+  const query = db
+    .selectFrom('adminActions')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where(holdingWords(searchTextOf('adminActions'), q));
+  const order = { list: 'actions', by: 'position', direction: 'desc' } as const;
+  const { rows, next } = await pageOf(db, query, order, page);
+  const actions = rows.map((row) => ({
+    ...row,
+    details: JSON.parse(row.details) as RecordDetails,
+    createdAt: isoTime(row.createdAt),
+  }));
+  return { actions, next };
 }

@@ -4,6 +4,7 @@ import { changes, syncReply, syncRequest } from '../../contract/sync';
 import type { Context } from '../context';
 import { snapshot } from '../db/transactions';
 import { readAs, type Api } from '../http/api';
+import { admit } from '../sign-in/admission';
 import { readDeltas } from './deltas';
 import { readChanges } from './feed';
 import { startPushes } from './pushes';
@@ -25,14 +26,19 @@ function eventRoute(api: Api, context: Context) {
       exposeHeadRoute: false,
       schema: { summary: 'Hear of changes and of compliance, as server-sent events' },
     },
-    async ({ caller: { user, device } }, reply) => {
+    async (request, reply) => {
+      const { user, device } = request.caller;
       const stream = new PassThrough();
       const say = (text: string) => void (stream.writable && stream.write(`${text}\n\n`));
       const stopListening = await pushes.listen({
         orgId: user.orgId,
         userId: user.id,
         deviceId: device.id,
-        send: (push) => say(`data: ${push}`),
+        send(push) {
+          say(`data: ${push}`);
+          // A wiped device, or a disabled user's, has now been told, and hears nothing more.
+          if (push === 'compliance') admit(context, request, 'device').catch(() => stream.end());
+        },
       });
       const heartbeat = setInterval(say, heartbeatMs, ':');
       streams.add(stream);

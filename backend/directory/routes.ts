@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { organisation, policy, user } from '../../contract/model';
+import { recordAction } from '../admin/record';
 import type { Context } from '../context';
 import { write } from '../db/transactions';
 import type { Api } from '../http/api';
 import { requireOrganisation } from './organisations';
 import { changePolicy } from './policy';
-import { userColumns } from './users';
 
 // Strict, so that a misspelt field is refused instead of seeming to take effect.
 const policyPatch = z.strictObject(policy.shape).partial();
@@ -42,26 +42,10 @@ export function directoryRoutes(api: Api, context: Context) {
       config: { admits: 'admin' },
       schema: { summary: 'Change the policy', body: policyPatch, response: { 200: policy } },
     },
-    ({ caller, body: { id: _id, ...settings } }) =>
-      write(context, caller.user.orgId, (change) => changePolicy(change, settings)),
-  );
-
-  api.get(
-    '/admin/users',
-    {
-      config: { admits: 'admin' },
-      schema: {
-        summary: "List the organisation's users",
-        response: { 200: z.object({ users: z.array(user) }) },
-      },
-    },
-    async ({ caller }) => ({
-      users: await context.db
-        .selectFrom('users')
-        .select(userColumns)
-        .where('orgId', '=', caller.user.orgId)
-        .orderBy('email')
-        .execute(),
-    }),
+    ({ caller, body: { id: _id, ...details } }) =>
+      write(context, caller.user.orgId, async (change) => {
+        await recordAction(change, caller.user, { topic: 'policy', verb: 'changed', details });
+        return changePolicy(change, details);
+      }),
   );
 }

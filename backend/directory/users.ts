@@ -5,7 +5,7 @@ import type { User } from '../../contract/model';
 import { searchText } from '../../contract/text-keys';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
-import { write } from '../db/transactions';
+import { write, type Write } from '../db/transactions';
 import { addRootFolder } from '../folders/members';
 import { generatePassword, hashPassword } from '../sign-in/passwords';
 
@@ -32,35 +32,47 @@ export function findUser(db: Db, orgId: string, email: string) {
     .executeTakeFirst();
 }
 
+/** An address and a name as they are stored. With no name, the address serves as one. */
+export function identityColumns(typed: { email: string; displayName?: string }) {
+  const email = cleanEmail(typed.email);
+  if (!emailAddress.safeParse(email).success) {
+    throw new SatchelError('email_invalid', `"${email}" is not an email address.`);
+  }
+  const oneLine = typed.displayName?.toWellFormed().replace(/[\s\p{Cc}]+/gu, ' ');
+  const displayName = oneLine?.trim().normalize('NFC') || email;
+  return { email, displayName, searchText: searchText(displayName, [email]) };
+}
+
+export async function requireFreeEmail({ db, orgId }: Write, email: string): Promise<void> {
+  if (!(await findUser(db, orgId, email))) return;
+  throw new SatchelError('already_exists', `${email} already has an account.`);
+}
+
 export type NewUser = Pick<User, 'orgId' | 'email'> &
   Partial<Pick<User, 'displayName' | 'role' | 'locale'>> & { password?: string };
 
-/** Adds a user with an empty home folder. A password is generated unless one is given. */
-export async function createUser(context: Context, details: NewUser) {
+/**
+ * Adds a user with an empty home folder. A password is generated unless one is given. `alongside`
+ * runs in the same transaction.
+ */
+export async function createUser(
+  context: Context,
+  details: NewUser,
+  alongside?: (change: Write, user: User) => Promise<void>,
+) {
   const { orgId, role = 'member', locale = 'en', password = generatePassword() } = details;
-  const email = cleanEmail(details.email);
-  if (!emailAddress.safeParse(email).success) {
-    throw new SatchelError('invalid_request', `"${email}" is not an email address.`);
-  }
-  const displayName = details.displayName?.trim() || email;
+  const identity = identityColumns(details);
+  const { email, displayName } = identity;
   const ids = { id: randomUUID(), homeFolderId: randomUUID() };
   const user: User = { ...ids, orgId, email, displayName, role, locale };
   const passwordHash = await hashPassword(password);
 
   await write(context, orgId, async (change) => {
     const { db } = change;
-    if (await findUser(db, orgId, email)) {
-      throw new SatchelError('already_exists', `${email} already has an account.`);
-    }
+    await requireFreeEmail(change, email);
     await db
       .insertInto('users')
-      .values({
-        ...user,
-        passwordHash,
-        accessRevision: 0,
-        disabled: 0,
-        searchText: searchText(displayName, [email]),
-      })
+      .values({ ...user, ...identity, passwordHash, accessRevision: 0, disabled: 0 })
       .execute();
     const { id: repositoryId, name } = await db
       .selectFrom('repositories')
@@ -69,6 +81,7 @@ export async function createUser(context: Context, details: NewUser) {
       .where('personal', '=', 1)
       .executeTakeFirstOrThrow();
     await addRootFolder(change, { repositoryId, name, ownerId: user.id }, user.homeFolderId);
+    await alongside?.(change, user);
   });
   return { user, password };
 }

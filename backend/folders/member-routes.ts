@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { folderMember } from '../../contract/collaboration';
 import { id, permission, type Permission } from '../../contract/model';
 import { requireFolder, type Access } from '../access/grants';
+import { findCompanyFolder, loadPathNames } from '../admin/company-folders';
+import { recordAction } from '../admin/record';
 import type { Context } from '../context';
+import type { Write } from '../db/transactions';
 import { idParams, noContent, readAs, writeAs, type Api, type Caller } from '../http/api';
 import { forbidden } from '../access/refusals';
 import { loadColleagues } from '../sharing/colleagues';
@@ -10,19 +13,30 @@ import { setMember } from './members';
 
 const memberParams = idParams.extend({ principalId: id.describe('A user or a group') });
 
-/** Owners manage members, and so do administrators, though never in personal folders. */
-async function requireManager(access: Access, folderId: string): Promise<void> {
+/**
+ * Owners manage members, and so do administrators, though never in personal folders. Gives the
+ * folder if it is managed by that role.
+ */
+async function requireManager(access: Access, folderId: string) {
   const { db, user } = access;
-  const companyFolder = db
-    .selectFrom('folders')
-    .innerJoin('repositories', 'repositories.id', 'folders.repositoryId')
-    .select('folders.id')
-    .where('folders.id', '=', folderId)
-    .where('folders.orgId', '=', user.orgId)
-    .where('deletedWith', 'is', null)
-    .where('personal', '=', 0);
-  if (user.role === 'admin' && (await companyFolder.executeTakeFirst())) return;
-  await requireFolder(access, folderId, 'owner');
+  const assigned = user.role === 'admin' && (await findCompanyFolder(db, user.orgId, folderId));
+  if (!assigned) await requireFolder(access, folderId, 'owner');
+  return assigned;
+}
+
+async function recordAssignment(
+  change: Write,
+  { user }: Access,
+  { path, principalId, held }: { path: string; principalId: string; held: Permission | null },
+) {
+  const namesOn = await loadPathNames(change.db, [path]);
+  const holder = (await loadColleagues(change.db, user.orgId, [principalId])).get(principalId);
+  await recordAction(change, user, {
+    topic: 'assignment',
+    verb: held ? 'added' : 'removed',
+    subject: namesOn(path).join(' / '),
+    details: { name: holder?.email ?? holder?.name, permission: held ?? undefined },
+  });
 }
 
 async function listMembers(access: Access, folderId: string) {
@@ -45,7 +59,7 @@ async function listMembers(access: Access, folderId: string) {
 export function memberRoutes(api: Api, context: Context) {
   function assign(caller: Caller, params: z.infer<typeof memberParams>, held: Permission | null) {
     return writeAs(context, caller, async (change, access) => {
-      await requireManager(access, params.id);
+      const assigned = await requireManager(access, params.id);
       const theirHome = change.db
         .selectFrom('users')
         .select('id')
@@ -55,6 +69,8 @@ export function memberRoutes(api: Api, context: Context) {
         throw forbidden('A user always owns their personal folder.');
       }
       await setMember(change, params.id, params.principalId, held);
+      if (assigned)
+        await recordAssignment(change, access, { ...params, path: assigned.path, held });
     });
   }
 

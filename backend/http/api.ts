@@ -9,6 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { id } from '../../contract/model';
 import { loadAccess, type Access, type Actor } from '../access/grants';
+import { forbidden } from '../access/refusals';
 import type { Context } from '../context';
 import type { DeviceRow } from '../db/schema';
 import { snapshot, write, type Write } from '../db/transactions';
@@ -62,7 +63,10 @@ export function writeAs<Result>(
   actor: Actor,
   work: (change: Write, access: Access) => Promise<Result>,
 ): Promise<Result> {
-  return write(context, actor.user.orgId, async (change) =>
-    work(change, await loadAccess(change.db, actor, change.now)),
-  );
+  return write(context, actor.user.orgId, async (change) => {
+    // The user may have been disabled since the request, perhaps a long upload, was admitted.
+    const user = change.db.selectFrom('users').select('disabled').where('id', '=', actor.user.id);
+    if ((await user.executeTakeFirstOrThrow()).disabled) throw forbidden('This user is disabled.');
+    return work(change, await loadAccess(change.db, actor, change.now));
+  });
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { colleague, colleagueQuery, type Colleague } from '../../contract/collaboration';
-import { searchKey } from '../../contract/text-keys';
+import { holdingWords, searchTextOf } from '../admin/listing';
 import type { Context } from '../context';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/schema';
@@ -13,12 +13,14 @@ function directory(db: Db, orgId: string) {
   const users = db
     .selectFrom('users')
     .select(['id', 'displayName as name', sql<string | null>`email`.as('email')])
+    .select(['searchText', sql<number>`disabled`.as('disabled')])
     .where('orgId', '=', orgId);
   const groups = db
     .selectFrom('groups')
     .select(['id', 'name', sql<string | null>`null`.as('email')])
+    .select(['searchText', sql<number>`0`.as('disabled')])
     .where('orgId', '=', orgId);
-  return db.selectFrom(users.unionAll(groups).as('colleagues')).selectAll();
+  return db.selectFrom(users.unionAll(groups).as('colleagues')).select(['id', 'name', 'email']);
 }
 
 /** The organisation's users and groups among these ids. */
@@ -39,14 +41,13 @@ export function colleagueRoutes(api: Api, { db }: Context) {
         response: { 200: z.object({ colleagues: z.array(colleague) }) },
       },
     },
-    async ({ caller: { user }, query: { q, only } }) => {
-      const wanted = searchKey(q);
-      const others = directory(db, user.orgId).where('id', '<>', user.id).orderBy('name');
-      const matching = (await others.execute()).filter(
-        ({ name, email }) =>
-          (email || !only) && searchKey(`${name}\n${email ?? ''}`).includes(wanted),
-      );
-      return { colleagues: matching.slice(0, longestList) };
+    async ({ caller: { user }, query }) => {
+      let found = directory(db, user.orgId)
+        .where('disabled', '=', 0)
+        .where(holdingWords(searchTextOf('colleagues'), query.q));
+      if (query.only) found = found.where('email', 'is not', null);
+      if (!query.with) found = found.where('id', '<>', user.id);
+      return { colleagues: await found.orderBy('name').limit(longestList).execute() };
     },
   );
 }

@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { passwordLength } from '../../contract/admin-rules';
 import { authorizeQuery, type AuthorizeQuery } from '../../contract/sign-in';
 import type { Context } from '../context';
 import { requireOrganisation } from '../directory/organisations';
@@ -8,7 +9,6 @@ import type { Api } from '../http/api';
 import { issueCode } from './codes';
 import { checkCredentials } from './credentials';
 import { sendSignInPage } from './page/render';
-import { passwordLength } from './passwords';
 import { requireRedirect } from './redirects';
 
 const form = z.object({ email: z.string().max(320), password: z.string().max(passwordLength.max) });

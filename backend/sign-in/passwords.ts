@@ -1,8 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { randomInt } from 'node:crypto';
+import { passwordLength } from '../../contract/admin-rules';
 import { SatchelError } from '../../contract/errors';
-
-export const passwordLength = { min: 10, max: 1024 };
 
 // Without the characters that are easily misread.
 const alphabet = 'abcdefghjkmnpqrstuvwxyz23456789';
