@@ -51,9 +51,12 @@ async function openLocal({ dataDir, inMemory }: ContextOptions) {
   return { db, blobs: createDiskStore(blobDir), hasPeers: false };
 }
 
-async function openShared({ dataDir, databaseUrl, storeUrl }: ContextOptions) {
+async function openShared({ dataDir, databaseUrl, storeUrl, secretKey }: ContextOptions) {
   if (!databaseUrl || !storeUrl) {
     throw new Error('Give --database-url and --store-url together: nodes must share both.');
+  }
+  if (!secretKey) {
+    throw new Error('Give --secret-key (SATCHEL_SECRET_KEY) too: the same one on every node.');
   }
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   // A single server never loads these libraries.

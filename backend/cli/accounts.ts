@@ -1,32 +1,32 @@
 import { existsSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { SatchelError } from '../../contract/errors';
-import { databaseFile, openContext, type Context } from '../context';
+import { databaseFile, type Context } from '../context';
 import { requireOrganisation } from '../directory/organisations';
 import { cleanEmail } from '../directory/users';
 import { createOrganisation, createRepository, createUser } from '../provision';
 import { issueScriptToken } from '../sign-in/sessions';
+import { openData, type DataSettings } from './settings';
 
-async function inData(dataDir: string, work: (context: Context) => Promise<void>) {
-  const context = await openContext({ dataDir });
+export async function inData(settings: DataSettings, work: (context: Context) => Promise<void>) {
+  const context = await openData(settings);
   await work(context).finally(() => context.db.destroy());
 }
 
 /** A mistyped folder must not quietly become a new, empty installation. */
-function existing(dataDir: string): string {
-  if (existsSync(databaseFile(dataDir))) return dataDir;
-  throw new SatchelError('not_found', `${dataDir} holds no Satchel data.`);
+export function existing(settings: DataSettings): DataSettings {
+  if (settings.databaseUrl || existsSync(databaseFile(settings.data))) return settings;
+  throw new SatchelError('not_found', `${settings.data} holds no Satchel data.`);
 }
 
-export function addOrganisation(code: string, name: string, { data }: { data: string }) {
-  return inData(data, async (context) => {
+export function addOrganisation(code: string, name: string, settings: DataSettings) {
+  return inData(settings, async (context) => {
     const created = await createOrganisation(context, { code, name });
     console.log(`Created ${created.name} with the code ${created.code}`);
   });
 }
 
-interface UserOptions {
-  data: string;
+interface UserOptions extends DataSettings {
   org: string;
   name?: string;
   admin?: boolean;
@@ -34,7 +34,7 @@ interface UserOptions {
 }
 
 export function addUser(email: string, options: UserOptions) {
-  return inData(existing(options.data), async (context) => {
+  return inData(existing(options), async (context) => {
     const { id: orgId } = await requireOrganisation(context.db, options.org);
     const given = options.passwordStdin ? await text(process.stdin) : undefined;
     const { user, password } = await createUser(context, {
@@ -56,8 +56,8 @@ export function addUser(email: string, options: UserOptions) {
   });
 }
 
-export function printToken(email: string, { data, org }: { data: string; org?: string }) {
-  return inData(existing(data), async (context) => {
+export function printToken(email: string, { org, ...settings }: DataSettings & { org?: string }) {
+  return inData(existing(settings), async (context) => {
     const orgId = org && (await requireOrganisation(context.db, org)).id;
     const accounts = await context.db
       .selectFrom('users')

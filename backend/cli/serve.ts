@@ -1,15 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { openContext } from '../context';
 import { minutes } from '../durations';
 import { tidy } from '../housekeeping';
 import { createServer } from '../server';
 import { prepareDemo } from './demo';
-import type { ServeSettings } from './settings';
+import { openData, type ServeSettings } from './settings';
 
 export async function serve(options: ServeSettings): Promise<void> {
   const { port, host, web, publicUrl, trustProxy } = options;
-  const context = await openContext({ dataDir: options.data });
+  const context = await openData(options);
   const webDir = existsSync(join(web, 'index.html')) ? web : undefined;
   const api = await createServer(context, { publicUrl, trustProxy, webDir });
 

@@ -1,12 +1,24 @@
 import { isIP } from 'node:net';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { openContext } from '../context';
 import { setting, toggle, wholeNumber, type SettingsOf } from '../operations/settings';
 import { isSafeAddress } from '../sign-in/redirects';
+import { isStoreUrl } from '../storage/store-url';
+
+const databaseUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'Give postgres://USER:PASSWORD@HOST/DATABASE.');
+
+const storeUrl = z
+  .string()
+  .refine(isStoreUrl, 'Give https://KEY:SECRET@HOST/BUCKET, with the secret percent-encoded.');
 
 /** Where the data is. Every command that opens it takes these. */
 export const dataSettings = {
   data: setting('dir', 'the folder that holds the database and the files', z.string().min(1)),
+  databaseUrl: setting('url', 'PostgreSQL, for several servers', databaseUrl.optional()),
+  storeUrl: setting('url', 'an S3-compatible bucket, for several servers', storeUrl.optional()),
   secretKey: setting(
     'secret',
     'what stored credentials are encrypted with; by default, secret.key in the data folder',
@@ -14,6 +26,9 @@ export const dataSettings = {
   ),
 };
 export type DataSettings = SettingsOf<typeof dataSettings>;
+
+export const openData = ({ data: dataDir, databaseUrl, storeUrl, secretKey }: DataSettings) =>
+  openContext({ dataDir, databaseUrl, storeUrl, secretKey });
 
 const origin = z
   .string()

@@ -1,11 +1,9 @@
-export const storeUrlForm = 'https://KEY:SECRET@HOST/BUCKET';
-
 /** Reads `https://KEY:SECRET@HOST/BUCKET/PREFIX?region=REGION`. Prefix and region are optional. */
 export function parseStoreUrl(text: string) {
   const { protocol, origin, username, password, pathname, searchParams } = new URL(text);
   const [bucket, ...folders] = pathname.split('/').filter(Boolean).map(decodeURIComponent);
   if (!/^https?:$/.test(protocol) || !username || !password || !bucket) {
-    throw new Error(`Give ${storeUrlForm}.`);
+    throw new Error('The address of the object store lacks a part.');
   }
   return {
     endpoint: origin,
@@ -17,4 +15,12 @@ export function parseStoreUrl(text: string) {
     bucket,
     prefix: folders.map((folder) => `${folder}/`).join(''),
   };
+}
+
+export function isStoreUrl(text: string): boolean {
+  try {
+    return Boolean(parseStoreUrl(text));
+  } catch {
+    return false;
+  }
 }
