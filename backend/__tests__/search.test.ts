@@ -116,6 +116,9 @@ test('every route through the index gives what a plain scan of visible names giv
     '23999',
     'absent',
     'qq',
+    'lu',
+    'ab 99',
+    '9 8',
   ]) {
     const matches = inOrder.filter(({ text }) =>
       queryTerms(q).every((term) => text.includes(term)),

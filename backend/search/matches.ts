@@ -23,9 +23,10 @@ export interface Quest {
   terms: string[];
 }
 
-const probeRows = 300;
+const probeRows = 1500;
 const walkRows = 10_000;
-const walkMatches = 200;
+const stretchMatches = 200;
+const mostAlternatives = 500;
 
 const holdsAll = (terms: string[]) =>
   sql<SqlBool>`${sql.join(
@@ -45,6 +46,8 @@ export function matching({ db, orgId, terms }: Quest, after: Place | null) {
     .orderBy('id');
 }
 
+const quoted = (trigram: string) => `"${trigram.replaceAll('"', '""')}"`;
+
 /** Trigrams that cover the terms. Empty when none is three characters long. */
 export function trigramQuery(terms: string[]): string {
   const trigrams = terms.flatMap((term) => {
@@ -52,10 +55,35 @@ export function trigramQuery(terms: string[]): string {
     const last = letters.length - 3;
     const starts = letters
       .map((_, at) => at)
-      .filter((at) => at === last || (at < last && !(at % 2)));
+      .filter((at) => at === last || (at < last && !(at % 3)));
     return starts.map((at) => letters.slice(at, at + 3).join(''));
   });
-  return trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`).join(' ');
+  return trigrams.map(quoted).join(' ');
+}
+
+/** Any indexed trigram that starts with a two-letter term. Empty when that would not help. */
+export async function pairQuery({ db, terms }: Quest): Promise<string> {
+  const pair = terms.find((term) => [...term].length === 2);
+  if (!pair) return '';
+  const { rows } = await sql<{ term: string }>`
+    select term from "searchVocabulary" where term between ${pair} and ${`${pair}\u{10ffff}`}
+    limit ${sql.lit(mostAlternatives)}`.execute(db);
+  if (rows.length === mostAlternatives) return '';
+  return [`${pair}\n`, ...rows.map(({ term }) => term)].map(quoted).join(' OR ');
+}
+
+/** `found` are the first names that hold the terms, of those up to `end`. */
+async function stretchOf(
+  quest: Quest,
+  found: { value: string; id: string }[],
+  end: Stretch['reached'],
+): Promise<Stretch> {
+  const ids = JSON.stringify(found.map(({ id }) => id));
+  const listed = sql<SqlBool>`id in (select value from json_each(${ids}))`;
+  return {
+    matches: found.length > 0 ? await matching(quest, null).where(listed).execute() : [],
+    reached: found[stretchMatches - 1] ?? end,
+  };
 }
 
 /**
@@ -63,52 +91,47 @@ export function trigramQuery(terms: string[]): string {
  * orders them by bucket only, so the stretch ends where the last candidate's bucket begins.
  */
 export async function probe(quest: Quest, trigrams: string, after: Stretch['reached']) {
-  // Places exceed JavaScript's integers, so they travel as JSON text.
-  const { rows } = await sql<{ places: string; cutKey: string | null }>`
+  const { rows } = await sql<{ value: string; id: string; isCut: number }>`
     with candidates as materialized (
       select rowid as place from "searchTrigrams"
       where "searchTrigrams" match ${trigrams} and rowid >= ${bucketOf(after?.value ?? '')} << 31
       order by rowid limit ${sql.lit(probeRows)}
-    ), cut as (select max(place) as place from candidates having count(*) = ${probeRows})
-    select
-      (select json_group_array(place) from candidates
-        where not exists (select 1 from cut where cut.place >> 31 = candidates.place >> 31)
-      ) as places,
-      (select "sortKey" from cut cross join "searchPlaces" using (place)
-        cross join files on id = "fileId"
-      ) as "cutKey"`.execute(quest.db);
-  const { places, cutKey } = rows[0] ?? { places: '[]', cutKey: null };
-  const candidates = matching(quest, after).where(
-    sql<SqlBool>`id in (select "fileId" from json_each(${places}) as listed
-      cross join "searchPlaces" on place = listed.value)`,
-  );
-  if (cutKey === null) return { matches: await candidates.execute(), reached: null };
-  const end = bucketPrefix(cutKey);
-  return {
-    matches: await candidates.where('sortKey', '<', end).execute(),
-    reached: after && after.value >= end ? after : { value: end, id: '' },
-  };
+    ), cut as materialized (
+      select max(place) as place from candidates having count(*) = ${probeRows}
+    ), found as (
+      select "sortKey", id from candidates cross join "searchPlaces" using (place)
+      where candidates.place >> 31 is not (select place >> 31 from cut)
+        and ${holdsAll(quest.terms)} and ${beyond(after, 'sortKey', 'asc')}
+      order by "sortKey", id limit ${sql.lit(stretchMatches)}
+    )
+    select "sortKey" as value, id, 0 as "isCut" from found
+    union all select "sortKey", id, 1 from cut cross join "searchPlaces" using (place)
+    order by value, id`.execute(quest.db);
+  const found = rows.filter(({ isCut }) => !isCut).map(({ value, id }) => ({ value, id }));
+  const cut = rows.find(({ isCut }) => isCut);
+  if (!cut) return stretchOf(quest, found, null);
+  const end = bucketPrefix(cut.value);
+  return stretchOf(quest, found, after && after.value >= end ? after : { value: end, id: '' });
 }
 
 /** Reads on through the names in order, which soon finds a page of a common term. */
-export async function walk({ db, orgId, terms }: Quest, after: Place | null): Promise<Stretch> {
-  const names = db
+export async function walk(quest: Quest, after: Place | null): Promise<Stretch> {
+  const names = quest.db
     .selectFrom('files')
     .select(['id', 'sortKey as value'])
-    .where('orgId', '=', orgId)
+    .where('orgId', '=', quest.orgId)
     .where('deletedAt', 'is', null)
     .where(beyond(after, 'sortKey', 'asc'))
     .orderBy('sortKey')
     .orderBy('id');
-  const found = await db
-    .selectFrom(names.select('searchText').limit(walkRows).as('names'))
-    .select('id')
-    .where(holdsAll(terms))
-    .limit(walkMatches)
+  const end = await names
+    .limit(1)
+    .offset(walkRows - 1)
+    .executeTakeFirst();
+  const found = await names
+    .$if(!!end, (all) => all.where(sql<SqlBool>`("sortKey", id) <= (${end?.value}, ${end?.id})`))
+    .where(holdsAll(quest.terms))
+    .limit(stretchMatches)
     .execute();
-  const listed = sql<SqlBool>`id in (select value ->> 'id' from json_each(${JSON.stringify(found)}))`;
-  const matches = await matching({ db, orgId, terms }, after).where(listed).execute();
-  const lastRead = names.limit(1).offset(walkRows - 1);
-  const reached = matches[walkMatches - 1] ?? (await lastRead.executeTakeFirst());
-  return { matches, reached: reached ?? null };
+  return stretchOf(quest, found, end ?? null);
 }

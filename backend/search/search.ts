@@ -10,7 +10,15 @@ import { within } from '../folders/paths';
 import { readAs } from '../http/api';
 import { cursorAt, readCursor } from '../http/page-cursor';
 import { bucketPrefix } from './buckets';
-import { matching, probe, trigramQuery, walk, type Match, type Stretch } from './matches';
+import {
+  matching,
+  pairQuery,
+  probe,
+  trigramQuery,
+  walk,
+  type Match,
+  type Stretch,
+} from './matches';
 
 type Reached = Stretch['reached'];
 
@@ -73,6 +81,7 @@ async function readNarrowScope({ access, query, terms, scopePath }: Search, afte
 /** Gives each next stretch of one search, by whichever way gets furthest for least. */
 function stretches() {
   let probedLast = false;
+  let pairs: string | undefined;
   /** The bucket at which the last probe stopped. Another would stop there too, until it is passed. */
   let crowded: string | undefined;
 
@@ -82,7 +91,9 @@ function stretches() {
     const rest = step === stepsBeforeScopeCheck && (await readNarrowScope(search, after));
     if (rest) return rest;
     const stuck = probedLast || (after !== null && bucketPrefix(after.value) === crowded);
-    const trigrams = !stuck && trigramQuery(terms);
+    // Most pairs of letters are common, and the first walk finds a page of them.
+    const trigrams =
+      !stuck && (trigramQuery(terms) || (step > 0 && (pairs ??= await pairQuery(quest))));
     probedLast = Boolean(trigrams);
     if (!trigrams) return walk(quest, after);
     const stretch = await probe(quest, trigrams, after);
