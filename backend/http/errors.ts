@@ -13,6 +13,7 @@ const knownCauses: Record<string, [ServerErrorCode, string]> = {
   // PostgreSQL's.
   53100: ['server_storage_full', 'The server has no space left.'],
   22021: ['invalid_request', 'Text must not contain the character U+0000.'],
+  '22P02': ['invalid_request', 'A value is not of the kind that is wanted here.'],
 };
 
 function explain(error: FastifyError): [ServerErrorCode, string] {

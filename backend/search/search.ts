@@ -6,19 +6,14 @@ import { foldersHeld, grantAt, requireFolder, type Access, type Actor } from '..
 import { fileViews, sharesReceived } from '../access/held-files';
 import type { Context } from '../context';
 import { inBatches } from '../db/batches';
+import { dialectOf } from '../db/dialect';
 import { within } from '../folders/paths';
 import { readAs } from '../http/api';
 import { cursorAt, readCursor } from '../http/page-cursor';
 import { bucketPrefix } from './buckets';
-import {
-  matching,
-  pairQuery,
-  probe,
-  trigramQuery,
-  walk,
-  type Match,
-  type Stretch,
-} from './matches';
+import * as postgres from './postgres-matches';
+import type { Match, Stretch } from './quest';
+import { matching, pairQuery, probe, trigramQuery, walk } from './sqlite-matches';
 
 type Reached = Stretch['reached'];
 
@@ -72,7 +67,8 @@ async function readNarrowScope({ access, query, terms, scopePath }: Search, afte
     .executeTakeFirstOrThrow();
   if ((size ?? 0) > narrowScope) return null;
   const shared = sharesReceived(access).select('fileId');
-  const matches = await matching({ db, orgId: user.orgId, terms }, after)
+  const find = dialectOf(db) === 'postgres' ? postgres.matching : matching;
+  const matches = await find({ db, orgId: user.orgId, terms }, after)
     .where((eb) => eb.or([eb('folderId', 'in', folders), eb('id', 'in', shared)]))
     .execute();
   return { matches, reached: null };
@@ -90,6 +86,7 @@ function stretches() {
     const quest = { db: access.db, orgId: access.user.orgId, terms };
     const rest = step === stepsBeforeScopeCheck && (await readNarrowScope(search, after));
     if (rest) return rest;
+    if (dialectOf(access.db) === 'postgres') return postgres.nextMatches(quest, after);
     const stuck = probedLast || (after !== null && bucketPrefix(after.value) === crowded);
     // Most pairs of letters are common, and the first walk finds a page of them.
     const trigrams =

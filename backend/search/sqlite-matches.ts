@@ -1,31 +1,11 @@
 // The only queries that are particular to SQLite. Each reads a bounded number of rows.
 import { sql, type SqlBool } from 'kysely';
-import type { Db } from '../db/schema';
 import { beyond, type Place } from '../http/page-cursor';
 import { bucketOf, bucketPrefix } from './buckets';
-
-export interface Match extends Place {
-  /** The sort key. */
-  value: string;
-  folderId: string;
-  mimeType: string;
-}
-
-/** Matches in name order, and the place up to which none is missing; null at the end. */
-export interface Stretch {
-  matches: Match[];
-  reached: { value: string; id: string } | null;
-}
-
-export interface Quest {
-  db: Db;
-  orgId: string;
-  terms: string[];
-}
+import { inNameOrder, stretchMatches, type Quest, type Stretch } from './quest';
 
 const probeRows = 1500;
 const walkRows = 10_000;
-const stretchMatches = 200;
 const mostAlternatives = 500;
 
 const holdsAll = (terms: string[]) =>
@@ -36,14 +16,9 @@ const holdsAll = (terms: string[]) =>
 
 /** Files that hold every term, in name order. The `+` keeps SQLite off the index of all names. */
 export function matching({ db, orgId, terms }: Quest, after: Place | null) {
-  return db
-    .selectFrom('files')
-    .select(['id', 'sortKey as value', 'folderId', 'mimeType'])
+  return inNameOrder(db, after)
     .where(holdsAll(terms))
-    .where(sql<SqlBool>`+"orgId" = ${orgId} and +"deletedAt" is null`)
-    .where(beyond(after, 'sortKey', 'asc'))
-    .orderBy('sortKey')
-    .orderBy('id');
+    .where(sql<SqlBool>`+"orgId" = ${orgId} and +"deletedAt" is null`);
 }
 
 const quoted = (trigram: string) => `"${trigram.replaceAll('"', '""')}"`;
