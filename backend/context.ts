@@ -12,7 +12,10 @@ import { createObjectStore } from './storage/object-store';
 interface Events {
   logged: [];
   versionAdded: [version: StoredBlob & { mimeType: string }];
-  /** Versions with these checksums are gone for good, so what was derived from them can go. */
+  /**
+   * Versions with these checksums are gone for good, so what was derived from them can go. Sent
+   * with none where another node may have purged some.
+   */
   contentPurged: [checksums: string[]];
 }
 

@@ -110,6 +110,7 @@ export async function tidy(context: Context): Promise<void> {
     await purgeDeleted(context, id);
     await pruneLog(context, id);
   }
+  if (context.hasPeers) context.events.emit('contentPurged', []);
   await dropOldUploads(context);
   await removeDiscardedBlobs(context);
   await db

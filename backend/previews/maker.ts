@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import type { ErrorCode, SatchelError } from '../../contract/errors';
 import { passingRefusals } from '../../contract/parts';
 import { moreUrgent, type Demand } from './fair-queue';
@@ -14,6 +15,7 @@ import {
 } from './part-cache';
 import type { Product, Recipe, Recipes } from './recipes';
 import { asRefusal } from './refusals';
+import type { SharedParts } from './shared-parts';
 
 /** A file that parts are derived from: a version, an entry of a zip, or bytes sent to `derive`. */
 export interface Original {
@@ -27,6 +29,8 @@ export interface Original {
 export interface MakerOptions {
   recipes: Recipes;
   scratch: string;
+  /** Given where there may be other nodes. */
+  shared?: SharedParts;
   now(): number;
   report(error: SatchelError): void;
 }
@@ -39,9 +43,10 @@ const rememberedSetbacks = 50_000;
 export type Maker = ReturnType<typeof createMaker>;
 
 /** Makes each part once, however many ask for it. */
-export function createMaker({ recipes, scratch, now, report }: MakerOptions) {
+export function createMaker({ recipes, scratch, shared, now, report }: MakerOptions) {
   const jobs = new Map<string, { demand: Demand; outcome: Promise<Outcome> }>();
   const setbacks = new Map<string, { refusal: Refusal; at: number }>();
+  const fetching = pLimit(8);
 
   async function refuse(path: string, error: unknown): Promise<Refusal> {
     const failure = asRefusal(error);
@@ -62,17 +67,36 @@ export function createMaker({ recipes, scratch, now, report }: MakerOptions) {
     return refusal;
   }
 
-  async function produce(from: Original, recipe: Recipe, path: string): Promise<Outcome> {
+  /** Keeps what `fill` writes. It gives the type, or `Nothing` if it has nothing to write. */
+  async function keep<Nothing extends null = never>(
+    path: string,
+    fill: (output: string) => Promise<string | Nothing>,
+  ): Promise<Outcome | Nothing> {
     const output = join(scratch, randomUUID());
     try {
       await mkdir(scratch, { recursive: true });
-      const { mimeType, folder } = from;
-      const made = await from.withPath((input) => recipe.make({ input, mimeType, output, folder }));
-      return await keepPart(path, output, made);
+      const mimeType = await fill(output);
+      return typeof mimeType === 'string' ? await keepPart(path, output, mimeType) : mimeType;
     } catch (error) {
       await rm(output, { force: true }).catch(() => undefined);
       return refuse(path, error);
     }
+  }
+
+  async function produce(from: Original, recipe: Recipe, path: string, demand: Demand) {
+    const peers = shared?.covers(path) ? shared : undefined;
+    const fetched =
+      peers && (await fetching(() => keep<null>(path, (output) => peers.fetch(path, output))));
+    if (fetched) return fetched;
+    const { mimeType, folder } = from;
+    return recipe.queue.run(demand, () =>
+      keep(path, async (output) => {
+        const made = await from.withPath((input) =>
+          recipe.make({ input, mimeType, output, folder }),
+        );
+        return peers ? peers.offer(path, output, made) : made;
+      }),
+    );
   }
 
   function refusalAtSight({ mimeType, sizeBytes }: Original, product: Product): Refusal | null {
@@ -118,9 +142,7 @@ export function createMaker({ recipes, scratch, now, report }: MakerOptions) {
     }
     if (job) return job.outcome;
     const demand = { ...asked };
-    const outcome = recipe.queue
-      .run(demand, () => produce(from, recipe, path))
-      .finally(() => jobs.delete(path));
+    const outcome = produce(from, recipe, path, demand).finally(() => jobs.delete(path));
     jobs.set(path, { demand, outcome });
     return outcome;
   }

@@ -12,6 +12,7 @@ import { createMaker, type Original } from './maker';
 import { isRefusal, type MadePart, type Outcome } from './part-cache';
 import { createRecipes } from './recipes';
 import type { PreviewSettings } from './settings';
+import { createSharedParts } from './shared-parts';
 
 /** Raised when parts would come out differently, so that old ones are not served. */
 const cacheFormat = 'v1';
@@ -45,23 +46,28 @@ export function createPreviews(
 ) {
   const root = resolve(context.dataDir, 'previews');
   const scratch = join(root, 'scratch');
-  rmSync(scratch, { recursive: true, force: true, maxRetries: 5 });
+  const cache = join(root, cacheFormat);
+  const shared = context.hasPeers ? createSharedParts(context, cache) : undefined;
+  // What a node has kept may be from before a restore, and so differ from what the others serve.
+  rmSync(shared ? root : scratch, { recursive: true, force: true, maxRetries: 5 });
   const recipes = createRecipes(settings, scratch);
   let closed = false;
   const maker = createMaker({
     recipes,
     scratch,
+    shared,
     now: context.now,
     // Stopping fails every queued job, which is no news.
     report: (error) => closed || report(error),
   });
-  const folderOf = (checksum: string) => join(root, cacheFormat, checksum.slice(0, 2), checksum);
+  const folderOf = (key: string) => join(cache, key.slice(0, 2), key);
 
   const originalOf = ({ storageKey, checksum, sizeBytes, mimeType }: Content): Original => ({
     mimeType,
     sizeBytes,
-    // The same bytes under another name can have another type.
-    folder: join(folderOf(checksum), encodeURIComponent(mimeType)),
+    // The same bytes under another name can have another type. A purged checksum can come back
+    // while another node still has its old parts, and a storage key cannot.
+    folder: join(folderOf(shared ? storageKey : checksum), encodeURIComponent(mimeType)),
     withPath: (task) => context.blobs.withPath(storageKey, (path) => task(resolve(path))),
   });
 
@@ -94,6 +100,7 @@ export function createPreviews(
     },
 
     async forget(checksums: string[]): Promise<void> {
+      if (shared) return shared.forgetPurged();
       for (const checksum of checksums)
         await rm(folderOf(checksum), { recursive: true, force: true });
     },

@@ -30,6 +30,8 @@ export interface BlobStore {
   source(storageKey: string): BlobSource;
   /** Lends the blob as a local file, for programs that need a path. They must not change it. */
   withPath<Result>(storageKey: string, task: (path: string) => Promise<Result>): Promise<Result>;
+  /** Rejects if the store does not answer. It changes nothing. */
+  check(): Promise<void>;
   /** An absent blob is no error. */
   remove(storageKey: string): Promise<void>;
 }

@@ -12,10 +12,9 @@ import { parseStoreUrl } from './store-url';
 /** No object is large, so a request that takes longer has met a store that hangs. */
 const inTime = () => ({ abortSignal: AbortSignal.timeout(60_000) });
 
-export type Bucket = Awaited<ReturnType<typeof openBucket>>;
-
-/** The few calls of the S3 API that every compatible store has. */
-export async function openBucket(url: string) {
+export function connectStore(url: string) {
+  // The SDK is pinned to a release that runs on Node 20, and the notice would break the JSON log.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const { bucket: Bucket, prefix, ...connection } = parseStoreUrl(url);
   const client = new S3Client({
     ...connection,
@@ -24,6 +23,14 @@ export async function openBucket(url: string) {
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
   });
+  return { client, Bucket, prefix };
+}
+
+export type Bucket = Awaited<ReturnType<typeof openBucket>>;
+
+/** The few calls of the S3 API that every compatible store has. */
+export async function openBucket(url: string) {
+  const { client, Bucket, prefix } = connectStore(url);
   await client.send(new HeadBucketCommand({ Bucket }), inTime()).catch((cause) => {
     const causes: Record<number, string> = {
       403: 'it refuses the access key',

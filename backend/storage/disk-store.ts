@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { createHash, type Hash } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
+import { access, mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { BlobStore, Chunks } from './blob-store';
 import { fileSource } from './file-source';
@@ -43,6 +43,8 @@ export function createDiskStore(root: string): BlobStore {
   const pathOf = (storageKey: string) => join(root, storageKey.slice(0, 2), storageKey);
 
   return {
+    check: () => access(root, constants.R_OK | constants.W_OK),
+
     async append(storageKey, offset, chunks) {
       const path = pathOf(storageKey);
       const isNew = offset === 0;

@@ -74,6 +74,10 @@ export function createObjectStore(db: Db, bucket: Bucket, lendingDir: string): B
   return {
     source,
 
+    async check() {
+      await bucket.keysUnder('nothing/')[Symbol.asyncIterator]().next();
+    },
+
     async append(storageKey, offset, chunks) {
       let [stored, received] = [await lengthOf(storageKey), offset];
       for await (const bytes of gathered(chunks, pieceBytes)) {

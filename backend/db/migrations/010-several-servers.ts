@@ -1,4 +1,4 @@
-export const severalServers = `
+const tables = `
 create table "blobPieces" (
   "storageKey" text not null,
   start bigint not null,
@@ -15,3 +15,9 @@ create table "sharedParts" (
   "mimeType" text not null
 );
 `;
+
+// The tables stay empty on SQLite.
+export const severalServers = {
+  sqlite: tables,
+  postgres: `${tables}create index "versionsByBlob" on "fileVersions" ("storageKey");`,
+};
