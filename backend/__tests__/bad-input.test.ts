@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { bytesPerMb } from '../../contract/protocol';
 import { authorizeUrl, clientOf, creationHeaders, submitSignIn } from '../testing';
@@ -9,12 +7,12 @@ import { assertRefused, dumpDatabase, startCompany } from './support';
 const json = { 'content-type': 'application/json' };
 
 test('bad input gets a clear error and changes nothing', async (t) => {
-  const { app, context, admin, editor, projects, folder } = await startCompany(t);
+  const { app, context, countBlobs, admin, editor, projects, folder } = await startCompany(t);
   const file = await editor.upload(projects.id, 'plan.txt');
   const inner = await folder(projects, 'Inner');
   const state = async () => ({
     rows: await dumpDatabase(context, ['signInAttempts']),
-    blobs: await readdir(join(context.dataDir, 'blobs'), { recursive: true }),
+    blobs: await countBlobs(),
   });
   const before = await state();
   const harmless = (name, check) =>

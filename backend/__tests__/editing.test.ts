@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { days } from '../durations';
 import { tidy } from '../housekeeping';
@@ -126,7 +124,7 @@ test('the list of deleted items pages, last deleted first', async (t) => {
 });
 
 test('deleted items and their bytes are purged after 30 days', async (t) => {
-  const { context, clock, editor, projects, folder } = await startCompany(t);
+  const { context, countBlobs, clock, editor, projects, folder } = await startCompany(t);
   const outer = await folder(projects, 'Outer');
   await editor.upload((await folder(outer, 'Inner')).id, 'nested');
   const [old, recent] = [
@@ -143,8 +141,7 @@ test('deleted items and their bytes are purged after 30 days', async (t) => {
   await assertRefused(editor.send('POST', `/files/${old.id}/restore`), 404, 'not_found');
 
   await tidy(context);
-  const blobs = await readdir(join(context.dataDir, 'blobs'), { recursive: true });
-  assert.equal(blobs.filter((path) => path.length > 2).length, 1);
+  assert.equal(await countBlobs(), 1);
   await assertRefused(editor.send('POST', `/folders/${outer.id}/restore`), 404, 'not_found');
   await editor.call('POST', `/files/${recent.id}/restore`);
   assert.equal((await editor.send('GET', `/files/${recent.id}/content`)).body, 'recent');

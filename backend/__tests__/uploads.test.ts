@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { bytesPerMb } from '../../contract/protocol';
@@ -15,11 +13,6 @@ import { assertRefused, namesOf, startCompany } from './support';
 const fileIdOf = (reply) => reply.headers['satchel-file-id'];
 const contentOf = async (client, id) =>
   (await client.send('GET', `/files/${id}/content`)).rawPayload;
-
-async function countBlobs({ dataDir }) {
-  const entries = await readdir(join(dataDir, 'blobs'), { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
-}
 
 async function begin(client, metadata, size, first) {
   const created = await client.send('POST', '/files', first, creationHeaders(metadata, size));
@@ -54,7 +47,7 @@ test('an upload in pieces ends as one file, and repeating any step is harmless',
 });
 
 test('simultaneous uploads: one id makes one file, one name ten, and one base one winner', async (t) => {
-  const { context, editor, projects } = await startCompany(t);
+  const { countBlobs, editor, projects } = await startCompany(t);
   const tenTimes = (send) => Promise.all(Array.from({ length: 10 }, (_, index) => send(index)));
   const metadata = { folderId: projects.id, name: 'once', uploadId: randomUUID() };
   assert.equal(
@@ -74,7 +67,7 @@ test('simultaneous uploads: one id makes one file, one name ten, and one base on
   assert.deepEqual(saves.map((save) => save.statusCode).sort(), [201, ...Array(9).fill(409)]);
   const winner = saves.findIndex((save) => save.statusCode === 201);
   assert.equal(String(await contentOf(editor, base.fileId)), `save ${winner}`);
-  assert.equal(await countBlobs(context), 12);
+  assert.equal(await countBlobs(), 12);
 });
 
 test('an empty file uploads, and the type comes from the content before the name', async (t) => {
@@ -95,7 +88,7 @@ test('an empty file uploads, and the type comes from the content before the name
 });
 
 test('permission and size are checked again at the finish', async (t) => {
-  const { context, admin, editor, member, projects, allow } = await startCompany(t);
+  const { countBlobs, admin, editor, member, projects, allow } = await startCompany(t);
   const metadata = { folderId: projects.id, name: 'late' };
   await assertRefused(member.sendFile(metadata, 'x'), 403, 'forbidden');
 
@@ -106,7 +99,7 @@ test('permission and size are checked again at the finish', async (t) => {
   await allow(projects, editor, 'view');
   await assertRefused(small.patch(1, 'x'), 403, 'forbidden');
   assert.deepEqual((await admin.get(`/folders/${projects.id}`)).files, []);
-  assert.equal(await countBlobs(context), 0);
+  assert.equal(await countBlobs(), 0);
 });
 
 test('a full disk is named, and the upload carries on once there is room', async (t) => {
@@ -118,7 +111,7 @@ test('a full disk is named, and the upload carries on once there is room', async
     context.blobs,
     'append',
     async (key, offset) => {
-      await append(key, offset, [Buffer.from('?')]);
+      await append(key, offset, [Buffer.from('c')]);
       throw Object.assign(new Error('full'), { code: 'ENOSPC' });
     },
     { times: 1 },
@@ -129,19 +122,19 @@ test('a full disk is named, and the upload carries on once there is room', async
 });
 
 test('an abandoned upload is cleaned up', async (t) => {
-  const { context, clock, editor, projects } = await startCompany(t);
+  const { context, countBlobs, clock, editor, projects } = await startCompany(t);
   const metadata = { folderId: projects.id, name: 'a' };
   const [ended, left, slow] = await Promise.all(
     [1, 2, 3].map(() => begin(editor, metadata, 9, 'x')),
   );
   await editor.send('DELETE', ended.url, undefined, tusHeaders);
-  assert.equal(await countBlobs(context), 2);
+  assert.equal(await countBlobs(), 2);
   clock.now += days(6);
   await slow.patch(1, 'x');
   clock.now += days(2);
   await tidy(context);
   assert.deepEqual([(await left.head()).statusCode, (await slow.head()).statusCode], [404, 200]);
-  assert.equal(await countBlobs(context), 1);
+  assert.equal(await countBlobs(), 1);
 });
 
 for (const fate of ['cut', 'left hanging']) {

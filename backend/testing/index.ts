@@ -1,4 +1,5 @@
-// The real backend on an in-memory database, for tests on either side of the API.
+// The real backend, for tests on either side of the API: on an in-memory database, or on
+// PostgreSQL and an object store in the run that has them.
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,7 +9,9 @@ import type { PolicySettings } from '../directory/policy';
 import { createOrganisation, createRepository, createUser } from '../provision';
 import { createServer, type ServerOptions } from '../server';
 import { issueScriptToken } from '../sign-in/sessions';
+import { storedBlobs } from './blobs';
 import { clientOf } from './client';
+import { storageOfThisRun } from './shared-storage';
 
 export { clientOf, creationHeaders, tusHeaders, type Client } from './client';
 export { addBareFiles } from './many-files';
@@ -26,7 +29,8 @@ export type Account = Awaited<ReturnType<Backend['addUser']>>;
 export async function startBackend({ now, listen, ...options }: BackendOptions = {}) {
   process.env.SATCHEL_PREVIEWS ??= 'on-demand';
   const dataDir = await mkdtemp(join(tmpdir(), 'satchel-test-'));
-  const context = await openContext({ dataDir, inMemory: true, now });
+  const shared = await storageOfThisRun();
+  const context = await openContext({ ...shared, dataDir, inMemory: true, now });
   const app = await createServer(context, options);
   const origin = listen ? await app.listen({ host: '127.0.0.1', port: 0 }) : 'http://localhost';
 
@@ -54,8 +58,11 @@ export async function startBackend({ now, listen, ...options }: BackendOptions =
   async function close() {
     await app.close();
     await context.db.destroy();
+    await shared?.release();
     await rm(dataDir, { recursive: true, force: true, maxRetries: 5 });
   }
 
-  return { app, context, origin, addOrganisation, addUser, close };
+  const countBlobs = async () => (await storedBlobs(dataDir, shared?.storeUrl)).length;
+
+  return { app, context, origin, countBlobs, addOrganisation, addUser, close };
 }

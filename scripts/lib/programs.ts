@@ -1,8 +1,8 @@
-import { accessSync, constants } from 'node:fs';
+import { accessSync, constants, existsSync, readdirSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 import { cacheFolder } from './paths';
 
-/** Where the benchmark installs a peer that needs no administrator. */
+/** Where conda-forge's programs are installed, which needs no administrator. */
 export const peersFolder = path.join(cacheFolder, 'peers');
 
 const folders = [
@@ -28,6 +28,19 @@ export function findProgram(...names: string[]): string | undefined {
   return names
     .flatMap((name) => folders.map((folder) => path.join(folder, name)))
     .find(isExecutable);
+}
+
+/** The folder of PostgreSQL's server programs, which neither Debian nor Homebrew puts on the PATH. */
+export function findPostgres(): string | undefined {
+  const versions = ['/usr/lib/postgresql', '/opt/homebrew/opt', '/usr/local/opt']
+    .filter((parent) => existsSync(parent))
+    .flatMap((parent) => readdirSync(parent).map((name) => path.join(parent, name)))
+    .filter((folder) => folder.includes('postgresql'))
+    .reverse();
+  const initdb =
+    versions.map((folder) => path.join(folder, 'bin/initdb')).find(isExecutable) ??
+    findProgram('initdb');
+  return initdb && path.dirname(realpathSync(initdb));
 }
 
 export function findChromium(): string | undefined {

@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { assertRefused, namesOf, shareWith, startCompany } from '../../__tests__/support';
 import { samplePdf } from '../../demo/samples';
@@ -10,13 +8,9 @@ import { contentOf, edit, historyOf, tryToEdit, versionsOf } from './support';
 
 const saying = (text, more = {}) => ({ texts: { text }, ...more });
 
-async function countBlobs({ dataDir }) {
-  const entries = await readdir(join(dataDir, 'blobs'), { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
-}
-
 test('editing sessions', async (t) => {
-  const { context, clock, admin, editor, member, projects, ...world } = await startCompany(t);
+  const { context, countBlobs, clock, admin, editor, member, projects, ...world } =
+    await startCompany(t);
   const newFile = async (name, content = 'base') => {
     const folder = await world.folder(projects, name);
     const names = async () => namesOf((await admin.get(`/folders/${folder.id}`)).files);
@@ -27,12 +21,12 @@ test('editing sessions', async (t) => {
     const file = await newFile('race.txt');
     const sessions = [];
     while (sessions.length < 10) sessions.push(await edit(editor, file));
-    const blobs = await countBlobs(context);
+    const blobs = await countBlobs();
     const replies = await Promise.all(sessions.map(({ send }, n) => send(saying(`save ${n}`))));
     const statuses = replies.map(({ statusCode }) => statusCode);
     assert.deepEqual(statuses.toSorted(), [200, ...Array(9).fill(409)]);
     assert.deepEqual(await historyOf(editor, file.id), [`save ${statuses.indexOf(200)}`, 'base']);
-    assert.equal(await countBlobs(context), blobs + 1);
+    assert.equal(await countBlobs(), blobs + 1);
   });
 
   await t.test(
@@ -147,7 +141,7 @@ test('editing sessions', async (t) => {
   }
 
   await t.test('a restored version is a new one, once, and is purged with its file', async () => {
-    const blobs = await countBlobs(context);
+    const blobs = await countBlobs();
     const file = await newFile('old.txt');
     await admin.uploadVersion(file, 'newer');
     const restore = `/files/${file.id}/versions/${file.currentVersionId}/restore`;
@@ -163,7 +157,7 @@ test('editing sessions', async (t) => {
     await editor.call('DELETE', `/files/${file.id}`);
     clock.now += days(31);
     await tidy(context);
-    assert.equal(await countBlobs(context), blobs + 1);
+    assert.equal(await countBlobs(), blobs + 1);
   });
 
   await t.test('a draft that outlives its session starts again from its own base', async () => {
