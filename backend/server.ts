@@ -1,10 +1,9 @@
-import Fastify, { type RouteOptions } from 'fastify';
+import Fastify, { LogController, type RouteOptions } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { limits } from '../contract/protocol';
 import { notFound } from './access/refusals';
 import { activityRoutes } from './activity/routes';
@@ -23,7 +22,12 @@ import type { Api } from './http/api';
 import { answerError } from './http/errors';
 import { compressText, forgetTypeOfAbsentBody, stampReply } from './http/headers';
 import { describeRoutes } from './http/openapi';
+import { healthRoute } from './operations/health';
+import { loggerOptions, type LogOptions } from './operations/log';
+import type { Identity } from './operations/tls';
+import { watchTraffic } from './operations/traffic';
 import { registerPreviews } from './previews/register';
+import type { PreviewSettings } from './previews/settings';
 import { searchRoutes } from './search/routes';
 import { colleagueRoutes } from './sharing/colleagues';
 import { linkRoutes } from './sharing/link-routes';
@@ -43,19 +47,14 @@ export interface ServerOptions {
   webDir?: string;
   /** Addresses of proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string;
+  /** With it, the server speaks HTTPS. */
+  tls?: Identity;
+  /** Without it, there is no `/metrics`. */
+  metricsToken?: string;
+  log?: LogOptions;
+  previews?: PreviewSettings;
   /** Told of every route, whether or not the OpenAPI document shows it. */
   onRoute?: (route: RouteOptions) => void;
-}
-
-function healthRoute(api: Api, { db }: Context) {
-  const schema = {
-    summary: 'Check that the server and its database answer',
-    response: { 200: z.object({ status: z.literal('ok') }) },
-  };
-  api.get('/health', { config: { admits: 'anyone' }, schema }, async () => {
-    await db.selectFrom('organisations').select('id').limit(1).execute();
-    return { status: 'ok' as const };
-  });
 }
 
 const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
@@ -80,30 +79,35 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   viewRoutes,
   searchRoutes,
   changeRoutes,
-  (api, context) => registerPreviews(api, context),
 ];
 
 export async function createServer(context: Context, options: ServerOptions = {}): Promise<Api> {
-  const { publicUrl, webDir, trustProxy, onRoute } = options;
+  const { publicUrl, webDir, trustProxy, metricsToken, onRoute } = options;
+  const traffic = watchTraffic();
   const api: Api = Fastify({
-    // Requests are not logged: their addresses hold search words and sign-in codes.
-    logger: { level: 'warn', stream: process.stderr },
+    https: options.tls ?? null,
+    logger: loggerOptions(options.log),
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
     routerOptions: { maxParamLength: 4096 },
     forceCloseConnections: true,
     return503OnClosing: false,
     trustProxy,
-    frameworkErrors: (error, request, reply) =>
-      void answerError(error, request, stampReply(reply, context.now())),
+    frameworkErrors: (error, request, reply) => {
+      traffic.follow(request, reply);
+      void answerError(error, request, stampReply(reply, context.now()));
+    },
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound('route')));
+  api.decorate('traffic', traffic);
   api.decorateRequest('caller');
   if (onRoute) api.addHook('onRoute', onRoute);
   api.addHook('onRequest', async (request, reply) => {
+    traffic.follow(request, reply);
     stampReply(reply, context.now());
     if (publicUrl?.protocol === 'https:') {
       reply.header('strict-transport-security', 'max-age=31536000');
@@ -120,6 +124,8 @@ export async function createServer(context: Context, options: ServerOptions = {}
   for (const routes of subjects) {
     api.register(async (scope: Api) => void (await routes(scope, context, publicUrl)));
   }
+  api.register(async (scope: Api) => registerPreviews(scope, context, options.previews));
+  if (metricsToken) (await import('./operations/metrics')).metricsRoute(api, metricsToken);
   if (webDir) api.register((scope: Api) => webRoutes(scope, webDir));
   await api.ready();
   return api;

@@ -22,7 +22,7 @@ function eventRoute(api: Api, context: Context) {
   api.get(
     '/devices/me/events',
     {
-      config: { admits: 'device' },
+      config: { admits: 'device', endless: true },
       exposeHeadRoute: false,
       schema: { summary: 'Hear of changes and of compliance, as server-sent events' },
     },

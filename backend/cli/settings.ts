@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { limits } from '../../contract/protocol';
 import { openContext } from '../context';
 import { setting, toggle, wholeNumber, type SettingsOf } from '../operations/settings';
 import { isSafeAddress } from '../sign-in/redirects';
@@ -66,13 +67,25 @@ export const serveSettings = {
   ),
   logLevel: setting(
     'level',
-    'info logs every request; warn only what goes wrong',
-    z.enum(['info', 'warn'], 'Give info or warn.').default('info'),
+    'info logs every request, and is the default with a public URL; warn only trouble',
+    z.enum(['info', 'warn'], 'Give info or warn.').optional(),
   ),
   shutdownSeconds: setting(
     'number',
     'how long running requests get to end',
     wholeNumber(0, 3600).default(20),
+  ),
+  soffice: setting('file', 'LibreOffice, if not on the PATH', file),
+  ffmpeg: setting('file', 'ffmpeg, with ffprobe beside it, if not on the PATH', file),
+  officeSeconds: setting(
+    'number',
+    'how long one Office conversion may take',
+    wholeNumber(1, 3600).default(limits.officeSeconds),
+  ),
+  previews: setting(
+    'when',
+    'ahead makes previews at upload; on-demand when they are asked for',
+    z.enum(['ahead', 'on-demand'], 'Give ahead or on-demand.').default('ahead'),
   ),
   web: setting('dir', 'the built web app', z.string().default(join(__dirname, '../../dist/web'))),
   demo: toggle('create the demo organisation if it is absent, and print its passwords'),

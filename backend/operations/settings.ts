@@ -50,3 +50,9 @@ export function withSettings(command: Command, declared: Declared): Command {
     if (problems.length > 0) throw new Error(problems.join('\n       '));
   });
 }
+
+/** A misspelt variable would otherwise leave its setting at the default without a word. */
+export function unknownVariables(declared: Declared): string[] {
+  const known = Object.keys(declared).map(variableOf);
+  return Object.keys(process.env).filter((name) => /^SATCHEL_/.test(name) && !known.includes(name));
+}

@@ -40,7 +40,8 @@ export async function startBackend({ web = false, demo = false, env }: BackendOp
     if (folder) args.push('--web', folder);
     if (demo) args.push('--demo');
     child = spawn(process.execPath, [command, ...args], {
-      env: { ...process.env, SATCHEL_PREVIEWS: 'on-demand', ...env },
+      // Stopping stands for a lost connection, so it must cut what is running.
+      env: { ...process.env, SATCHEL_PREVIEWS: 'on-demand', SATCHEL_SHUTDOWN_SECONDS: '0', ...env },
     });
     for (const stream of [child.stdout, child.stderr])
       stream?.on('data', (text) => (output += text));
