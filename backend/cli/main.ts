@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { withSettings } from '../operations/settings';
 import { addOrganisation, addUser, printToken } from './accounts';
+import { addGatewayCommand } from './gateway';
 import { dataSettings, serveSettings } from './settings';
 
 const program = new Command('satchel').description('The Satchel backend.');
@@ -11,6 +12,8 @@ const command = (parent: Command, usage: string, description: string) =>
 withSettings(command(program, 'serve', 'Serve the API and the web app.'), serveSettings)
   // The other commands start faster without the server's libraries.
   .action(async (options) => (await import('./serve')).serve(options));
+
+addGatewayCommand(program);
 
 command(program, 'token <email>', 'Print a bearer token for scripts.')
   .option('--org <code>', 'the organisation, if the address is in several')

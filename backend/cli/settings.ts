@@ -39,6 +39,14 @@ const origin = z
     'Give an https:// address with no path.',
   );
 
+export const webOrigin = z
+  .string()
+  .transform((text) => URL.parse(text))
+  .refine(
+    (url): url is URL => /^https?:$/.test(url?.protocol ?? '') && url?.href === `${url?.origin}/`,
+    'Give an http:// or https:// address with no path.',
+  );
+
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const proxies = z
   .string()
@@ -55,6 +63,7 @@ export const serveSettings = {
   host: setting('address', 'the address to listen on', host.default('127.0.0.1')),
   publicUrl: setting('url', 'where users reach the server, if not on loopback', origin.optional()),
   trustProxy: setting('addresses', 'proxies whose X-Forwarded-For is believed', proxies.optional()),
+  nodeUrl: setting('url', 'where other nodes reach this one, for gateways', webOrigin.optional()),
   tlsCert: setting('file', 'the certificate chain in PEM, to serve HTTPS', file),
   tlsKey: setting('file', 'its private key in PEM', file),
   metricsToken: setting(
