@@ -17,6 +17,8 @@ const open = [
   'GET /org/{code}',
   'GET /auth/authorize',
   'POST /auth/authorize',
+  'GET /auth/provider',
+  'GET /auth/callback/{id}',
   'POST /auth/token',
   'POST /auth/refresh',
   'GET /links/{secret}',
@@ -52,6 +54,9 @@ const ownOrganisation = [
   'GET /admin/groups',
   'POST /admin/groups',
   'PATCH /policy',
+  'GET /admin/provider',
+  'PUT /admin/provider',
+  'DELETE /admin/provider',
   'GET /admin/device-management',
   'PATCH /admin/device-management',
   'POST /admin/device-management/enrolment-token',
@@ -84,11 +89,13 @@ async function prepare(t) {
   const upload = await editor.send('POST', '/files', undefined, creation);
 
   const idByPrefix = {
+    '/auth/callback/': world.organisation.id,
     '/files/': file.id,
     '/folders/': secrets.id,
     '/uploads/': upload.headers.location.split('/').at(-1),
     '/shares/': (await shareWith(editor, file, member)).id,
     '/admin/devices/': (await member.get('/devices/me/compliance')).deviceId,
+    '/admin/users/': member.id,
     '/admin/groups/': (await admin.call('POST', '/admin/groups', { name: 'Buyers' })).id,
   };
   const checksum = createHash('sha256').update(entry).digest('hex');

@@ -1,3 +1,4 @@
+import type { FastifyReply } from 'fastify';
 import { SatchelError } from '../../contract/errors';
 import type { AuthorizeQuery, CodeExchange } from '../../contract/sign-in';
 import type { Context } from '../context';
@@ -5,7 +6,13 @@ import { write } from '../db/transactions';
 import { startSession } from './sessions';
 import { digestOf, lifetimes, newSecret } from './tokens';
 
-export async function issueCode({ db, now }: Context, userId: string, query: AuthorizeQuery) {
+/** Sends the browser back to the app, with a code that the app exchanges for a session. */
+export async function redirectWithCode(
+  { db, now }: Context,
+  reply: FastifyReply,
+  userId: string,
+  query: AuthorizeQuery,
+) {
   const code = newSecret();
   await db
     .insertInto('signInCodes')
@@ -17,7 +24,8 @@ export async function issueCode({ db, now }: Context, userId: string, query: Aut
       expiresAt: now() + lifetimes.code,
     })
     .execute();
-  return code;
+  const answer = new URLSearchParams({ code, state: query.state });
+  return reply.redirect(`${query.redirect_uri}?${answer}`, 303);
 }
 
 /** A code serves one try, right or wrong. */

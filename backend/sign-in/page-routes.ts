@@ -1,26 +1,22 @@
 import formBody from '@fastify/formbody';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { passwordLength } from '../../contract/admin-rules';
-import { authorizeQuery, type AuthorizeQuery } from '../../contract/sign-in';
+import { authorizeQuery } from '../../contract/sign-in';
 import type { Context } from '../context';
-import { requireOrganisation } from '../directory/organisations';
 import type { Api } from '../http/api';
-import { issueCode } from './codes';
+import { redirectWithCode } from './codes';
 import { checkCredentials } from './credentials';
+import { loadPage } from './page/load';
 import { sendSignInPage } from './page/render';
-import { requireRedirect } from './redirects';
+import { providerAdminRoutes } from './provider/admin-routes';
+import { providerRoutes } from './provider/routes';
 
 const form = z.object({ email: z.string().max(320), password: z.string().max(passwordLength.max) });
 
 export async function signInPageRoutes(api: Api, context: Context, publicUrl?: URL) {
+  api.register(async (scope: Api) => providerAdminRoutes(scope, context, publicUrl));
+  providerRoutes(api, context, publicUrl);
   await api.register(formBody);
-
-  async function pageFor({ host }: FastifyRequest, query: AuthorizeQuery) {
-    requireRedirect(query.redirect_uri, publicUrl, host);
-    const { id: orgId, name } = await requireOrganisation(context.db, query.org);
-    return { orgId, query, organisationName: name };
-  }
 
   api.get(
     '/auth/authorize',
@@ -28,7 +24,8 @@ export async function signInPageRoutes(api: Api, context: Context, publicUrl?: U
       config: { admits: 'anyone' },
       schema: { summary: 'Show the sign-in page', querystring: authorizeQuery },
     },
-    async (request, reply) => sendSignInPage(reply, await pageFor(request, request.query)),
+    async ({ query, host }, reply) =>
+      sendSignInPage(reply, await loadPage(context, query, publicUrl, host)),
   );
 
   api.post(
@@ -43,16 +40,14 @@ export async function signInPageRoutes(api: Api, context: Context, publicUrl?: U
       },
     },
     async (request, reply) => {
-      const { query, body, ip: address } = request;
-      const page = await pageFor(request, query);
+      const { query, body, host, ip: address } = request;
+      const page = await loadPage(context, query, publicUrl, host);
       const outcome = await checkCredentials(context, { ...body, orgId: page.orgId, address });
       if (typeof outcome === 'string') {
         reply.code(outcome === 'throttled' ? 429 : 400);
         return sendSignInPage(reply, { ...page, email: body.email, problem: outcome });
       }
-      const code = await issueCode(context, outcome.id, query);
-      const answer = new URLSearchParams({ code, state: query.state });
-      return reply.redirect(`${query.redirect_uri}?${answer}`, 303);
+      return redirectWithCode(context, reply, outcome.id, query);
     },
   );
 }

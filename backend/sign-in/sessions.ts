@@ -24,6 +24,10 @@ const endLiveSessions = (db: Db) =>
 
 async function openSession(change: Write, claim: DeviceClaim) {
   const { db, now } = change;
+  const account = db.selectFrom('users').select('disabled').where('id', '=', claim.userId);
+  if ((await account.executeTakeFirstOrThrow()).disabled) {
+    throw new SatchelError('sign_in_failed', 'This account is disabled.');
+  }
   const { id: deviceId, ...device } = await findOrAddDevice(change, claim);
   const [id, refreshProof] = [randomUUID(), newSecret()];
   const recoverySecret = device.recoverySecret ?? randomBytes(32).toString('base64');

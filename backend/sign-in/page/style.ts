@@ -22,21 +22,25 @@ main { width: 100%; max-width: 400px; }
 .brand { color: var(--accent-text); font-weight: 700; }
 h1 { font-size: 1.625rem; margin-block: 4px; }
 .intro { color: var(--secondary); }
-form {
+form, .card {
   display: grid; gap: 6px; margin-top: 20px; padding: 16px;
   background: var(--card); border: 1px solid var(--outline); border-radius: 16px;
 }
 label { font-size: 0.875rem; font-weight: 600; }
-input, button { width: 100%; min-height: 48px; border-radius: 12px; font: inherit; }
+input, button, a { width: 100%; min-height: 48px; border-radius: 12px; font: inherit; }
 input {
   margin-bottom: 10px; padding-inline: 12px; border: 1px solid var(--field-outline);
   background: transparent; color: inherit;
 }
-button {
-  margin-top: 4px; border: 0; background: var(--accent); color: var(--on-accent);
+button, a {
+  border: 0; background: var(--accent); color: var(--on-accent);
   font-weight: 700; cursor: pointer;
 }
-button:active { opacity: 0.8; }
+button { margin-top: 4px; }
+a { display: grid; place-items: center; padding: 8px 12px; text-align: center; text-decoration: none; }
+summary { margin-top: 8px; padding: 12px 4px; color: var(--secondary); cursor: pointer; }
+details form { margin-top: 0; }
+button:active, a:active, summary:active { opacity: 0.8; }
 :focus-visible { outline: 2px solid var(--accent-text); outline-offset: 2px; }
 #problem { margin-bottom: 6px; color: var(--failure); font-size: 0.875rem; }
 `;
