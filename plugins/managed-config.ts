@@ -1,9 +1,10 @@
 import { AndroidConfig, type ConfigPlugin, withStringsXml } from 'expo/config-plugins';
 import { withApplication, withXmlResource } from './android-resources';
 
-/** The keys that `src/platform/device.ts` reads, with their titles in a management console. */
+/** The keys that `src/platform/` reads, with their titles in a management console. */
 const fields = {
   serverAddress: 'Server address',
+  enrolmentToken: 'Enrolment token',
   serial: 'Serial number',
   imei: 'IMEI',
   simId: 'SIM identifier',

@@ -159,8 +159,7 @@ describe('a build with no settings', () => {
 
   test('declares each managed setting that the app reads', async () => {
     const { restrictions } = await built.resource('app_restrictions');
-    const reader = fs.readFileSync(path.join(checkout, 'src/platform/device.ts'), 'utf8');
-    const keys = reader.match(/(?<=managed(Config\(\))?\.)\w+/g);
+    const keys = ['serverAddress', ...require('../../src/platform/managed-identity').managedKeys];
     expect(restrictions.restriction.map(({ $ }) => $['android:key'])).toEqual(keys);
     expect(names(built.application['meta-data'])).toContain('android.content.APP_RESTRICTIONS');
     for (const key of keys)

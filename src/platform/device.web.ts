@@ -1,8 +1,19 @@
 import type { Platform } from '../container/ports';
+import { managedIdentity, managedKeys } from './managed-identity';
 
 interface ClientHints {
   platform: string;
   brands: { brand: string; version: string }[];
+}
+
+interface Managed {
+  getManagedConfiguration(keys: readonly string[]): Promise<Record<string, unknown>>;
+}
+
+/** Chrome and Edge give it to a web app that a policy has installed, and refuse any other. */
+async function managedConfig() {
+  const { managed } = navigator as { managed?: Managed };
+  return (await managed?.getManagedConfiguration(managedKeys).catch(() => null)) ?? {};
 }
 
 export const platformName = 'web' satisfies Platform['name'];
@@ -17,12 +28,7 @@ export const identity = (async () => {
   return {
     model: browser ? `${browser.brand} ${browser.version}` : navigator.userAgent.slice(0, 255),
     osVersion: hints?.platform || null,
-    serial: null,
-    imei: null,
-    simId: null,
-    phoneNumber: null,
-    macAddress: null,
-    ssid: null,
+    ...managedIdentity(await managedConfig()),
     rooted: false,
   };
 }) satisfies Platform['identity'];

@@ -2,6 +2,7 @@ import { webRedirectPath } from '../../contract/protocol';
 import type { SignInWindow } from '../container/ports';
 
 const departureKey = 'satchel-sign-in-departure';
+const addressKey = 'satchel-sign-in-address';
 const redirectKey = 'satchel-sign-in-redirect';
 
 const tabHistory = 'navigation' in window ? window.navigation : undefined;
@@ -15,11 +16,12 @@ function take(key: string): string | null {
 /**
  * Takes the code out of the address before anything reads it, then goes back to the history entry
  * that the sign-in left from. So Back never leads to the used sign-in page, and a bookmark opened
- * while signed out still opens. Says whether this page is on its way out.
+ * while signed out still opens. A provider's pages in between put that entry out of reach, and then
+ * only its address comes back. Says whether this page is on its way out.
  */
 function returnToDeparture(): boolean {
   sessionStorage.setItem(redirectKey, location.href);
-  history.replaceState(null, '', new URL('.', location.href));
+  history.replaceState(null, '', take(addressKey) ?? new URL('.', location.href));
   const key = take(departureKey);
   const departure = tabHistory?.entries().find((entry) => entry.key === key);
   if (departure) tabHistory?.traverseTo(departure.key);
@@ -33,6 +35,7 @@ export const signInWindow = {
 
   open(url) {
     sessionStorage.setItem(departureKey, tabHistory?.currentEntry?.key ?? '');
+    sessionStorage.setItem(addressKey, location.href);
     location.assign(url);
     // Settles only if the browser kept this page alive and brings it back.
     return new Promise((resolve) => {

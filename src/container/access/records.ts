@@ -37,6 +37,8 @@ export interface Session {
   ended: boolean;
   blocked: { reason: string | null } | null;
   reportedAt: number | null;
+  /** What the last report said that bears on enrolment. */
+  reportedAs?: string;
   /** Heard while locked, and passed to the index at the next unlock. */
   heardPolicy?: Policy;
 }

@@ -13,6 +13,9 @@ const recheckAfterMs = 15 * 60_000;
 const probeAfterMs = 3000;
 const reportAfterMs = 24 * 60 * 60_000;
 
+const enrolmentIn = ({ serial, enrolmentToken }: DeviceReport) =>
+  JSON.stringify([serial, enrolmentToken]);
+
 export interface Verdicts {
   compliant(): Promise<void>;
   blocked(reason: string | null): Promise<void>;
@@ -53,7 +56,9 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
 
   async function sendReport(report: DeviceReport) {
     const answer = await calls.report(report);
-    await record.update({ reportedAt: clock.now() }).catch(ignoreFailure);
+    await record
+      .update({ reportedAt: clock.now(), reportedAs: enrolmentIn(report) })
+      .catch(ignoreFailure);
     return answer;
   }
 
@@ -64,8 +69,10 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
       sendReport(report).catch(ignoreFailure);
       return { compliance: 'noncompliant', reason: complianceReasons.rooted };
     }
-    const { reportedAt = null, blocked, ended } = record.value ?? {};
-    const reportDue = reportedAt === null || blocked || clock.now() - reportedAt >= reportAfterMs;
+    const { reportedAt = null, reportedAs, blocked, ended } = record.value ?? {};
+    const outdated = reportedAt === null || clock.now() - reportedAt >= reportAfterMs;
+    // A token that has only just arrived must count before a verdict deletes the offline copies.
+    const reportDue = outdated || blocked || reportedAs !== enrolmentIn(report);
     const answer = reportDue && !ended ? await sendReport(report) : await calls.compliance();
     return answer.compliance === 'unknown' && !ended ? sendReport(report) : answer;
   }

@@ -70,8 +70,10 @@ test('the server address comes from device management, else from the build', asy
 
 test('the identity holds what device management passes on, and root detection', async () => {
   phone.managedConfig = { serial: 'S1', imei: 490154203237518, ssid: 'x'.repeat(300), simId: {} };
+  phone.managedConfig.enrolmentToken = ' pasted with spaces\n';
   phone.rooted = true;
   expect(await require('..').platform.identity()).toMatchObject({
+    enrolmentToken: 'pasted with spaces',
     serial: 'S1',
     imei: '490154203237518',
     ssid: 'x'.repeat(255),
