@@ -8,7 +8,6 @@ export const recordTopic = z.enum([
   'password',
   'group',
   'groupMember',
-  'folder',
   'assignment',
   'device',
   'repository',

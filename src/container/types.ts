@@ -15,6 +15,7 @@ import type { FileView, Folder, Organisation, Policy, User } from '../../contrac
 import type { DerivedPart, Part } from '../../contract/parts';
 import type { SortField } from '../../contract/protocol';
 import type { Editing } from './editing/types';
+import type { AdminCalls } from '../api/admin-calls';
 import type { Collaboration } from './collaboration';
 import type { ByteSource, Bytes, ChosenFile } from './ports';
 
@@ -260,6 +261,7 @@ export interface Workspace {
   offline: OfflineFiles;
   uploads: Uploads;
   collaboration: Collaboration;
+  administration: AdminCalls;
   editing: Editing;
   storageUse(): Promise<StorageUse>;
   clearCache(): Promise<void>;

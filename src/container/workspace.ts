@@ -1,6 +1,7 @@
 import type { Action } from '../../contract/actions';
 import type { FileView, Policy } from '../../contract/model';
 import type { Send } from '../api/client';
+import { adminCalls } from '../api/admin-calls';
 import { collaborationCalls } from '../api/collaboration-calls';
 import { contentCalls } from '../api/content-calls';
 import { editingCalls } from '../api/editing-calls';
@@ -257,6 +258,7 @@ export async function openWorkspace({
     sync: syncAll,
     offline: offline.files,
     uploads: queue.uploads,
+    administration: adminCalls(send),
     collaboration: createCollaboration({
       calls: collaborationCalls(send),
       crypto: platform.crypto,

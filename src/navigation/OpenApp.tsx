@@ -18,6 +18,7 @@ import { Folder } from '../screens/Folder';
 import { PasscodeDialog } from '../screens/gate/SetPasscode';
 import { Home } from '../screens/Home';
 import { useBottomClearance } from '../screens/Page';
+import type { Routes } from '../screens/routes';
 import { Settings } from '../screens/Settings';
 import { useMentionAnnouncements } from '../state/collaboration';
 import { PasscodeRequestContext } from '../state/marks';
@@ -41,9 +42,18 @@ const browsingScreens = (
   </>
 );
 
+const AdminPolicy = lazy(() => import('../screens/admin/AdminPolicy'));
+const Admin = ({ route }: { route: { params?: Routes['AdminSection'] } }) => (
+  <Suspense fallback={<Loading />}>
+    <AdminPolicy section={route.params?.id} />
+  </Suspense>
+);
+
 const HomeTab = () => (
   <Stack.Navigator>
     <Stack.Screen name="Home" component={Home} />
+    <Stack.Screen name="Admin" component={Admin} />
+    <Stack.Screen name="AdminSection" component={Admin} />
     {browsingScreens}
   </Stack.Navigator>
 );

@@ -2,13 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useRoots } from '../screens/roots';
+import { useIsAdministrator } from '../state/administration';
 import { useRootOf } from '../state/folder';
 import { browserOnly } from '../ui/browser-only';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { makeStyles, metrics } from '../ui/theme';
 import { Touch } from '../ui/Touch';
-import { idOf, placeOf } from './addresses';
+import { idOf, isAdminPage, placeOf } from './addresses';
 import { TabIcon } from './TabIcon';
 import { useTabs } from './tabs';
 
@@ -16,7 +17,10 @@ export function SideBar(props: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = props.insets;
-  const folderId = idOf(placeOf(props.state).page);
+  const { page } = placeOf(props.state);
+  const inAdmin = isAdminPage(page);
+  const folderId = inAdmin ? undefined : idOf(page);
+  const administrator = useIsAdministrator();
   const rootId = useRootOf(folderId);
   const tabs = useTabs(props, true);
   const roots = useRoots();
@@ -41,10 +45,18 @@ export function SideBar(props: BottomTabBarProps) {
           <Link
             key={name}
             icon={outline}
-            current={current && !folderId}
+            current={current && !folderId && !inAdmin}
             {...{ label, news, onPress }}
           />
         ))}
+        {administrator && (
+          <Link
+            label={t('admin.title')}
+            icon="shield-outline"
+            current={inAdmin}
+            onPress={() => props.navigation.navigate('HomeTab', { screen: 'Admin', pop: true })}
+          />
+        )}
         <Text variant="section" tone="secondary" style={styles.section}>
           {t('home.repositories')}
         </Text>

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsAdministrator } from '../state/administration';
 import {
   selectSmartView,
   smartViewChosen,
@@ -21,6 +22,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { PageHeader } from '../ui/PageHeader';
 import { Segments } from '../ui/Segments';
+import { SettingRow } from '../ui/SettingRow';
 import { useWide } from '../ui/theme';
 import { Tile } from '../ui/Tile';
 import { UnsavedEdits } from './editing/UnsavedEdits';
@@ -84,6 +86,7 @@ export function Home() {
             <RootRow key={root.folder.id} root={root} />
           ))}
         </Card>
+        <AdminEntry />
       </View>
     ),
   };
@@ -123,6 +126,22 @@ export function Home() {
         )}
       </EntryList>
     </Page>
+  );
+}
+
+function AdminEntry() {
+  const { t } = useTranslation();
+  const go = useGo();
+  if (!useIsAdministrator()) return null;
+  return (
+    <Card>
+      <SettingRow
+        chevron
+        icon="shield-outline"
+        label={t('admin.title')}
+        onPress={() => go.toAdmin()}
+      />
+    </Card>
   );
 }
 

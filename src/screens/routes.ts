@@ -3,6 +3,15 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, useContext, useMemo } from 'react';
 import type { FileView } from '../../contract/model';
 
+/** In the order and the cards of the menu. */
+export const adminSections = [
+  ['policy', 'devices', 'enrolment'],
+  ['users', 'groups', 'provider'],
+  ['repositories', 'folders', 'gateways'],
+  ['record'],
+] as const;
+export type AdminSection = (typeof adminSections)[number][number];
+
 /** Parameters end up in the address and the browser's history, so they hold ids and never names. */
 export type Routes = {
   Home: undefined;
@@ -11,6 +20,8 @@ export type Routes = {
   Activity: undefined;
   Settings: undefined;
   Deleted: undefined;
+  Admin: undefined;
+  AdminSection: { id: AdminSection };
 };
 
 export interface Place {
@@ -36,6 +47,8 @@ export function useGo() {
       toFolder: (id: string) => navigation.navigate('Folder', { id }, { pop: true }),
       toFile: (id: string) => navigation.navigate('File', { id }),
       toDeleted: () => navigation.navigate('Deleted'),
+      toAdmin: (id?: AdminSection) =>
+        id ? navigation.navigate('AdminSection', { id }) : navigation.navigate('Admin'),
       back: () => navigation.dispatch(StackActions.pop(viewer() ? 2 : 1)),
     };
   }, [navigation]);

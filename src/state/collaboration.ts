@@ -15,10 +15,14 @@ export function useRemoteRevision(): string {
   return `${changes} ${useStatus().online}`;
 }
 
-export function useColleagues(typed: string, only?: ColleagueQuery['only']) {
+export function useColleagues(
+  typed: string,
+  only?: ColleagueQuery['only'],
+  me?: ColleagueQuery['with'],
+) {
   const { colleagues } = useCollaboration();
   const q = useSettled(typed, 200);
-  const load = useCallback(() => colleagues({ q, only }), [colleagues, q, only]);
+  const load = useCallback(() => colleagues({ q, only, with: me }), [colleagues, q, only, me]);
   return useLoaded(load, useStatus().online);
 }
 

@@ -8,6 +8,8 @@ test.each([
   `/app/folders/${folder}`,
   `/app/folders/${folder}/files/${file}`,
   `/app/files/${file}`,
+  '/app/admin',
+  '/app/admin/users',
   '/app/settings',
   '/app/settings/deleted',
 ])('%s leads to a place with the same address', (address) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '../../../contract/errors';
 import { complianceReasons } from '../../../contract/protocol';
-import { codeText } from '../../lib/translation';
+import { codeText, i18n } from '../../lib/translation';
 import { useContainer } from '../../state/container';
 import { useSubmission } from '../../state/loading';
 import { Problem } from '../../ui/Field';
@@ -11,6 +11,12 @@ import { StatusPage } from '../../ui/StatusPage';
 import { useLeaving } from './leaving';
 
 const knownReasons = Object.keys(complianceReasons) as (keyof typeof complianceReasons)[];
+
+/** The backend's own reasons are translated, and an administrator's are shown as typed. */
+export function reasonText(reason: string): string {
+  const known = knownReasons.find((key) => complianceReasons[key] === reason);
+  return known ? i18n.t(`blocked.reasons.${known}`) : reason;
+}
 
 function useRetryOrSignOut(unchanged: string) {
   const { t } = useTranslation();
@@ -37,15 +43,12 @@ function useRetryOrSignOut(unchanged: string) {
 
 export function Blocked({ reason }: { reason: string | null }) {
   const { t } = useTranslation();
-  const known = knownReasons.find(
-    (key) => complianceReasons[key] === (reason ?? complianceReasons.flagged),
-  );
   return (
     <StatusPage
       icon="shield-outline"
       tone="failure"
       title={t('blocked.title')}
-      lines={[known ? t(`blocked.reasons.${known}`) : reason, t('blocked.copiesRemoved')]}
+      lines={[reasonText(reason ?? complianceReasons.flagged), t('blocked.copiesRemoved')]}
       {...useRetryOrSignOut(t('blocked.still'))}
     />
   );

@@ -16,7 +16,7 @@ import { useOpenSheet } from './sheets';
 
 const SetupQr = lazy(() => import('./SetupQr'));
 
-const reportFields = [
+export const reportFields = [
   'platform',
   'model',
   'osVersion',

@@ -13,6 +13,7 @@ import { SettingRow } from '../../ui/SettingRow';
 import { showFailure, showToast } from '../../ui/toasts';
 import { PasscodeField } from '../gate/PasscodeField';
 import { PasscodeDialog } from '../gate/SetPasscode';
+import { PasswordDialog } from './PasswordDialog';
 import { useOpenSheet } from './sheets';
 
 export function LockCard() {
@@ -20,7 +21,7 @@ export function LockCard() {
   const container = useContainer();
   const { passcodeSet, biometrics, autoLockSeconds } = useStatus();
   const { passcodeRequired } = usePolicy();
-  const sheet = useOpenSheet<'set' | 'change' | 'remove' | 'autoLock'>();
+  const sheet = useOpenSheet<'set' | 'change' | 'remove' | 'autoLock' | 'password'>();
   const delayText = (seconds: number) =>
     seconds === 0 ? t('settings.lockAtOnce') : t('settings.lockAfter', { count: seconds / 60 });
   const toggleBiometrics = () =>
@@ -67,6 +68,13 @@ export function LockCard() {
           />
         </>
       )}
+      <SettingRow
+        chevron
+        icon="person-circle-outline"
+        label={t('password.change')}
+        onPress={sheet.opener('password')}
+      />
+      {sheet.name === 'password' && <PasswordDialog onClose={sheet.close} />}
       {(sheet.name === 'set' || sheet.name === 'change') && (
         <PasscodeDialog
           changing={sheet.name === 'change'}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Colleague } from '../../../contract/collaboration';
+import type { Colleague, ColleagueQuery } from '../../../contract/collaboration';
 import { codeText } from '../../lib/translation';
 import { useColleagues } from '../../state/collaboration';
 import { Chip, chipRow } from '../../ui/Chip';
@@ -11,15 +11,17 @@ import { ColleagueRow, inset } from './parts';
 const rowsShown = 4;
 
 interface Props {
+  label?: string;
+  among?: Omit<ColleagueQuery, 'q'>;
   chosen: Colleague[];
   onChange(chosen: Colleague[]): void;
 }
 
 /** Finds colleagues and groups, and shows those chosen as chips. */
-export function ColleaguePicker({ chosen, onChange }: Props) {
+export function ColleaguePicker({ label, among, chosen, onChange }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const { value, error } = useColleagues(typed);
+  const { value, error } = useColleagues(typed, among?.only, among?.with);
   const found = value?.colleagues.filter(({ id }) => !chosen.some((each) => each.id === id));
   const searching = typed !== '' || chosen.length === 0;
   const nothing = typed !== '' && found?.length === 0;
@@ -27,7 +29,7 @@ export function ColleaguePicker({ chosen, onChange }: Props) {
     <>
       <View style={inset}>
         <Field
-          label={t('sharing.recipients')}
+          label={label ?? t('sharing.recipients')}
           placeholder={t('sharing.nameOrAddress')}
           maxLength={255}
           value={typed}

@@ -1,57 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Colleague } from '../../../contract/collaboration';
-import type { Folder, Permission } from '../../../contract/model';
+import type { Folder } from '../../../contract/model';
 import { useCollaboration, useMembers } from '../../state/collaboration';
 import { useSubmission } from '../../state/loading';
 import { useWorkspace } from '../../state/workspace';
 import { Banner } from '../../ui/Banner';
-import { ChipGroup } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { EntryHeading } from '../tasks/EntryHeading';
-import { ColleaguePicker } from './ColleaguePicker';
+import { GrantForm, noGrant, type Grant } from './GrantForm';
 import { ColleagueRow, Submit, Unloaded } from './parts';
-
-const permissions = ['view', 'edit', 'owner'] as const;
-
-interface Grant {
-  to: Colleague[];
-  permission: Permission;
-}
-
-function GrantForm(props: { folderId: string; initial: Grant; onClose(): void }) {
-  const { t } = useTranslation();
-  const { setMember } = useCollaboration();
-  const [to, setTo] = useState(props.initial.to);
-  const [permission, setPermission] = useState(props.initial.permission);
-  const { submit, ...progress } = useSubmission();
-
-  async function grantAll() {
-    for (const { id } of to) await setMember(props.folderId, id, permission);
-    props.onClose();
-  }
-
-  const footer = (
-    <Submit
-      {...progress}
-      label={t('common.save')}
-      disabled={to.length === 0}
-      onPress={() => submit(grantAll)}
-    />
-  );
-  return (
-    <Sheet title={t('actions.members')} footer={footer} onClose={props.onClose}>
-      <ColleaguePicker chosen={to} onChange={setTo} />
-      <ChipGroup
-        label={t('sharing.permission')}
-        choices={permissions.map((value) => ({ value, label: t(`facts.grants.${value}`) }))}
-        chosen={permission}
-        onChoose={setPermission}
-      />
-    </Sheet>
-  );
-}
 
 export default function MembersSheet({ folder, onClose }: { folder: Folder; onClose(): void }) {
   const { t } = useTranslation();
@@ -72,7 +30,7 @@ export default function MembersSheet({ folder, onClose }: { folder: Folder; onCl
       error={removing.error}
       icon="person-add-outline"
       label={t('sharing.add')}
-      onPress={() => setGrant({ to: [], permission: 'view' })}
+      onPress={() => setGrant(noGrant)}
     />
   );
   return (
