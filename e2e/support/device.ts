@@ -6,7 +6,7 @@ import { chromium, type BrowserContext, type BrowserContextOptions } from '@play
 import { launchOptions, phoneViewport } from './chromium';
 
 /** Notes each uncaught error, breach of the content policy and request to another origin. */
-function watch(context: BrowserContext, origin: string, problems: string[]) {
+function watch(context: BrowserContext, origins: () => string[], problems: string[]) {
   context.on('weberror', (event) => {
     problems.push(`Uncaught: ${event.error().stack || event.error().message}`);
   });
@@ -15,7 +15,7 @@ function watch(context: BrowserContext, origin: string, problems: string[]) {
   });
   context.on('request', (request) => {
     const url = new URL(request.url());
-    if (/^(http|ws)s?:$/.test(url.protocol) && url.origin !== origin) {
+    if (/^(http|ws)s?:$/.test(url.protocol) && !origins().includes(url.origin)) {
       problems.push(`Request to another origin: ${url}`);
     }
   });
@@ -26,6 +26,8 @@ export type Device = Awaited<ReturnType<typeof launchDevice>>;
 export async function launchDevice(origin: string, options: BrowserContextOptions = {}) {
   const profile = await mkdtemp(path.join(tmpdir(), 'satchel-profile-'));
   const problems: string[] = [];
+  /** Other origins that a test has started, and sends the browser to. */
+  const partners: string[] = [];
 
   async function launch(offline: boolean) {
     const context = await chromium.launchPersistentContext(profile, {
@@ -36,7 +38,7 @@ export async function launchDevice(origin: string, options: BrowserContextOption
       offline,
       ...options,
     });
-    watch(context, origin, problems);
+    watch(context, () => [origin, ...partners], problems);
     return { context, page: context.pages()[0] ?? (await context.newPage()) };
   }
 
@@ -45,6 +47,7 @@ export async function launchDevice(origin: string, options: BrowserContextOption
     origin,
     profile,
     problems,
+    partners,
     /** Ends the browser with no chance to tidy up. */
     async kill() {
       const session = await device.context.browser()!.newBrowserCDPSession();

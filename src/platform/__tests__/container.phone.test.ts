@@ -156,6 +156,27 @@ test('a locked app learns of a block in the background, and deletes its copies',
   expect([...shelved('offline'), ...shelved('index')]).toEqual([]);
 });
 
+test('a token that device management adds keeps the phone open, and losing it blocks', async () => {
+  const file = await api.upload(homeFolderId, 'plan.txt', 'text');
+  await signIn();
+  await keep('file', file.id);
+  const [admin, management] = [backend.api('admin'), '/admin/device-management'];
+  const { secret } = await admin.call('POST', `${management}/enrolment-token`);
+  phone.managedConfig.enrolmentToken = secret;
+  await admin.call('PATCH', management, { requireEnrolment: true });
+  await until(async () => {
+    const { devices } = await admin.call('GET', '/admin/devices');
+    return devices.some(({ enrolment }) => enrolment === 'token');
+  });
+  expect(access().state).toBe('open');
+  expect(shelved('offline')).not.toEqual([]);
+
+  delete phone.managedConfig.enrolmentToken;
+  await launch();
+  await until(() => access().state === 'blocked');
+  expect(access().reason).toBe('Device not enrolled');
+});
+
 test('a rooted phone is blocked', async () => {
   phone.rooted = true;
   await (await launch()).chooseOrganisation(backend.organisation);
