@@ -80,7 +80,7 @@ export function providerAdminRoutes(api: Api, context: Context, publicUrl?: URL)
       await write(context, caller.user.orgId, async (change) => {
         const { email: subject } = await requireAccount(change, params.id);
         await change.db.deleteFrom('providerAccounts').where('userId', '=', params.id).execute();
-        await recordAction(change, caller.user, { topic: 'provider', verb: 'cleared', subject });
+        await recordAction(change, caller.user, { topic: 'provider', verb: 'removed', subject });
       });
       return reply.code(204).send();
     },
