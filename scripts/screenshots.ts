@@ -5,6 +5,7 @@ import path from 'node:path';
 import { program } from 'commander';
 import sharp from 'sharp';
 import type { SearchResult } from '../contract/browsing';
+import { tourAdmin } from '../e2e/admin/tour';
 import { tour } from '../e2e/browsing/tour';
 import { startBackend, type Backend } from '../e2e/support/backend';
 import { launchDevice } from '../e2e/support/device';
@@ -17,6 +18,7 @@ interface View {
   width: number;
   appearance: string;
   language: string;
+  admin?: boolean;
 }
 
 const heightFor = (width: number) => (width < 600 ? 760 : width < 900 ? 1100 : 860);
@@ -32,7 +34,7 @@ async function fillRecent(backend: Backend) {
 }
 
 /** Each screen's picture, by its name. */
-async function photograph({ width, appearance, language }: View, deviceScaleFactor = 1) {
+async function photograph({ width, appearance, language, admin }: View, deviceScaleFactor = 1) {
   const words = await readFile(path.join(repository, `src/locales/${language}.json`), 'utf8');
   const backend = await startBackend({ web: true, demo: true });
   const device = await launchDevice(backend.origin, {
@@ -46,7 +48,7 @@ async function photograph({ width, appearance, language }: View, deviceScaleFact
     const { page } = device;
     await fillRecent(backend);
     await page.addInitScript(`localStorage.setItem('satchel-appearance', '${appearance}')`);
-    await tour(page, backend, JSON.parse(words), async (screen) => {
+    await (admin ? tourAdmin : tour)(page, backend, JSON.parse(words), async (screen) => {
       await page.mouse.move(0, 0);
       // Thumbnails follow their rows.
       await page.waitForTimeout(700);
@@ -105,16 +107,23 @@ async function readmePictures() {
 main(async () => {
   const options = program
     .option('--sheets <folder>', 'write contact sheets here')
+    .option('--admin', 'of Admin policy')
     .option('--widths <pixels...>', 'window widths', ['360', '820', '1440'])
     .option('--appearances <names...>', 'palettes', ['light', 'dark'])
     .option('--languages <tags...>', 'languages', ['en', 'de', 'ja', 'ar'])
     .parse()
-    .opts<{ sheets?: string; widths: string[]; appearances: string[]; languages: string[] }>();
+    .opts<{
+      sheets?: string;
+      admin?: boolean;
+      widths: string[];
+      appearances: string[];
+      languages: string[];
+    }>();
   if (!options.sheets) return readmePictures();
   for (const width of options.widths.map(Number)) {
     for (const appearance of options.appearances) {
       for (const language of options.languages) {
-        const pictures = await photograph({ width, appearance, language });
+        const pictures = await photograph({ width, appearance, language, admin: options.admin });
         const file = path.join(options.sheets, `${width}-${appearance}-${language}.png`);
         const columns = width < 600 ? 8 : width < 900 ? 6 : 4;
         await writeGrid(file, [...pictures.values()], columns, Math.min(width, 720));

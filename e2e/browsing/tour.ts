@@ -70,7 +70,7 @@ export async function tour(
   await visit('folder');
   await pdf.click({ button: 'right' });
   await inSheet('actions');
-  for (const action of ['rename', 'move', 'tags', 'details'] as const) {
+  for (const action of ['rename', 'move', 'tags', 'details', 'share'] as const) {
     await choose(words.actions[action]);
     await inSheet(action);
   }
@@ -87,6 +87,12 @@ export async function tour(
   await page.getByRole('searchbox').fill('');
   await page.getByRole('searchbox').blur();
   await on(words.home.title, 'home');
+
+  await press(words.capture.title);
+  await inSheet('capture');
+  await press(words.activity.title);
+  await expect(page.getByRole('main').getByRole('button').first()).toBeVisible();
+  await on(words.activity.title, 'activity');
 
   await press(words.settings.title);
   await on(words.settings.title, 'settings');

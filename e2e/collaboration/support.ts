@@ -27,7 +27,7 @@ export const test = base.extend<{ editorPage: Page }>({
     }),
 });
 
-async function withDevice(device: Device, task: (device: Device) => Promise<void>) {
+export async function withDevice(device: Device, task: (device: Device) => Promise<void>) {
   await task(device);
   await device.dispose();
   expect(device.problems).toEqual([]);

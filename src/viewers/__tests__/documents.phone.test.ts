@@ -211,7 +211,7 @@ test('acceptance check 10: print and open in work when allowed, and go with allo
   await app.sees('Go to page');
 });
 
-test("acceptance check 12: allowCopy turned off applies on the member's next resume", async () => {
+test("allowCopy turned off applies on the member's next resume", async () => {
   await setPolicy({ allowCopy: true });
   const app = await browseTo({
     'Notes.txt': 'Wear boots.',
