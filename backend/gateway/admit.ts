@@ -6,7 +6,7 @@ import type { GatewayRow } from '../db/gateway-rows';
 import { digestOf } from '../sign-in/tokens';
 import { carry, limitsMs } from './carrier';
 import type { Role } from './dial';
-import { tunnelDown, type Peer } from './link';
+import type { Peer } from './link';
 import { nodeTokenOf } from './records';
 
 /** Speaks SSH as the server, and gives whoever dialled one try to prove who they are. */
@@ -17,10 +17,10 @@ export function admitPeer(
 ): void {
   const ending = new AbortController();
   setMaxListeners(0, ending.signal);
-  const stream = carry(webSocket);
+  const stream = carry(webSocket, drop);
   function drop() {
     clearTimeout(deadline);
-    ending.abort(tunnelDown('The link was lost.'));
+    ending.abort();
     stream.destroy();
   }
   const deadline = setTimeout(drop, limitsMs.handshake);

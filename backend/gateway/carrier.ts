@@ -19,16 +19,20 @@ export const limitsMs = {
 const keepAlivesMissed = 3;
 
 /**
- * Gives an open WebSocket as a stream, which fails once nothing at all has arrived for three
+ * Gives an open WebSocket as a stream, and calls `drop` once nothing at all has arrived for three
  * keep-alives. SSH's own would time out behind a download on a slow link.
  */
-export function carry(webSocket: WebSocket, keepAliveMs = limitsMs.keepAlive): Duplex {
+export function carry(
+  webSocket: WebSocket,
+  drop: (reason: Error) => void,
+  keepAliveMs = limitsMs.keepAlive,
+): Duplex {
   const stream = createWebSocketStream(webSocket);
   let missed = 0;
   for (const event of ['message', 'ping', 'pong']) webSocket.on(event, () => (missed = 0));
   const timer = setInterval(() => {
     if (missed++ < keepAlivesMissed) webSocket.ping();
-    else stream.destroy(new Error('The link went silent.'));
+    else drop(new Error('The link went silent.'));
   }, keepAliveMs);
   webSocket.once('close', () => clearInterval(timer));
   return stream.once('end', () => stream.destroy());

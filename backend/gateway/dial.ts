@@ -39,7 +39,7 @@ export async function dial({ server, role, token, signal, keepAliveMs }: Diallin
   const ending = new AbortController();
   const lost = ending.signal;
   setMaxListeners(0, lost);
-  function drop(reason: Error) {
+  function drop(reason?: Error) {
     ending.abort(reason);
     webSocket.terminate();
   }
@@ -51,7 +51,7 @@ export async function dial({ server, role, token, signal, keepAliveMs }: Diallin
   webSocket.on('unexpected-response', (_, { statusCode }) => drop(explainStatus(statusCode)));
   webSocket.on('open', () =>
     ssh.connect({
-      sock: carry(webSocket, keepAliveMs),
+      sock: carry(webSocket, drop, keepAliveMs),
       hostVerifier: (key: Buffer) => fingerprintOf(key) === token.fingerprint,
       username: role,
       password: token.secret,

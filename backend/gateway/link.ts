@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Channel, Connection } from 'ssh2';
-import { SatchelError } from '../../contract/errors';
 import type { Context } from '../context';
 import type { GatewayRow } from '../db/gateway-rows';
 import { limitsMs } from './carrier';
 import { addRoute, findGateway, removeRoutes, renewRoutes, renewedEveryMs } from './records';
+import { hostUnreachable, linkLost } from './refusals';
 import { streamOf } from './streams';
 import { nameOf, parseTarget, type Target } from './targets';
 
@@ -35,9 +35,6 @@ export function linksOf(context: Context): Map<string, Link> {
   return linksByNode.get(context)!;
 }
 
-export const tunnelDown = (why: string, cause?: unknown) =>
-  new SatchelError('tunnel_down', why, { cause });
-
 /** SSH's reason for a channel that the other end could not connect (RFC 4254, 5.1). */
 const connectFailed = 2;
 
@@ -52,9 +49,8 @@ export function openChannel(
     ask((error, channel) => {
       clearTimeout(timer);
       if (!error) return resolve(streamOf(channel, lost));
-      if (error.reason !== connectFailed) return reject(tunnelDown('The link was lost.', error));
-      const message = `The gateway cannot reach ${nameOf(target)}.`;
-      reject(new SatchelError('repository_unreachable', message));
+      if (error.reason !== connectFailed) return reject(linkLost(error));
+      reject(hostUnreachable(`The gateway cannot reach ${nameOf(target)}.`));
     });
   });
 }

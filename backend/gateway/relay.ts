@@ -4,8 +4,9 @@ import { hasCode } from '../../contract/errors';
 import type { Context } from '../context';
 import type { GatewayRouteRow, GatewayRow } from '../db/gateway-rows';
 import { dial } from './dial';
-import { linksOf, openChannel, openOnLink, tunnelDown, type Peer } from './link';
+import { linksOf, openChannel, openOnLink, type Peer } from './link';
 import { hostKeyOf, nodeTokenOf } from './records';
+import { tunnelDown } from './refusals';
 import { splice, streamOf } from './streams';
 import { nameOf, type Target } from './targets';
 
@@ -23,14 +24,13 @@ export async function openThroughNode(
       throw tunnelDown(unreachableNode, cause);
     },
   );
-  const ends = { lost, drop: () => drop(tunnelDown('The link was lost.')) };
   try {
-    const stream = await openChannel(target, ends, (done) =>
+    const stream = await openChannel(target, { lost, drop }, (done) =>
       ssh.forwardOut('127.0.0.1', 0, target.host, target.port, done),
     );
     return stream.once('close', () => ssh.end());
   } catch (error) {
-    ends.drop();
+    drop();
     throw hasCode(error, 'repository_unreachable') ? error : tunnelDown(unreachableNode, error);
   }
 }

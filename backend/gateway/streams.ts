@@ -1,13 +1,27 @@
 import { Socket } from 'node:net';
 import { Duplex } from 'node:stream';
 import type { Channel } from 'ssh2';
+import { hostUnreachable, linkLost } from './refusals';
+
+/** ssh2 has no event for it: an EOF and a bare close differ only in the state as it ends the data. */
+function watchForEof(channel: Channel): () => boolean {
+  const stateIsEof = () => (channel.incoming as { state: string }).state === 'eof';
+  const push = channel.push.bind(channel);
+  let seen = false;
+  channel.push = (chunk) => {
+    seen ||= stateIsEof();
+    return push(chunk);
+  };
+  return () => seen;
+}
 
 /**
  * Gives an SSH channel the manners of a socket. By itself a channel never emits `close` while it
- * holds unread data, and ends as if complete when its link is lost. Here `lost` makes that an error.
+ * holds unread data, and it ends as if complete when its link is lost or its other end is reset.
  */
 export function streamOf(channel: Channel, lost: AbortSignal): Duplex {
-  const cut = () => stream.destroy(lost.reason);
+  const sawEof = watchForEof(channel);
+  const cut = () => stream.destroy(linkLost(lost.reason));
   const stream: Duplex = new Duplex({
     allowHalfOpen: false,
     read: () => channel.resume(),
@@ -15,12 +29,15 @@ export function streamOf(channel: Channel, lost: AbortSignal): Duplex {
     final: (done) => channel.end(() => done()),
     destroy(error, done) {
       lost.removeEventListener('abort', cut);
-      channel.removeAllListeners('data').resume().close();
+      channel.removeAllListeners('data').resume();
+      if (!lost.aborted) channel.close();
       done(error);
     },
   });
   channel.on('data', (chunk: Buffer) => stream.push(chunk) || channel.pause());
-  channel.on('end', () => stream.push(null));
+  channel.on('end', () =>
+    sawEof() ? stream.push(null) : stream.destroy(hostUnreachable('The connection was reset.')),
+  );
   channel.on('error', (error: Error) => stream.destroy(error));
   // A write that was waiting for the other end is never called back.
   channel.on('close', () =>
