@@ -44,16 +44,17 @@ function visibleEvents(access: Access, place: Place | null) {
     .select('id')
     .where('id', 'in', ['', ...grants.keys()])
     .where(sql<SqlBool>`${event('path')} like '%' || folders.id || '%'`);
-  const granted = sql<SqlBool>`(${reachedNow} and exists ${reachedThen})`;
+  const granted = sql<SqlBool>`(exists ${reachedThen} and ${reachedNow})`;
   // A share shows nothing from before it was made, such as the file's earlier names.
-  const shared = sql<SqlBool>`exists ${sharesReceived(access)
+  const sharedFile = sql`${event('fileId')} in ${sharesReceived(access).select('fileId')}`;
+  const shared = sql<SqlBool>`(${sharedFile} and exists ${sharesReceived(access)
     .innerJoin('files', 'files.id', 'shares.fileId')
     .innerJoin('folders', 'folders.id', 'files.folderId')
     .select('shares.id')
     .where('shares.fileId', '=', event<string>('fileId'))
     .where('shares.createdAt', '<=', event<number>('createdAt'))
     .where('files.deletedAt', 'is', null)
-    .where('folders.deletedWith', 'is', null)}`;
+    .where('folders.deletedWith', 'is', null)})`;
   const mentioned = db.selectFrom('mentions').select('eventId').where('userId', '=', user.id);
   const mentionsMe = sql<SqlBool>`id in ${mentioned}`;
   const actor = db
