@@ -51,6 +51,10 @@ const filtered = [
 const ownOrganisation = [
   'GET /admin/devices',
   'GET /admin/users',
+  'POST /admin/users',
+  'GET /admin/folders',
+  'GET /admin/assignments',
+  'GET /admin/actions',
   'GET /admin/groups',
   'POST /admin/groups',
   'PATCH /policy',
@@ -64,8 +68,11 @@ const ownOrganisation = [
   'POST /admin/device-management/mdm-key',
   'DELETE /admin/device-management/mdm-key',
 ];
+/** Any signed-in user may try this, and a try is counted. */
+const ownAccount = ['POST /me/password'];
 /** These take a key of their own, and no user's token. */
 const keyed = ['PUT /mdm/devices/{serial}'];
+const isAdminRoute = (route) => / \/admin\/|PATCH \/policy/.test(route);
 const webApp = ['GET /', 'GET /app', 'GET /app/*', 'GET /*'];
 
 async function prepare(t) {
@@ -133,6 +140,8 @@ async function prepare(t) {
     'PUT /admin/devices/{id}/compliance': { body: { compliance: 'noncompliant' } },
     'PUT /admin/devices/{id}/enrolment': { body: { enrolled: true } },
     'POST /admin/groups': { body: { name: 'x' } },
+    'PATCH /admin/groups/{id}': { body: { name: 'x' } },
+    'PATCH /admin/users/{id}': { body: { role: 'admin' } },
   };
 
   function ask(client, route) {
@@ -199,6 +208,8 @@ test('every route is closed to those who have no right to it', async (t) => {
       clientOf(app).send(method, url, body, { ...headers, 'satchel-device-token': deviceToken }),
   };
   const stranger = await world.addUser(world.organisation, 'stranger');
+  const dismissed = await world.addUser(world.organisation, 'dismissed', 'admin');
+  await admin.call('PATCH', `/admin/users/${dismissed.id}`, { disabled: true });
   const foreigner = (await world.addOrganisation('other')).admin;
 
   const mdmKey = await admin.call('POST', '/admin/device-management/mdm-key');
@@ -217,6 +228,7 @@ test('every route is closed to those who have no right to it', async (t) => {
     },
     'a device token alone': { client: byDeviceToken, refusal: 401, skips: forBlockedDevices },
     'a wiped device': { client: wiped, refusal: 401, skips: ['POST /auth/sign-out'] },
+    'a disabled administrator': { client: dismissed, refusal: 401, skips: ['POST /auth/sign-out'] },
     'a non-compliant device': { client: blocked, refusal: 403, skips: forBlockedDevices },
     'a device that has not reported': {
       client: unreported,
@@ -226,13 +238,17 @@ test('every route is closed to those who have no right to it', async (t) => {
     'a user with no grant': {
       client: stranger,
       refusal: 404,
-      skips: forBlockedDevices,
+      skips: [...forBlockedDevices, ...ownAccount],
       answered: filtered,
     },
     "another organisation's administrator": {
       client: foreigner,
       refusal: 404,
-      skips: [...forBlockedDevices, ...ownOrganisation.filter((route) => !route.startsWith('GET'))],
+      skips: [
+        ...forBlockedDevices,
+        ...ownAccount,
+        ...ownOrganisation.filter((route) => !route.startsWith('GET')),
+      ],
       answered: [...filtered, ...ownOrganisation],
     },
   };
@@ -250,13 +266,22 @@ test('every route is closed to those who have no right to it', async (t) => {
         if (among(open, route)) continue;
         if (among(keyed, route)) assert.equal(statusCode, 401, said);
         else if (among(answered, route)) assert.ok(statusCode < 300, said);
-        else if (client === stranger && / \/admin\/|PATCH \/policy/.test(route))
-          assert.equal(statusCode, 403, said);
+        else if (client === stranger && isAdminRoute(route)) assert.equal(statusCode, 403, said);
         else assert.equal(statusCode, refusal, said);
       }
       assert.deepEqual(await dumpDatabase(context), before);
     });
   }
+
+  await t.test('a member is refused on every admin route, whatever they own', async () => {
+    const owner = await world.addUser(world.organisation, 'owner');
+    await world.allow(world.company, owner, 'owner');
+    const adminRoutes = routes.filter(isAdminRoute);
+    assert.ok(adminRoutes.includes('POST /admin/gateways'));
+    const before = await dumpDatabase(context);
+    for (const route of adminRoutes) assert.equal((await ask(owner, route)).statusCode, 403, route);
+    assert.deepEqual(await dumpDatabase(context), before);
+  });
 
   await t.test('what a blocked device may ask holds no content', async () => {
     for (const route of forBlockedDevices.filter((route) => !route.endsWith('events'))) {
