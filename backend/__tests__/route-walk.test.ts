@@ -277,7 +277,7 @@ test('every route is closed to those who have no right to it', async (t) => {
     const owner = await world.addUser(world.organisation, 'owner');
     await world.allow(world.company, owner, 'owner');
     const adminRoutes = routes.filter(isAdminRoute);
-    assert.ok(adminRoutes.includes('POST /admin/gateways'));
+    assert.ok(adminRoutes.includes('PATCH /admin/users/{id}'));
     const before = await dumpDatabase(context);
     for (const route of adminRoutes) assert.equal((await ask(owner, route)).statusCode, 403, route);
     assert.deepEqual(await dumpDatabase(context), before);
