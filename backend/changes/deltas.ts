@@ -73,7 +73,7 @@ async function subfoldersOf(access: Access, parentIds: string[]) {
 }
 
 export async function readDeltas(access: Access, request: SyncRequest): Promise<SyncReply> {
-  const { logPosition: latest } = await logExtent(access.db, access.user.orgId);
+  const { logPosition: latest, logStart } = await logExtent(access.db, access.user.orgId);
   const held = new Map(request.folders.map(({ id, revision }) => [id, revision]));
   const visible = await loadFolders(access, [...held.keys()]);
   const subfolders = await subfoldersOf(
@@ -84,7 +84,7 @@ export async function readDeltas(access: Access, request: SyncRequest): Promise<
   let room = entriesPerReply;
   for (const folder of visible) {
     const asked = held.get(folder.id) ?? 0;
-    const since = asked > latest ? 0 : asked;
+    const since = asked > latest || asked < logStart ? 0 : asked;
     const changes = await fileChanges(access.db, folder, { since, latest, room });
     room -= changes.files.length + changes.removedFileIds.length;
     folders.push({

@@ -19,6 +19,13 @@ command(program, 'token <email>', 'Print a bearer token for scripts.')
   .option('--org <code>', 'the organisation, if the address is in several')
   .action(printToken);
 
+command(program, 'backup <file>', 'Write all data to a new file. Servers may be running.').action(
+  async (file, options) => (await import('./backup')).writeBackup(file, options),
+);
+command(program, 'restore <file>', 'Fill an empty folder or database from a backup.').action(
+  async (file, options) => (await import('./backup')).restoreBackup(file, options),
+);
+
 const organisations = program.command('org').description('Manage organisations.');
 command(organisations, 'create <code> <name>', 'Create an organisation.').action(addOrganisation);
 

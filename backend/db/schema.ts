@@ -2,6 +2,7 @@ import type { Kysely, Transaction } from 'kysely';
 import type { RecordedAction } from '../../contract/admin-record';
 import type { Compliance, PlatformName } from '../../contract/devices';
 import type { Permission, ShareTerms, User } from '../../contract/model';
+import type { EnrolmentColumns, IdentityTables } from './identity-rows';
 
 /** Booleans are 0 or 1 and moments are epoch milliseconds, which every SQL engine stores alike. */
 export type Flag = 0 | 1;
@@ -31,6 +32,8 @@ export interface OrganisationRow {
   logPosition: number;
   /** The change log has been pruned up to here. */
   logFloor: number;
+  /** Positions before this one are from before a restore, and mean nothing now. */
+  logStart: number;
 }
 
 export interface UserRow extends User {
@@ -43,7 +46,7 @@ export interface UserRow extends User {
   searchText: string;
 }
 
-export interface DeviceRow {
+export interface DeviceRow extends EnrolmentColumns {
   id: string;
   userId: string;
   deviceUid: string;
@@ -233,7 +236,7 @@ export interface AdminActionRow extends Omit<RecordedAction, 'details' | 'create
   createdAt: number;
 }
 
-export interface Tables {
+export interface Tables extends IdentityTables {
   adminActions: AdminActionRow;
   policies: PolicyRow;
   organisations: OrganisationRow;
@@ -283,6 +286,17 @@ export interface Tables {
   favouriteFolders: { userId: string; folderId: string };
   /** Blobs whose rows are gone, until the store has confirmed their removal. */
   discardedBlobs: { storageKey: string };
+  backupHolds: { id: string; heldUntil: number };
+  /** The objects that make up each blob in an object store. */
+  blobPieces: { storageKey: string; start: number; length: number; objectId: string };
+  /** Derived parts, so that all nodes serve the same bytes whichever made them. */
+  sharedParts: {
+    name: string;
+    originalKey: string;
+    storageKey: string;
+    sizeBytes: number;
+    mimeType: string;
+  };
 }
 
 export type Db = Kysely<Tables>;

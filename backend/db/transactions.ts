@@ -71,7 +71,7 @@ export function snapshot<Result>(db: Db, work: (db: Trx) => Promise<Result>): Pr
 export function logExtent(db: Db, orgId: string) {
   return db
     .selectFrom('organisations')
-    .select(['logPosition', 'logFloor'])
+    .select(['logPosition', 'logFloor', 'logStart'])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
 }

@@ -44,7 +44,7 @@ export async function createOrganisation(
     // Position 0 means "from the start" to clients, so the log begins at 1.
     await db
       .insertInto('organisations')
-      .values({ ...organisation, policyId: policy.id, logPosition: 1, logFloor: 1 })
+      .values({ ...organisation, policyId: policy.id, logPosition: 1, logFloor: 1, logStart: 0 })
       .execute();
     const personal = { name: 'My files', kind: 'cloud', needsVpn: 0, personal: 1 } as const;
     await db

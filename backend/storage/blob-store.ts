@@ -10,7 +10,13 @@ export interface StoredBlob {
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 export const shorterThanRecorded = () =>
-  new Error('A stored file is shorter than its record says.');
+  Object.assign(new Error('A stored file is shorter than its record says.'), { code: 'SHORT' });
+
+/** The store answers, and lacks the bytes. */
+export function isLost(error: unknown): boolean {
+  const { code, name } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' || code === 'SHORT' || name === 'NoSuchKey' || name === 'InvalidRange';
+}
 
 /** Bytes that can be sent in part. */
 export interface BlobSource {

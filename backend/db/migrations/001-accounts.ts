@@ -19,7 +19,8 @@ create table organisations (
   name text not null,
   "policyId" text not null references policies,
   "logPosition" bigint not null,
-  "logFloor" bigint not null
+  "logFloor" bigint not null,
+  "logStart" bigint not null
 );
 
 create table users (

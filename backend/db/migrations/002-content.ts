@@ -176,4 +176,6 @@ create table "favouriteFolders" (
 create index "favouritesByFolder" on "favouriteFolders" ("folderId");
 
 create table "discardedBlobs" ("storageKey" text primary key);
+
+create table "backupHolds" (id text primary key, "heldUntil" bigint not null);
 `;

@@ -7,6 +7,8 @@ import { sqliteSearch } from './003-sqlite-search';
 import { mentions } from './004-mentions';
 import { editing } from './005-editing';
 import { administration } from './006-administration';
+import { identity } from './007-identity';
+import { severalServers } from './010-several-servers';
 import { script } from './script';
 
 const migrations = {
@@ -16,6 +18,8 @@ const migrations = {
   '004-mentions': script(mentions),
   '005-editing': script(editing),
   '006-administration': script(administration),
+  '007-identity': script(identity),
+  '010-several-servers': script(severalServers),
 };
 
 /** Refuses a database that a newer Satchel has migrated further. */
