@@ -2,6 +2,7 @@ import type { Kysely, Transaction } from 'kysely';
 import type { RecordedAction } from '../../contract/admin-record';
 import type { Compliance, PlatformName } from '../../contract/devices';
 import type { Permission, ShareTerms, User } from '../../contract/model';
+import type { GatewayRouteRow, GatewayRow } from './gateway-rows';
 import type { EnrolmentColumns, IdentityTables } from './identity-rows';
 
 /** Booleans are 0 or 1 and moments are epoch milliseconds, which every SQL engine stores alike. */
@@ -238,6 +239,8 @@ export interface AdminActionRow extends Omit<RecordedAction, 'details' | 'create
 
 export interface Tables extends IdentityTables {
   adminActions: AdminActionRow;
+  gateways: GatewayRow;
+  gatewayRoutes: GatewayRouteRow;
   policies: PolicyRow;
   organisations: OrganisationRow;
   users: UserRow;
