@@ -18,6 +18,8 @@ import { userRoutes } from './directory/user-routes';
 import { fileRoutes } from './files/routes';
 import { memberRoutes } from './folders/member-routes';
 import { folderRoutes } from './folders/routes';
+import { acceptLinks } from './gateway/endpoint';
+import { gatewayRoutes } from './gateway/routes';
 import type { Api } from './http/api';
 import { answerError } from './http/errors';
 import { compressText, forgetTypeOfAbsentBody, stampReply } from './http/headers';
@@ -47,6 +49,8 @@ export interface ServerOptions {
   webDir?: string;
   /** Addresses of proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string;
+  /** Where other nodes reach this one, if not at the address that a gateway's link arrives on. */
+  nodeUrl?: URL;
   /** With it, the server speaks HTTPS. */
   tls?: Identity;
   /** Without it, there is no `/metrics`. */
@@ -66,6 +70,7 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   userRoutes,
   groupRoutes,
   adminListRoutes,
+  gatewayRoutes,
   folderRoutes,
   memberRoutes,
   fileRoutes,
@@ -125,6 +130,7 @@ export async function createServer(context: Context, options: ServerOptions = {}
     api.register(async (scope: Api) => void (await routes(scope, context, publicUrl)));
   }
   api.register(async (scope: Api) => registerPreviews(scope, context, options.previews));
+  acceptLinks(api, context, options.nodeUrl);
   if (metricsToken) (await import('./operations/metrics')).metricsRoute(api, metricsToken);
   if (webDir) api.register((scope: Api) => webRoutes(scope, webDir));
   await api.ready();

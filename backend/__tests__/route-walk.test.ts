@@ -57,6 +57,8 @@ const ownOrganisation = [
   'GET /admin/actions',
   'GET /admin/groups',
   'POST /admin/groups',
+  'GET /admin/gateways',
+  'POST /admin/gateways',
   'PATCH /policy',
   'GET /admin/provider',
   'PUT /admin/provider',
@@ -103,6 +105,7 @@ async function prepare(t) {
     '/shares/': (await shareWith(editor, file, member)).id,
     '/admin/devices/': (await member.get('/devices/me/compliance')).deviceId,
     '/admin/users/': member.id,
+    '/admin/gateways/': (await admin.call('POST', '/admin/gateways', { name: 'Office' })).id,
     '/admin/groups/': (await admin.call('POST', '/admin/groups', { name: 'Buyers' })).id,
   };
   const checksum = createHash('sha256').update(entry).digest('hex');
@@ -139,6 +142,7 @@ async function prepare(t) {
     'POST /devices/report': { body: report },
     'PUT /admin/devices/{id}/compliance': { body: { compliance: 'noncompliant' } },
     'PUT /admin/devices/{id}/enrolment': { body: { enrolled: true } },
+    'POST /admin/gateways': { body: { name: 'x' } },
     'POST /admin/groups': { body: { name: 'x' } },
     'PATCH /admin/groups/{id}': { body: { name: 'x' } },
     'PATCH /admin/users/{id}': { body: { role: 'admin' } },
