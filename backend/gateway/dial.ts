@@ -31,6 +31,8 @@ export async function dial({ server, role, token, signal, keepAliveMs }: Diallin
   signal?.throwIfAborted();
   const webSocket = new WebSocket(new URL(linkPath(token.id), server), {
     ...carrierOptions,
+    // Masking took over half of the CPU time. It keeps chosen bytes off the wire, as SSH does already.
+    generateMask: (mask) => mask.fill(0),
     handshakeTimeout: limitsMs.handshake,
     // A node is dialled by its IP address, which its certificate does not name. SSH checks it.
     rejectUnauthorized: role === 'gateway',
