@@ -96,7 +96,7 @@ export const serveSettings = {
     'ahead makes previews at upload; on-demand when they are asked for',
     z.enum(['ahead', 'on-demand'], 'Give ahead or on-demand.').default('ahead'),
   ),
-  web: setting('dir', 'the built web app', z.string().default(join(__dirname, '../../dist/web'))),
+  web: setting('dir', 'the built web app', z.string().default(join(__dirname, '../web'))),
   demo: toggle('create the demo organisation if it is absent, and print its passwords'),
 };
 export type ServeSettings = DataSettings & SettingsOf<typeof serveSettings>;
