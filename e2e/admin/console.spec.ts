@@ -28,7 +28,7 @@ test('an administrator brings a colleague in, blocks their browser and shuts the
   const email = 'zoe@example.test';
   await admin.getByLabel('Email').fill(email);
   await press('Save');
-  const password = await admin.getByLabel('Password').inputValue();
+  const password = await admin.getByTestId('Password').innerText();
   await press('Done');
 
   await openSection(admin, 'Groups');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ListedDevice } from '../../../contract/devices';
-import { dateTimeText } from '../../lib/format';
+import { dateTimeText, dotted } from '../../lib/format';
 import { i18n } from '../../lib/translation';
 import { useAdministration } from '../../state/administration';
 import { Facts } from '../../ui/Facts';
@@ -49,7 +49,7 @@ export function DeviceSheet({ device }: { device: ListedDevice }) {
   const { show, close } = useLayers();
   const { judgeDevice, enrolDevice, wipeDevice } = useAdministration();
   const { id, enrolment, flagReason, held } = device;
-  const title = modelOf(device);
+  const title = dotted(device.email, modelOf(device));
   const byHand = enrolment === 'administrator';
   const enrolLabel = t(byHand ? 'admin.device.unenrol' : 'admin.device.enrol');
 
@@ -69,7 +69,6 @@ export function DeviceSheet({ device }: { device: ListedDevice }) {
     <Question
       harmless
       title={title}
-      message={device.email}
       action={t('admin.device.clear')}
       act={() => judgeDevice(id, { compliance: 'compliant' })}
     />
@@ -78,7 +77,6 @@ export function DeviceSheet({ device }: { device: ListedDevice }) {
     <Question
       harmless={!byHand}
       title={title}
-      message={device.email}
       action={enrolLabel}
       act={() => enrolDevice(id, !byHand)}
     />
@@ -93,9 +91,9 @@ export function DeviceSheet({ device }: { device: ListedDevice }) {
   );
 
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet title={modelOf(device)} onClose={close}>
       <DeviceFacts device={device} />
-      {(byHand || enrolment === 'none') && (
+      {device.platform !== 'script' && (byHand || enrolment === 'none') && (
         <SheetRow icon="ribbon-outline" label={enrolLabel} onPress={() => show(enrol)} />
       )}
       {(flagReason !== null || held) && (

@@ -8,6 +8,8 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { PageHeader } from '../../ui/PageHeader';
 import { Tile } from '../../ui/Tile';
+import { useBackDismisses } from '../lists/android-back';
+import { usePlace } from '../routes';
 import { FolderMembersSheet } from './AssignmentSheets';
 import { useLayers } from './layers';
 import { LongList } from './LongList';
@@ -19,6 +21,8 @@ export function FoldersSection() {
   const { folders } = useAdministration();
   const [path, setPath] = useState<CompanyFolder[]>([]);
   const parent = path.at(-1);
+  const up = () => setPath(path.slice(0, -1));
+  useBackDismisses(usePlace().shown && path.length > 0 && up);
   const members = (folder: CompanyFolder) => ({
     icon: 'people-outline' as const,
     label: t('admin.membersOf', { name: folder.name }),
@@ -27,7 +31,7 @@ export function FoldersSection() {
   return (
     <>
       {parent ? (
-        <PageHeader title={parent.name} onBack={() => setPath(path.slice(0, -1))}>
+        <PageHeader title={parent.name} onBack={up}>
           <IconButton {...members(parent)} />
         </PageHeader>
       ) : (

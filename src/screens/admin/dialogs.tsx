@@ -1,10 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { codeText } from '../../lib/translation';
 import { copyToClipboard } from '../../platform/clipboard';
 import { useSubmission } from '../../state/loading';
+import { browserOnly } from '../../ui/browser-only';
 import { Dialog } from '../../ui/Dialog';
-import { Field, Problem } from '../../ui/Field';
-import { codeText } from '../../lib/translation';
+import { Problem } from '../../ui/Field';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
 import { FormDialog } from '../forms/FormDialog';
 import { useLayers } from './layers';
 
@@ -19,7 +23,7 @@ export const nameCodes = [
 interface QuestionProps<Result> {
   /** What is acted on. */
   title: string;
-  message: string;
+  message?: string;
   action: string;
   harmless?: boolean;
   act(): Promise<Result>;
@@ -44,15 +48,16 @@ export function Question<Result>(props: QuestionProps<Result>) {
   );
 }
 
+/** Selectable text, since phones do not let a read-only field be selected. */
 export function CopyableField({ label, value }: { label: string; value: string }) {
-  const numberOfLines = Math.ceil(value.length / 26);
+  const styles = useStyles();
   return (
-    <Field
-      {...{ label, value }}
-      {...(numberOfLines > 1 && { multiline: true, numberOfLines, style: { paddingVertical: 12 } })}
-      readOnly
-      selectTextOnFocus
-    />
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <Text selectable testID={label} style={styles.value}>
+        {value}
+      </Text>
+    </View>
   );
 }
 
@@ -88,3 +93,16 @@ export function SecretDialog({ title, label, secret, children }: SecretProps) {
     </Dialog>
   );
 }
+
+const useStyles = makeStyles((palette) => ({
+  field: { gap: 6 },
+  value: {
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: 12,
+    backgroundColor: palette.track,
+    fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+    writingDirection: 'ltr',
+    ...browserOnly({ textAlign: 'left' }),
+  },
+}));
