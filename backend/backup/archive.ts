@@ -73,7 +73,7 @@ export async function* readArchive(file: string): AsyncIterable<Entry> {
       continue;
     }
     const hash = createHash('sha256');
-    const content = hashed(entry, hash);
+    const content = hashed(entry as AsyncIterable<Buffer>, hash);
     yield { name, size, content };
     for await (const unread of content) void unread;
     digest.update(`${hash.digest('hex')} ${name}\n`);

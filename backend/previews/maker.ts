@@ -37,7 +37,9 @@ export interface MakerOptions {
 
 /** These say nothing certain about the file, so they stay in memory and are tried again. */
 const uncertain: readonly ErrorCode[] = [...passingRefusals, 'preview_too_large'];
-const retryAfterMs = 5 * 60_000;
+/** Storage that was full or out of reach may be back soon, and trying it again costs little. */
+const retryAfterMs = ({ code }: Refusal) =>
+  code === 'internal' || code === 'server_storage_full' ? 10_000 : 5 * 60_000;
 const rememberedSetbacks = 50_000;
 
 export type Maker = ReturnType<typeof createMaker>;
@@ -68,7 +70,7 @@ export function createMaker({ recipes, scratch, shared, now, report }: MakerOpti
   }
 
   /** Keeps what `fill` writes. It gives the type, or `Nothing` if it has nothing to write. */
-  async function keep<Nothing extends null = never>(
+  async function keep<Nothing extends null>(
     path: string,
     fill: (output: string) => Promise<string | Nothing>,
   ): Promise<Outcome | Nothing> {
@@ -90,7 +92,7 @@ export function createMaker({ recipes, scratch, shared, now, report }: MakerOpti
     if (fetched) return fetched;
     const { mimeType, folder } = from;
     return recipe.queue.run(demand, () =>
-      keep(path, async (output) => {
+      keep<never>(path, async (output) => {
         const made = await from.withPath((input) =>
           recipe.make({ input, mimeType, output, folder }),
         );
@@ -115,7 +117,8 @@ export function createMaker({ recipes, scratch, shared, now, report }: MakerOpti
     const settled = refusalAtSight(original, product) ?? readOutcome(path);
     if (settled) return { outcome: settled, due: false };
     const setback = setbacks.get(path);
-    if (setback) return { outcome: setback.refusal, due: now() - setback.at >= retryAfterMs };
+    if (setback)
+      return { outcome: setback.refusal, due: now() - setback.at >= retryAfterMs(setback.refusal) };
     const preview =
       recipes.find(original.mimeType, product)?.fromPreview && known(original, 'preview.pdf');
     return preview && isRefusal(preview.outcome) ? preview : null;

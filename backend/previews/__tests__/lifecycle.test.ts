@@ -9,6 +9,7 @@ import { SatchelError } from '../../../contract/errors';
 import type { Plans } from '../../../contract/sync';
 import { sampleDocx, samplePicture, sampleWav } from '../../demo/samples';
 import { createFairQueue } from '../fair-queue';
+import { tidy } from '../../housekeeping';
 import { createMaker, type Original } from '../maker';
 import { confine } from '../processes/confine';
 import { previewSettings, previewWarnings } from '../settings';
@@ -27,8 +28,11 @@ describe('a listening server', () => {
   test('makes parts on upload, and drops them with the content', async () => {
     await upload('ahead.docx', sampleDocx('Ahead'));
     await eventually(() => cached().length === 3);
-    server.backend.context.events.emit('contentPurged', [String(cached()[0]).split('/')[2]]);
+    const { context } = server.backend;
+    await context.db.updateTable('files').set({ deletedAt: 0 }).execute();
+    await tidy(context);
     await eventually(() => cached().length === 0);
+    await eventually(async () => (await server.backend.countBlobs()) === 0);
   });
 
   test('replaces a LibreOffice that has crashed', async () => {
