@@ -111,6 +111,15 @@ export async function tidy(context: Context): Promise<void> {
     await pruneLog(context, id);
   }
   if (context.hasPeers) context.events.emit('contentPurged', []);
+  await db
+    .deleteFrom('repositories')
+    .where('removed', '=', 1)
+    .where(
+      'id',
+      'not in',
+      db.selectFrom('folders').select('repositoryId').where('parentId', 'is', null),
+    )
+    .execute();
   await dropOldUploads(context);
   await removeDiscardedBlobs(context);
   await db

@@ -30,6 +30,7 @@ import type { Identity } from './operations/tls';
 import { watchTraffic } from './operations/traffic';
 import { registerPreviews } from './previews/register';
 import type { PreviewSettings } from './previews/settings';
+import { repositoryRoutes } from './repositories/routes';
 import { searchRoutes } from './search/routes';
 import { colleagueRoutes } from './sharing/colleagues';
 import { linkRoutes } from './sharing/link-routes';
@@ -71,6 +72,7 @@ const subjects: ((api: Api, context: Context, publicUrl?: URL) => unknown)[] = [
   groupRoutes,
   adminListRoutes,
   gatewayRoutes,
+  repositoryRoutes,
   folderRoutes,
   memberRoutes,
   fileRoutes,

@@ -12,6 +12,8 @@ export const listingQuery = z.object({
   order: z.enum(['asc', 'desc']).default('asc'),
   limit: z.coerce.number().int().min(1).max(limits.listingPage).default(200),
   cursor: pageCursor,
+  /** In an internal repository the first page is checked at the source, unless this is `skip`. */
+  source: z.enum(['check', 'skip']).optional(),
 });
 export type ListingQuery = z.infer<typeof listingQuery>;
 

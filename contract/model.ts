@@ -58,6 +58,8 @@ export const folder = z.object({
   updatedAt: moment,
   /** Files and folders directly inside. */
   itemCount: z.int(),
+  /** In an internal repository, and not yet listed at its source: it is not known to be empty. */
+  unread: z.literal(true).optional(),
   grant: permission,
 });
 export type Folder = z.infer<typeof folder>;

@@ -23,6 +23,10 @@ export function cleanName(typed: string): string {
   return name;
 }
 
+/** For a new name made from one that came from an internal repository, where any is allowed. */
+export const withoutForbidden = (name: string) =>
+  name.replace(new RegExp(forbiddenCharacter, 'g'), '_');
+
 /** Two names in one folder are duplicates when these keys are equal. */
 export function duplicateKey(name: string): string {
   return name.normalize('NFC').toLowerCase();

@@ -1,6 +1,7 @@
-import type { Kysely, Transaction } from 'kysely';
+import type { Generated, Kysely, Transaction } from 'kysely';
 import type { RecordedAction } from '../../contract/admin-record';
 import type { Compliance, PlatformName } from '../../contract/devices';
+import type { ServerErrorCode } from '../../contract/errors';
 import type { Permission, ShareTerms, User } from '../../contract/model';
 import type { GatewayRouteRow, GatewayRow } from './gateway-rows';
 import type { EnrolmentColumns, IdentityTables } from './identity-rows';
@@ -102,6 +103,14 @@ export interface RepositoryRow {
   needsVpn: Flag;
   /** The one repository that holds the users' home folders. */
   personal: Flag;
+  username: string | null;
+  sealedPassword: string | null;
+  /** When the whole source is next read. A node that is reading it keeps this ahead. */
+  scanDueAt: number;
+  scannedAt: number | null;
+  problem: ServerErrorCode | null;
+  /** The row stays until housekeeping has purged the folders. */
+  removed: Flag;
 }
 
 interface Named {
@@ -125,6 +134,12 @@ export interface FolderRow extends Named {
   deletedAt: number | null;
   /** The deleted folder, itself or one above, whose restoration brings it back. */
   deletedWith: string | null;
+  /** Null unless it mirrors a folder at a source. Empty for the root. */
+  sourceName: string | null;
+  unread: Flag;
+  /** See `repositories/mirror/turns.ts`. */
+  sourceTurn: number;
+  leasedUntil: number;
 }
 
 export interface FileRow extends Named {
@@ -145,6 +160,10 @@ export interface FileRow extends Named {
   deletedAt: number | null;
   /** The log position of its last change; no two files share one. */
   revision: number;
+  /** Null unless it mirrors a file at a source. */
+  sourceName: string | null;
+  /** How the source described the current version. */
+  sourceStamp: string | null;
 }
 
 export interface FileVersionRow {
@@ -152,8 +171,11 @@ export interface FileVersionRow {
   fileId: string;
   number: number;
   storageKey: string;
+  /** Empty while the bytes are at a source alone, and there is no blob. */
   checksum: string;
   sizeBytes: number;
+  /** The repository's name, if the version was made at its source and has no known author. */
+  foundIn: string | null;
   createdBy: string;
   createdAt: number;
 }
@@ -237,6 +259,10 @@ export interface AdminActionRow extends Omit<RecordedAction, 'details' | 'create
   createdAt: number;
 }
 
+type WithDefaults<Row, Column extends keyof Row> = Omit<Row, Column> & {
+  [Name in Column]: Generated<Row[Name]>;
+};
+
 export interface Tables extends IdentityTables {
   adminActions: AdminActionRow;
   gateways: GatewayRow;
@@ -257,8 +283,8 @@ export interface Tables extends IdentityTables {
     expiresAt: number;
   };
   signInAttempts: { key: string; createdAt: number };
-  repositories: RepositoryRow;
-  folders: FolderRow;
+  repositories: WithDefaults<RepositoryRow, 'scanDueAt' | 'removed'>;
+  folders: WithDefaults<FolderRow, 'unread' | 'sourceTurn' | 'leasedUntil'>;
   folderMembers: {
     folderId: string;
     userId: string | null;

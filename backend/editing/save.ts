@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { editKindOf } from '../../contract/edit-kinds';
 import type { SaveRequest, Saved } from '../../contract/editing';
 import { SatchelError } from '../../contract/errors';
+import { withoutForbidden } from '../../contract/names';
 import { bytesPerMb } from '../../contract/protocol';
 import type { Access, Actor } from '../access/grants';
 import { heldFiles } from '../access/held-files';
@@ -55,7 +56,7 @@ export async function saveEdits(
   const converts = editKindOf(original.mimeType) === 'copy';
   if (!converts) refuseConflict(before.target, before.base);
   const name = converts
-    ? nameOfCopy(before.file.row.name, original.mimeType)
+    ? nameOfCopy(withoutForbidden(before.file.row.name), original.mimeType)
     : before.target.row.name;
 
   const storageKey = randomUUID();
@@ -88,6 +89,10 @@ export async function saveEdits(
     });
     if (outcome.isNew) context.events.emit('versionAdded', content);
     return savedAs(outcome.target);
+  } catch (error) {
+    // A source's refusal comes after a run that was rolled back.
+    if (error instanceof SatchelError) mayBeRecorded = false;
+    throw error;
   } finally {
     if (!mayBeRecorded) await context.blobs.remove(storageKey);
   }

@@ -1,4 +1,5 @@
 import type { FilePatch } from '../../contract/browsing';
+import { typeByName } from '../../contract/file-types/type-of';
 import { extensionOf } from '../../contract/names';
 import { accessChanged, endUnbackedShares } from '../access/audience';
 import { requireFolder, type Access, type Actor } from '../access/grants';
@@ -18,6 +19,7 @@ import type { Write } from '../db/transactions';
 import { restorableSince } from '../durations';
 import { freeName, storedName } from '../folders/naming';
 import { readAs, writeAs } from '../http/api';
+import { isStored } from '../repositories/content';
 import { typeOfBlob } from './inspect';
 import { labelColumns, reviseFile } from './records';
 
@@ -50,7 +52,9 @@ async function retype(context: Context, actor: Actor, id: string, typedName: str
   requireAction(file, 'rename');
   const name = storedName(typedName);
   if (extensionOf(name) === extensionOf(file.row.name)) return null;
-  return { ...file.version, mimeType: await typeOfBlob(context, file.version, name) };
+  const { version } = file;
+  const mimeType = isStored(version) ? await typeOfBlob(context, version, name) : typeByName(name);
+  return { ...version, mimeType };
 }
 
 const cleanTags = (tags: string[]) => [
@@ -67,8 +71,13 @@ export async function updateFile(context: Context, actor: Actor, id: string, pat
     if (moved) await requireFileMove(access, file, folderId);
 
     const wanted = patch.name === undefined ? row.name : storedName(patch.name);
-    const name = await freeName(change.db, folderId, { kind: 'file', id, name: wanted });
+    // At a source it may have a twin by our rule, which is no reason to rename it.
+    const stays = !moved && wanted === row.name;
+    const name = stays
+      ? wanted
+      : await freeName(change.db, folderId, { kind: 'file', id, name: wanted });
     const labels = labelColumns(name, cleanTags(patch.tags ?? file.view.tags));
+    if (stays) labels.nameKey = row.nameKey;
     const mimeType = retyped?.id === row.currentVersionId ? retyped.mimeType : row.mimeType;
     await reviseFile(change, row, { ...labels, folderId, mimeType });
     if (wanted !== row.name) await note(change, access, 'rename', { id, name });
@@ -78,7 +87,7 @@ export async function updateFile(context: Context, actor: Actor, id: string, pat
     }
     return (await requireFile(access, id)).view;
   });
-  if (retyped) context.events.emit('versionAdded', retyped);
+  if (retyped && isStored(retyped)) context.events.emit('versionAdded', retyped);
   return updated;
 }
 

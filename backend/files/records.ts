@@ -5,6 +5,7 @@ import type { ActivityRow, FileRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { touchFolder } from '../folders/create';
 import { freeName, nameColumns, storedName } from '../folders/naming';
+import { placeFile, placeNewFile, placeVersion } from '../repositories/writing/steps';
 import { bucketOf } from '../search/buckets';
 import type { StoredBlob } from '../storage/blob-store';
 
@@ -27,7 +28,7 @@ async function logInFolder(change: Write, folderId: string, fileId: string, adde
 }
 
 /** Every change to an existing file goes through here, which keeps counts and deltas right. */
-export async function reviseFile(change: Write, file: FileRow, patch: Partial<FileRow>) {
+export async function recordRevision(change: Write, file: FileRow, patch: Partial<FileRow>) {
   const { db } = change;
   const listedIn = (row: FileRow) => (row.deletedAt === null ? row.folderId : null);
   const [from, to] = [listedIn(file), listedIn({ ...file, ...patch })];
@@ -50,6 +51,12 @@ export async function reviseFile(change: Write, file: FileRow, patch: Partial<Fi
     .set({ ...patch, revision })
     .where('id', '=', file.id)
     .execute();
+}
+
+/** As `recordRevision`, and does the same at the file's source if it has one. */
+export async function reviseFile(change: Write, file: FileRow, patch: Partial<FileRow>) {
+  const placed = await placeFile(change, file, { ...file, ...patch });
+  await recordRevision(change, file, { ...patch, ...placed });
 }
 
 function contentColumns({ now }: Write, content: Content, version: number, authorId: string) {
@@ -86,13 +93,15 @@ export async function addFile(change: Write, file: NewFile, content: Content): P
   const { folderId, createdBy, tags = [] } = file;
   const id = randomUUID();
   const claim = { kind: 'file', id, name: storedName(file.name) } as const;
+  const name = await freeName(change.db, folderId, claim);
   const row: FileRow = {
     id,
     orgId: change.orgId,
     folderId,
     createdBy,
     deletedAt: null,
-    ...labelColumns(await freeName(change.db, folderId, claim), tags),
+    ...labelColumns(name, tags),
+    ...(await placeNewFile(change, { folderId, name }, content)),
     ...contentColumns(change, content, 1, createdBy),
     revision: await logInFolder(change, folderId, id, 1),
   };
@@ -107,7 +116,10 @@ export async function addVersion(
   content: Content,
   kind: 'newVersion' | 'restore' = 'newVersion',
 ) {
-  const patch = contentColumns(change, content, file.version + 1, authorId);
-  await reviseFile(change, file, patch);
+  const patch = {
+    ...contentColumns(change, content, file.version + 1, authorId),
+    ...placeVersion(change, file, content),
+  };
+  await recordRevision(change, file, patch);
   return recordVersion(change, { ...file, ...patch }, content, kind);
 }

@@ -5,15 +5,21 @@ import { requireFile } from '../access/held-files';
 import type { Context } from '../context';
 import { idParams, noContent, readAs, writeAs, type Api } from '../http/api';
 import { sendBlob } from '../http/send-blob';
+import { downloadOf, lookCloser } from '../repositories/content';
 import { deleteFile, restoreFile, updateFile } from './edit';
-import { requireContent } from './inspect';
+import { requireCheckedVersion, typeOfVersion } from './inspect';
 
 export function fileRoutes(api: Api, context: Context) {
   api.get(
     '/files/:id',
     { schema: { summary: "Get a file's details", params: idParams, response: { 200: fileView } } },
-    ({ caller, params }) =>
-      readAs(context, caller, async (access) => (await requireFile(access, params.id)).view),
+    async ({ caller, params }) => {
+      const load = () => readAs(context, caller, (access) => requireFile(access, params.id));
+      const { row, view } = await load();
+      if (row.sourceName === null) return view;
+      await lookCloser(context, row);
+      return (await load()).view;
+    },
   );
 
   api.get(
@@ -25,9 +31,10 @@ export function fileRoutes(api: Api, context: Context) {
         querystring: z.object({ version: id.optional() }),
       },
     },
-    async ({ caller, params, query }, reply) => {
-      const content = await requireContent(context, caller, params.id, query.version);
-      return sendBlob(reply, { ...content, source: context.blobs.source(content.storageKey) });
+    async ({ caller, params, query, headers }, reply) => {
+      const held = await requireCheckedVersion(context, caller, params.id, query.version);
+      const row = { ...held.row, mimeType: await typeOfVersion(context, held) };
+      return sendBlob(reply, await downloadOf(context, { ...held, row }, headers['if-range']));
     },
   );
 

@@ -3,6 +3,7 @@ import { SatchelError } from '../../contract/errors';
 import { limits } from '../../contract/protocol';
 import type { FolderRow } from '../db/schema';
 import type { Write } from '../db/transactions';
+import { placeNewFolder } from '../repositories/writing/steps';
 import { freeName, nameColumns, storedName } from './naming';
 import { childPath, idsOnPath } from './paths';
 
@@ -51,5 +52,6 @@ export async function addSubfolder(
   const name = await freeName(change.db, parent.id, claim);
   await subfoldersChanged(change, parent.id, 1);
   const { repositoryId } = parent;
-  return insertFolder(change, { id, repositoryId, parentId: parent.id, path, name, ownerId });
+  const folder = { id, repositoryId, parentId: parent.id, path, name, ownerId };
+  return insertFolder(change, { ...folder, ...placeNewFolder(change, parent, name) });
 }

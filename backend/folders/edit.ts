@@ -9,7 +9,9 @@ import { recordActivity } from '../changes/activity';
 import type { ActivityRow, FolderRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { restorableSince } from '../durations';
+import { placeFolder, requireSameSource } from '../repositories/writing/steps';
 import { requireDepth, subfoldersChanged } from './create';
+import { markDeleted, markRestored } from './deletion';
 import { freeName, nameColumns, storedName } from './naming';
 import { childPath, parentPath, within } from './paths';
 
@@ -36,6 +38,7 @@ function note(
 async function moveSubtree(change: Write, access: Access, folder: FolderRow, targetId: string) {
   const { db } = change;
   const target = await requireFolder(access, targetId);
+  requireSameSource(folder, target);
   if (target.path.startsWith(folder.path)) {
     throw new SatchelError('folder_into_itself', 'A folder cannot be moved into itself.');
   }
@@ -76,6 +79,7 @@ export async function updateFolder(change: Write, access: Access, id: string, pa
     await subfoldersChanged(change, parentId, 1);
   }
   const named = await namedIn(change, parentId, id, name);
+  await placeFolder(change, folder, { ...named, parentId });
   await change.db
     .updateTable('folders')
     .set({ ...named, parentId })
@@ -87,18 +91,10 @@ export async function updateFolder(change: Write, access: Access, id: string, pa
 }
 
 export async function deleteFolder(change: Write, access: Access, id: string) {
-  const { db, now } = change;
   const folder = await requireFolder(access, id);
-  const parentId = requireEditableParent(access, folder);
-  await db.updateTable('folders').set({ deletedAt: now }).where('id', '=', id).execute();
-  await db
-    .updateTable('folders')
-    .set({ deletedWith: id })
-    .where(within(folder.path))
-    .where('deletedWith', 'is', null)
-    .execute();
-  await subfoldersChanged(change, parentId, -1);
-  await accessChanged(change, await principalsReaching(db, folder.path));
+  requireEditableParent(access, folder);
+  await placeFolder(change, folder, { deletedAt: change.now });
+  await markDeleted(change, folder);
   await note(change, access, 'delete', folder);
 }
 
@@ -115,18 +111,8 @@ export async function restoreFolder(change: Write, access: Access, id: string) {
   const parent = await requireFolder(access, folder.parentId, 'edit');
 
   const named = await namedIn(change, parent.id, id, folder.name);
-  await db
-    .updateTable('folders')
-    .set({ ...named, deletedAt: null })
-    .where('id', '=', id)
-    .execute();
-  await db
-    .updateTable('folders')
-    .set({ deletedWith: null })
-    .where(within(folder.path))
-    .where('deletedWith', '=', id)
-    .execute();
-  await subfoldersChanged(change, parent.id, 1);
-  await accessChanged(change, await principalsReaching(db, folder.path));
+  await placeFolder(change, folder, { ...named, deletedAt: null });
+  await db.updateTable('folders').set(named).where('id', '=', id).execute();
+  await markRestored(change, folder);
   await note(change, access, 'restore', { id, ...named });
 }

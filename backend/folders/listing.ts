@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Listing, ListingQuery } from '../../contract/browsing';
-import { heldFolders, requireFolder, type Access, type HeldFolder } from '../access/grants';
+import { heldFolders, type Access, type HeldFolder } from '../access/grants';
 import type { Db } from '../db/schema';
 import { logExtent } from '../db/transactions';
 import { fileItemColumns, presentFile } from '../files/present';
@@ -80,8 +80,8 @@ export function createLister() {
     return { start, key };
   }
 
-  return async function list(access: Access, id: string, query: ListingQuery) {
-    const folder = await requireFolder(access, id);
+  return async function list(access: Access, folder: HeldFolder, query: ListingQuery) {
+    const { id } = folder;
     const place = readCursor(query.cursor, listName('folders', query), listName('files', query));
     const pastFolders = place?.list === listName('files', query);
     const { folders, cursor, more } = pastFolders

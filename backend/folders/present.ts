@@ -14,6 +14,7 @@ export function presentFolder(access: Access, folder: HeldFolder): Folder {
     updatedAt: isoTime(folder.updatedAt),
     itemCount: folder.itemCount,
     grant: folder.grant,
+    ...(folder.unread && { unread: true }),
   };
 }
 

@@ -1,11 +1,18 @@
 import { hash } from 'node:crypto';
-import { folderPatch, listing, listingQuery, newFolder } from '../../contract/browsing';
+import {
+  folderPatch,
+  listing,
+  listingQuery,
+  newFolder,
+  type ListingQuery,
+} from '../../contract/browsing';
 import { folder } from '../../contract/model';
 import { requireFolder, type Access } from '../access/grants';
 import type { Context } from '../context';
-import { idParams, noContent, readAs, writeAs, type Api } from '../http/api';
+import { idParams, noContent, readAs, writeAs, type Api, type Caller } from '../http/api';
 import { clientHas } from '../http/send-blob';
 import { sendSpliced } from '../http/spliced-json';
+import { refreshFolder } from '../repositories/mirror/refresh';
 import { addSubfolder } from './create';
 import { deleteFolder, restoreFolder, updateFolder } from './edit';
 import { createLister } from './listing';
@@ -16,6 +23,21 @@ const show = async (access: Access, id: string) =>
 
 export function folderRoutes(api: Api, context: Context) {
   const list = createLister();
+
+  async function pageOf(
+    caller: Caller,
+    id: string,
+    { source, ...query }: ListingQuery,
+  ): ReturnType<typeof list> {
+    const page = await readAs(context, caller, async (access) => {
+      const held = await requireFolder(access, id);
+      const needsCheck = held.sourceName !== null && source !== 'skip' && !query.cursor;
+      return needsCheck ? null : list(access, held, query);
+    });
+    if (page) return page;
+    await refreshFolder(context, id);
+    return pageOf(caller, id, { ...query, source: 'skip' });
+  }
 
   api.get(
     '/folders/:id',
@@ -28,8 +50,10 @@ export function folderRoutes(api: Api, context: Context) {
       },
     },
     async (request, reply) => {
-      const { files, personal, revision } = await readAs(context, request.caller, (access) =>
-        list(access, request.params.id, request.query),
+      const { files, personal, revision } = await pageOf(
+        request.caller,
+        request.params.id,
+        request.query,
       );
       // Weak, since `revision` moves on with changes elsewhere while the page stays the same.
       const etag = `W/"${hash('sha256', JSON.stringify([files.key, personal]), 'base64url')}"`;

@@ -12,7 +12,8 @@ import { loadAccess, type Access, type Actor } from '../access/grants';
 import { forbidden } from '../access/refusals';
 import type { Context } from '../context';
 import type { DeviceRow } from '../db/schema';
-import { snapshot, write, type Write } from '../db/transactions';
+import { snapshot, type Write } from '../db/transactions';
+import { writeThrough } from '../repositories/writing/write-through';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -57,13 +58,16 @@ export function readAs<Result>(
   return snapshot(context.db, async (db) => work(await loadAccess(db, actor, context.now())));
 }
 
-/** Writes on behalf of a user, whose access is read inside the same transaction. */
+/**
+ * Writes on behalf of a user, whose access is read inside the same transaction. In an internal
+ * repository `work` runs more than once, and all but the last run are rolled back.
+ */
 export function writeAs<Result>(
   context: Context,
   actor: Actor,
   work: (change: Write, access: Access) => Promise<Result>,
 ): Promise<Result> {
-  return write(context, actor.user.orgId, async (change) => {
+  return writeThrough(context, actor.user.orgId, async (change) => {
     // The user may have been disabled since the request, perhaps a long upload, was admitted.
     const user = change.db.selectFrom('users').select('disabled').where('id', '=', actor.user.id);
     if ((await user.executeTakeFirstOrThrow()).disabled) throw forbidden('This user is disabled.');

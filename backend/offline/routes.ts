@@ -4,14 +4,31 @@ import { readAs, type Api, type Caller } from '../http/api';
 import type { Demand } from '../previews/fair-queue';
 import { within } from '../previews/processes/deadline';
 import type { Previews } from '../previews/service';
+import { planMeanwhile, readyForOffline } from '../repositories/offline';
 import { readBundle } from './bundle';
-import { keepableVersions, requireKeptVersions } from './kept-versions';
+import { keepableVersions, requireKeptVersions, type KeepableVersion } from './kept-versions';
 import { planFile, type Planner } from './plan';
 
 /** How long a plan waits when the device would have nothing to fetch meanwhile. */
 const holdMs = 1000;
 
 const demandOf = ({ user }: Caller): Demand => ({ userId: user.id, urgency: 'wanted' });
+
+const hasSource = ({ file }: KeepableVersion) => file.row.sourceName !== null;
+
+/** Files of internal repositories are first checked and fetched, but no other file waits for that. */
+async function versionsToPlan(context: Context, caller: Caller, fileIds: string[]) {
+  const load = () => readAs(context, caller, (access) => keepableVersions(access, fileIds));
+  const versions = await load();
+  const readying = versions
+    .filter(hasSource)
+    .map(({ file, ...version }) =>
+      readyForOffline(context, { row: file.row, version }, file.view.repositoryId),
+    );
+  if (readying.length === 0 || readying.length < versions.length) return versions;
+  await within(holdMs, Promise.all(readying));
+  return load();
+}
 
 export function offlineRoutes(api: Api, context: Context, previews: Previews): void {
   api.post(
@@ -24,8 +41,9 @@ export function offlineRoutes(api: Api, context: Context, previews: Previews): v
       },
     },
     async ({ caller, body }) => {
-      const versions = await readAs(context, caller, (access) =>
-        keepableVersions(access, body.fileIds),
+      const versions = await versionsToPlan(context, caller, body.fileIds);
+      const unready = versions.map(
+        (version) => hasSource(version) && planMeanwhile(context, version),
       );
       const demand = demandOf(caller);
       const awaited: Parameters<Planner['onPending']>[] = [];
@@ -35,7 +53,9 @@ export function offlineRoutes(api: Api, context: Context, previews: Previews): v
         platform: caller.device.platform,
         onPending: (...pending) => awaited.push(pending),
       };
-      const planAll = () => ({ files: versions.map((version) => planFile(version, planner)) });
+      const planAll = () => ({
+        files: versions.map((version, at) => unready[at] || planFile(version, planner)),
+      });
       const first = planAll();
       if (awaited.length === 0 || first.files.some(({ pending }) => !pending)) return first;
       await within(

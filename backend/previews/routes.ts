@@ -12,9 +12,10 @@ import { bytesPerMb } from '../../contract/protocol';
 import { requireFile } from '../access/held-files';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
-import { requireContent } from '../files/inspect';
-import { idParams, readAs, type Api } from '../http/api';
+import { contentOf, requireCheckedVersion } from '../files/inspect';
+import { idParams, readAs, type Api, type Caller } from '../http/api';
 import { sendBlob } from '../http/send-blob';
+import { isStored } from '../repositories/content';
 import { fileSource } from '../storage/file-source';
 import { detectType } from './detect-type';
 import type { Demand } from './fair-queue';
@@ -25,6 +26,9 @@ import { entriesIn, type Previews } from './service';
 
 /** Most parts are ready sooner, and so reach the client with no second request. */
 const holdMs = 5000;
+
+/** Scrolling past a film in an internal repository must not fetch it. */
+const fetchedForThumbnailMb = 32;
 
 const summaries: Record<DerivedPart, string> = {
   'preview.pdf': 'An Office file or a TIFF as a PDF',
@@ -45,11 +49,26 @@ const demandOf = ({ caller }: FastifyRequest, part: DerivedPart): Demand => ({
 const send = (reply: FastifyReply, part: MadePart) =>
   sendBlob(reply, { ...part, source: fileSource(part.path) });
 
+const askAgain = (reply: FastifyReply) => reply.code(202).header('retry-after', 1).send();
+
 async function sendWhenMade(reply: FastifyReply, making: Promise<Outcome>) {
   const outcome = await within(holdMs, making);
-  return outcome
-    ? send(reply, madeOrThrow(outcome))
-    : reply.code(202).header('retry-after', 1).send();
+  return outcome ? send(reply, madeOrThrow(outcome)) : askAgain(reply);
+}
+
+/** Null while the bytes are still on their way from a source. */
+async function contentFor(
+  context: Context,
+  caller: Caller,
+  wanted: { id: string; version?: string; part: DerivedPart },
+) {
+  const held = await requireCheckedVersion(context, caller, wanted.id, wanted.version);
+  if (isStored(held.version)) return contentOf(context, held);
+  const mostMb = wanted.part === 'thumbnail' ? fetchedForThumbnailMb : caller.policy.maxUploadMb;
+  if (held.version.sizeBytes > mostMb * bytesPerMb) {
+    throw new SatchelError('preview_too_large', `At most ${mostMb} MB is fetched to make this.`);
+  }
+  return within(holdMs, contentOf(context, held));
 }
 
 export function previewRoutes(api: Api, context: Context, previews: Previews): void {
@@ -61,12 +80,9 @@ export function previewRoutes(api: Api, context: Context, previews: Previews): v
       querystring: versionQuery,
     };
     api.get(`/files/:id/${part}`, { schema }, async (request, reply) => {
-      const content = await requireContent(
-        context,
-        request.caller,
-        request.params.id,
-        request.query.version,
-      );
+      const { caller, params, query } = request;
+      const content = await contentFor(context, caller, { ...params, ...query, part });
+      if (!content) return askAgain(reply);
       const { mimeType, sizeBytes, storageKey } = content;
       const asPdf = part === 'preview.pdf' || part === 'rendition';
       if (asPdf && mimeType === 'application/pdf' && sizeBytes > 0) {
@@ -91,10 +107,11 @@ export function previewRoutes(api: Api, context: Context, previews: Previews): v
       },
     },
     async (request, reply) => {
-      const { id: fileId, checksum, part } = request.params;
-      const zip = previews.originalOf(
-        await requireContent(context, request.caller, fileId, request.query.version),
-      );
+      const { caller, params, query } = request;
+      const { checksum, part } = params;
+      const content = await contentFor(context, caller, { ...params, ...query });
+      if (!content) return askAgain(reply);
+      const zip = previews.originalOf(content);
       const demand = demandOf(request, part);
       const making = previews.make(zip, 'entries', demand).then((list) => {
         const entry = entriesIn(zip, madeOrThrow(list)).get(checksum);

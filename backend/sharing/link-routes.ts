@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { madeLink } from '../../contract/collaboration';
 import { SatchelError } from '../../contract/errors';
 import { limits } from '../../contract/protocol';
-import { requireFile } from '../access/held-files';
+import { loadVersions, requireFile } from '../access/held-files';
 import { forbidden } from '../access/refusals';
 import type { Context } from '../context';
 import { loadPolicy } from '../directory/policy';
 import { days } from '../durations';
 import { idParams, writeAs, type Api } from '../http/api';
 import { sendBlob } from '../http/send-blob';
+import { downloadOf } from '../repositories/content';
+import { isCurrent } from '../repositories/mirror/refresh';
 import { digestOf, newSecret } from '../sign-in/tokens';
 import { linkPrefix } from './end-links';
 import { addShare, sharesInForce } from './shares';
@@ -17,16 +19,18 @@ const holderOf = (secret: string) => linkPrefix + digestOf(secret);
 
 const percentEncoded = (name: string) => Buffer.from(name).toString('hex').replace(/../g, '%$&');
 
-function linkedFile({ db, now }: Context, secret: string) {
-  return sharesInForce(db, now())
+async function linkedFile({ db, now }: Context, secret: string) {
+  const row = await sharesInForce(db, now())
     .innerJoin('files', 'files.id', 'shares.fileId')
     .innerJoin('folders', 'folders.id', 'files.folderId')
-    .innerJoin('fileVersions', 'fileVersions.id', 'files.currentVersionId')
-    .select(['files.name', 'files.mimeType', 'files.sizeBytes', 'storageKey', 'checksum'])
+    .selectAll('files')
     .where('recipientId', '=', holderOf(secret))
     .where('files.deletedAt', 'is', null)
     .where('folders.deletedWith', 'is', null)
     .executeTakeFirst();
+  if (!row) throw new SatchelError('not_found', 'This link has expired or was withdrawn.');
+  const [version] = (await loadVersions(db, [row.currentVersionId])).values();
+  return { row, version: version! };
 }
 
 export function linkRoutes(api: Api, context: Context, publicUrl?: URL) {
@@ -73,13 +77,16 @@ export function linkRoutes(api: Api, context: Context, publicUrl?: URL) {
       },
     },
     async ({ params }, reply) => {
-      const file = await linkedFile(context, params.secret);
-      if (!file) throw new SatchelError('not_found', 'This link has expired or was withdrawn.');
+      const linked = await linkedFile(context, params.secret);
+      const file = (await isCurrent(context, linked.row))
+        ? linked
+        : await linkedFile(context, params.secret);
+      const download = await downloadOf(context, file);
       reply.headers({
-        'content-disposition': `attachment; filename*=UTF-8''${percentEncoded(file.name)}`,
+        'content-disposition': `attachment; filename*=UTF-8''${percentEncoded(file.row.name)}`,
         'x-robots-tag': 'noindex',
       });
-      return sendBlob(reply, { ...file, source: context.blobs.source(file.storageKey) });
+      return sendBlob(reply, download);
     },
   );
 }

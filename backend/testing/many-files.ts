@@ -43,6 +43,8 @@ export function addBareFiles(
         createdBy: userId,
         updatedBy: userId,
         deletedAt: null,
+        sourceName: null,
+        sourceStamp: null,
       }),
     );
     for (let at = 0; at < rows.length; at += rowsPerStatement) {

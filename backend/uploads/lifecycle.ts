@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SatchelError } from '../../contract/errors';
+import { sourceFailures } from '../../contract/source-failures';
 import type { Actor } from '../access/grants';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
@@ -98,7 +99,8 @@ export async function settleUpload(context: Context, actor: Actor, upload: Uploa
     return await commitUpload(context, actor, upload);
   } catch (error) {
     // A refusal is final. After any other failure the bytes stay for another try.
-    if (error instanceof SatchelError) await abandonUpload(context, upload.id);
+    if (error instanceof SatchelError && !sourceFailures.includes(error.code))
+      await abandonUpload(context, upload.id);
     throw error;
   }
 }

@@ -5,7 +5,8 @@ import { headers } from '../../contract/protocol';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
 import { idParams, type Api } from '../http/api';
-import { openUpload, requireUpload, settleUpload } from './lifecycle';
+import { openUpload, requireUpload } from './lifecycle';
+import { settleInTime } from './slow-sources';
 import { createTus, uploadPath } from './tus';
 
 const creationHeaders = z.looseObject({
@@ -30,7 +31,7 @@ export function uploadRoutes(api: Api, context: Context) {
     const answer = await tus(request, id);
     if (request.method !== 'DELETE') {
       const upload = await requireUpload(context.db, id);
-      const fileId = await settleUpload(context, request.caller, upload);
+      const fileId = await settleInTime(context, request.caller, upload);
       reply.header('upload-offset', upload.receivedBytes);
       if (fileId) reply.header(headers.fileId, fileId);
     }

@@ -1,6 +1,6 @@
 import type { ConflictChoice } from '../../contract/edit-kinds';
 import { SatchelError } from '../../contract/errors';
-import { withSuffix } from '../../contract/names';
+import { withSuffix, withoutForbidden } from '../../contract/names';
 import { loadVersions, type HeldFile } from '../access/held-files';
 import type { FileRow } from '../db/schema';
 import type { Write } from '../db/transactions';
@@ -28,7 +28,7 @@ export async function saveOver(
   const { row } = file;
   const keepsBoth = row.version !== base.baseVersion && base.onConflict === 'keepBoth';
   if (keepsBoth && file.actions.upload) {
-    const name = withSuffix(row.name, 'conflict', 'file');
+    const name = withSuffix(withoutForbidden(row.name), 'conflict', 'file');
     return addFile(change, { folderId: row.folderId, name, createdBy: authorId }, content);
   }
   const saved = await addVersion(change, row, authorId, content);

@@ -23,7 +23,11 @@ async function versionsFrom(db: Db, fileId: string, number: number, limit: numbe
     .orderBy('number', 'desc')
     .limit(limit)
     .execute();
-  return rows.map((row): FileVersion => ({ ...row, createdAt: isoTime(row.createdAt) }));
+  return rows.map((row): FileVersion => ({
+    ...row,
+    authorName: row.foundIn ?? row.authorName,
+    createdAt: isoTime(row.createdAt),
+  }));
 }
 
 export function versionRoutes(api: Api, context: Context) {

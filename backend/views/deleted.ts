@@ -5,6 +5,7 @@ import { isoTime } from '../db/schema';
 import { restorableSince } from '../durations';
 import { presentFolder } from '../folders/present';
 import { beyond, cursorAt, readCursor } from '../http/page-cursor';
+import { leftoverPrefix } from '../repositories/sources/names';
 
 const pageLength = 200;
 
@@ -18,6 +19,10 @@ export async function readDeleted(access: Access, cursor?: string): Promise<Dele
       .select((eb) => ['id', eb.ref('deletedAt').$notNull().as('value')])
       .where('orgId', '=', user.orgId)
       .where('deletedAt', '>', restorableSince(now))
+      // What was deleted at a source itself cannot be brought back.
+      .where((eb) =>
+        eb('sourceName', 'is', null).or('sourceName', 'like', `${leftoverPrefix('deleted')}%`),
+      )
       .where(beyond(after, 'deletedAt', 'desc'))
       .where(table === 'files' ? 'folderId' : 'parentId', 'in', foldersHeld(access, 'edit'));
   const rows = await deletedIn('files')

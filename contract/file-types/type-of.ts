@@ -44,7 +44,7 @@ const svgStart =
   /^(?:\s|<\?[^>]*>|<!--(?:[^-]|-(?!->))*-->|<!DOCTYPE[^>[]*(?:\[[^\]]*\]\s*)?>)*<svg[\s>]/;
 
 const canonicalOf = (type: string) => canonical[type] ?? type;
-const typeByName = (name: string) => canonicalOf(mime.getType(extensionOf(name)) ?? unknown);
+export const typeByName = (name: string) => canonicalOf(mime.getType(extensionOf(name)) ?? unknown);
 
 /** `file-type`'s verdict, on the first bytes that it is given or on the whole file. */
 export type Sniff = (head: Uint8Array) => Promise<{ mime: string } | undefined>;

@@ -8,6 +8,7 @@ import { mentions } from './004-mentions';
 import { editing } from './005-editing';
 import { administration } from './006-administration';
 import { identity } from './007-identity';
+import { repositories } from './008-repositories';
 import { gateways } from './009-gateways';
 import { severalServers } from './010-several-servers';
 import { script } from './script';
@@ -20,6 +21,7 @@ const migrations = {
   '005-editing': script(editing),
   '006-administration': script(administration),
   '007-identity': script(identity),
+  '008-repositories': script(repositories),
   '009-gateways': script(gateways),
   '010-several-servers': script(severalServers),
 };

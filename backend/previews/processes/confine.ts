@@ -27,6 +27,8 @@ export interface Confined {
 
 export interface ConfineOptions {
   env?: Record<string, string>;
+  /** Only for a program that opens no user's file. */
+  network?: boolean;
   /** What follows standard input. */
   stdio?: Extract<SpawnOptions['stdio'], unknown[]>;
 }
@@ -34,7 +36,7 @@ export interface ConfineOptions {
 /** Starts a program with capped memory, no network and none of the server's secrets. */
 export function confine(command: string[], options: ConfineOptions = {}): Confined {
   const { PATH, HOME, TMPDIR } = process.env;
-  const cut = canCutNetwork() ? ['unshare', ...withoutNetwork] : [];
+  const cut = !options.network && canCutNetwork() ? ['unshare', ...withoutNetwork] : [];
   const child = spawn('/bin/sh', ['-c', leash, 'sh', ...cut, ...command], {
     detached: true,
     env: { NODE_ENV: 'production', PATH, HOME, TMPDIR, LANG: 'C.UTF-8', ...options.env },

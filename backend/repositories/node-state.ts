@@ -1,0 +1,76 @@
+// What one node holds for internal repositories. All of it can be lost without harm.
+import type { Context } from '../context';
+import type { RepositoryRow } from '../db/schema';
+import { seal, unseal } from '../secrets';
+import { connect, type Connection } from './sources/connect';
+import { unreachable } from './sources/failures';
+import type { Source } from './sources/source';
+
+/** Gives each backend in this process a value of its own. */
+export function perNode<Value>(make: () => Value): (context: Context) => Value {
+  const values = new WeakMap<Context, Value>();
+  return (context) => {
+    if (!values.has(context)) values.set(context, make());
+    return values.get(context)!;
+  };
+}
+
+const stateOf = perNode(() => ({
+  sources: new Map<string, { settings: string; source: Source }>(),
+  work: new Set<Promise<unknown>>(),
+  stopped: false,
+}));
+
+type Addressed = Pick<RepositoryRow, 'id' | 'baseUrl' | 'needsVpn' | 'username'>;
+
+/** A password opens only for the server and the account that it was typed for. */
+export const passwordPurpose = ({ id, baseUrl, needsVpn, username }: Addressed) =>
+  JSON.stringify(['repository', id, baseUrl, needsVpn, username]);
+
+export const sealPassword = (context: Context, repository: Addressed, password: string) =>
+  password === '' ? null : seal(context, passwordPurpose(repository), password);
+
+export function connectionOf(
+  context: Context,
+  repository: Addressed & Pick<RepositoryRow, 'orgId' | 'sealedPassword'>,
+): Connection {
+  const { orgId, baseUrl, needsVpn, username, sealedPassword: sealed } = repository;
+  const password = sealed ? unseal(context, passwordPurpose(repository), sealed) : '';
+  return { orgId, baseUrl: baseUrl!, needsVpn: needsVpn === 1, username: username ?? '', password };
+}
+
+/** Follows work that may outlive its request, so that the node can wait for it when it stops. */
+export function inBackground<Result>(context: Context, work: Promise<Result>): Promise<Result> {
+  const state = stateOf(context);
+  const settled: Promise<unknown> = Promise.allSettled([work]).then(() =>
+    state.work.delete(settled),
+  );
+  state.work.add(settled);
+  return work;
+}
+
+export function sourceOf(context: Context, repository: RepositoryRow): Source {
+  const { sources, stopped } = stateOf(context);
+  if (stopped) throw unreachable('this server is stopping');
+  const settings = passwordPurpose(repository) + repository.sealedPassword;
+  const held = sources.get(repository.id);
+  if (held?.settings === settings) return held.source;
+  const source = connect(context, connectionOf(context, repository));
+  sources.set(repository.id, { settings, source });
+  if (held) void inBackground(context, held.source.close());
+  return source;
+}
+
+export function closeSourcesExcept(context: Context, keptIds: string[]): void {
+  const { sources } = stateOf(context);
+  for (const [id, { source }] of sources) {
+    if (!keptIds.includes(id) && sources.delete(id)) void inBackground(context, source.close());
+  }
+}
+
+export async function stopSources(context: Context): Promise<void> {
+  const state = stateOf(context);
+  state.stopped = true;
+  closeSourcesExcept(context, []);
+  while (state.work.size > 0) await Promise.all(state.work);
+}
