@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { loadPolicy } from '../directory/policy';
 import { days } from '../durations';
 import { idParams, writeAs, type Api } from '../http/api';
+import { originOf } from '../http/origin';
 import { sendBlob } from '../http/send-blob';
 import { downloadOf } from '../repositories/content';
 import { isCurrent } from '../repositories/mirror/refresh';
@@ -62,7 +63,7 @@ export function linkRoutes(api: Api, context: Context, publicUrl?: URL) {
         const terms = { permission: 'view', allowDownload: true, expiresAt } as const;
         return addShare(change, access, file, { ...terms, recipientId: holderOf(secret) });
       });
-      const url = new URL(`/links/${secret}`, publicUrl ?? `${protocol}://${host}`).href;
+      const url = new URL(`/links/${secret}`, origin).href;
       return reply.code(201).send({ id, url, expiresAt });
     },
   );

@@ -6,6 +6,7 @@ import type { ProviderRow } from '../../db/identity-rows';
 import { write } from '../../db/transactions';
 import { requireAccount } from '../../directory/accounts';
 import { idParams, noContent, type Api } from '../../http/api';
+import { originOf } from '../../http/origin';
 import { cleanIssuer, discover } from './discovery';
 import { callbackUriOf } from './hand-off';
 import { findProvider, removeProvider, saveProvider } from './records';
@@ -21,8 +22,8 @@ const present = ({ issuer, clientId, allowPasswords, trustAddresses }: ProviderR
 });
 
 export function providerAdminRoutes(api: Api, context: Context, publicUrl?: URL) {
-  const redirectUriFor = ({ caller, host }: FastifyRequest) =>
-    callbackUriOf(caller.user.orgId, publicUrl, host);
+  const redirectUriFor = (request: FastifyRequest) =>
+    callbackUriOf(request.caller.user.orgId, originOf(request, publicUrl));
 
   api.get(
     '/admin/provider',

@@ -18,11 +18,10 @@ const slackSeconds = 5;
 
 /**
  * Each organisation has its own, so that one's provider cannot pass off a reply that another's
- * gave. With no public URL, the server is wherever on loopback the browser found it.
+ * gave.
  */
-export function callbackUriOf(orgId: string, publicUrl: URL | undefined, host: string): string {
-  const url = publicUrl ?? URL.parse(`http://${host}`);
-  if (url && isSafeAddress(url)) return `${url.origin}/auth/callback/${orgId}`;
+export function callbackUriOf(orgId: string, origin: URL): string {
+  if (isSafeAddress(origin)) return new URL(`/auth/callback/${orgId}`, origin).href;
   throw new SatchelError('invalid_request', 'Off loopback, the server needs --public-url.');
 }
 

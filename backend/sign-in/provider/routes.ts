@@ -4,6 +4,7 @@ import { authorizeQuery, type AuthorizeQuery } from '../../../contract/sign-in';
 import type { Context } from '../../context';
 import { write } from '../../db/transactions';
 import { idParams, type Api } from '../../http/api';
+import { originOf } from '../../http/origin';
 import { redirectWithCode } from '../codes';
 import { loadPage } from '../page/load';
 import { sendDeadEnd, sendSignInPage, type SignInPage } from '../page/render';
@@ -35,10 +36,11 @@ export function providerRoutes(api: Api, context: Context, publicUrl?: URL) {
         querystring: authorizeQuery,
       },
     },
-    async ({ query, host }, reply) => {
+    async (request, reply) => {
+      const { query, host } = request;
       const page = await loadPage(context, query, publicUrl, host);
       if (!page.provider) return sendSignInPage(reply, page);
-      const callbackUri = callbackUriOf(page.orgId, publicUrl, host);
+      const callbackUri = callbackUriOf(page.orgId, originOf(request, publicUrl));
       return beginHandOff(context, page.provider, query, callbackUri).then(
         (address) => reply.redirect(address, 303),
         (error: unknown) => refuse(reply, page, 'providerFailed', describeFailure(error)),
