@@ -94,7 +94,13 @@ export async function readPdf({ input }: ReadJob): Promise<EditableDocument> {
 }
 
 /** Appends to the file, so that all its earlier bytes stay as they are. */
-export async function annotatePdf({ input, edits, author, now }: EditJob): Promise<Uint8Array> {
+export const annotatePdf = (job: EditJob) =>
+  withMarks(job).catch((error: unknown) => {
+    // The library reads an object only when it is used, so damage can show this late.
+    throw error instanceof SatchelError ? error : damaged('PDF', error);
+  });
+
+async function withMarks({ input, edits, author, now }: EditJob): Promise<Uint8Array> {
   const { pdf, frames } = await openPdf(input);
   const { context } = pdf;
   for (const mark of edits.marks) {

@@ -1,4 +1,5 @@
 // Where the cells of a worksheet are, and which of them may be typed into.
+import { damaged } from '../../previews/refusals';
 import { areaOf, cellArea, columnName, overlap, type Area } from './areas';
 import type { OfficePackage } from './office-package';
 import { childOf, childrenOf, isOn, type XmlNode, type XmlPart } from './xml';
@@ -25,14 +26,25 @@ const cellsWithGaps = 10_000;
 
 const isFilled = (node?: XmlNode) => Boolean(node?.children.length);
 
+const grid = { rows: 1_048_576, columns: 16_384 };
+
+/** A row's or a column's number, which must be inside the grid. */
+function onGrid(stated: number, last: number): number {
+  if (Number.isInteger(stated) && stated > 0 && stated <= last) return stated;
+  throw damaged('workbook');
+}
+
 function placeCells(root: XmlNode) {
   let number = 0;
   return childrenOf(childOf(root, 'sheetData'), 'row').map((row) => {
-    number = Number(row.attributes.r ?? number + 1);
+    number = onGrid(Number(row.attributes.r ?? number + 1), grid.rows);
     let column = 0;
     const nodes = new Map<number, XmlNode>();
     for (const node of childrenOf(row, 'c')) {
-      column = node.attributes.r ? areaOf(node.attributes.r).left : column + 1;
+      column = onGrid(
+        node.attributes.r ? areaOf(node.attributes.r).left : column + 1,
+        grid.columns,
+      );
       nodes.set(column, node);
     }
     return { row, number, nodes };

@@ -31,12 +31,16 @@ export interface Splice {
   xml: string;
 }
 
+/** As in libxml2, so that no walk of the tree can run out of stack. */
+const deepest = 256;
+
 export function parseXml(path: string, source: string): XmlPart {
   const parser = new SaxesParser();
   const open: XmlNode[] = [];
   let root: XmlNode | undefined;
   const tagStart = () => source.lastIndexOf('<', parser.position - 1);
   parser.on('opentag', (tag) => {
+    if (open.length >= deepest) parser.fail('elements nest too deeply');
     const at = parser.position;
     const split = tag.name.indexOf(':') + 1;
     const attributes = Object.entries(tag.attributes).map(([name, value]) => [

@@ -1,4 +1,5 @@
 // Values on the wire of the UNO Remote Protocol, which LibreOffice speaks on a socket.
+import { Crash } from '../processes/warm-pool';
 
 const typeClass = {
   void: 0,
@@ -79,7 +80,10 @@ export function createReaders() {
 
   return (message: Buffer) => {
     let at = 0;
-    const take = (length: number) => message.subarray(at, (at += length));
+    function take(length: number) {
+      if (length >= 0 && at + length <= message.length) return message.subarray(at, (at += length));
+      throw new Crash('LibreOffice sent a message that is cut short.');
+    }
     const byte = () => take(1).readUInt8();
     const short = () => take(2).readInt16BE();
     const long = () => take(4).readInt32BE();
@@ -114,7 +118,7 @@ export function createReaders() {
       if (kind === typeClass.string) return string();
       if (kind === typeClass.interface) return object();
       if (name === qualified('awt.Size')) return long();
-      if (kind !== typeClass.exception) throw new Error(`Cannot read UNO type ${kind} ${name}.`);
+      if (kind !== typeClass.exception) throw new Crash(`Cannot read UNO type ${kind} ${name}.`);
       const text = `${name}: ${string()}`;
       object();
       return text;

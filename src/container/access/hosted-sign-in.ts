@@ -30,7 +30,7 @@ export async function beginSignIn(
 }
 
 export function codeFrom(redirect: string, pending: PendingSignIn): string {
-  const { searchParams } = new URL(redirect);
+  const searchParams = new URLSearchParams(redirect.split(/[?#]/)[1]);
   const code = searchParams.get('code');
   if (!code || searchParams.get('state') !== pending.state) {
     throw new SatchelError(
