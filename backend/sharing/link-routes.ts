@@ -45,7 +45,10 @@ export function linkRoutes(api: Api, context: Context, publicUrl?: URL) {
         response: { 201: madeLink },
       },
     },
-    async ({ caller, params, body: { expiresAt }, protocol, host }, reply) => {
+    async (request, reply) => {
+      const { caller, params } = request;
+      const { expiresAt } = request.body;
+      const origin = originOf(request, publicUrl);
       const secret = newSecret();
       const { id } = await writeAs(context, caller, async (change, access) => {
         const file = await requireFile(access, params.id, 'share');
