@@ -1,4 +1,4 @@
-// `npm test [backend] [app] [browser]`
+// `npm test [backend] [postgres] [app] [browser]`
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Argument, program } from 'commander';
@@ -7,18 +7,34 @@ import { buildWeb } from './build/web';
 import { main, run, runPackage, runSteps } from './lib/commands';
 import { filesUnder } from './lib/files';
 import { projectFolder } from './lib/paths';
-import { browser, installMissing, previewTools, ps } from './lib/system-packages';
+import { peersFolder } from './lib/programs';
+import { browser, installMissing, partners, previewTools, ps } from './lib/system-packages';
+import { withSharedStorage } from './partners/shared-storage';
 
 const workers = Math.min(4, availableParallelism());
 
+/** These use no backend, or start the storage that they need themselves. */
+const sameOnAnyStorage = /^integration\/(hermes|servers)\//;
+
+async function backendTests(): Promise<string[]> {
+  const folders = ['backend', 'integration'].map((name) => path.join(projectFolder, name));
+  const files = (await Promise.all(folders.map(filesUnder))).flat();
+  return files
+    .filter((file) => file.endsWith('.test.ts'))
+    .map((file) => path.relative(projectFolder, file));
+}
+
+function runOnNode(files: string[], env = process.env) {
+  const options = ['--test', '--test-reporter=spec', `--test-concurrency=${workers}`];
+  return run(process.execPath, ['--import', 'tsx', ...options, ...files], { env });
+}
+
 const suites = {
-  async backend() {
-    const folders = ['backend', 'integration'].map((name) => path.join(projectFolder, name));
-    const files = (await Promise.all(folders.map(filesUnder))).flat();
-    return run(process.execPath, [
-      ...['--import', 'tsx', '--test', '--test-reporter=spec', `--test-concurrency=${workers}`],
-      ...files.filter((file) => file.endsWith('.test.ts')),
-    ]);
+  backend: async () => runOnNode(await backendTests()),
+  /** The backend suite again, on PostgreSQL and an object store. */
+  async postgres() {
+    const files = (await backendTests()).filter((file) => !sameOnAnyStorage.test(file));
+    return withSharedStorage((env) => runOnNode(files, env));
   },
   app: () => runPackage('jest', [`--maxWorkers=${workers}`]),
   async browser() {
@@ -32,7 +48,9 @@ main(async () => {
   program.addArgument(new Argument('[suites...]').choices(all).default(all)).parse();
   const chosen = program.processedArgs[0] as (keyof typeof suites)[];
 
-  await installMissing([...previewTools, browser, ps]);
+  const needsPartners = chosen.some((name) => name !== 'app');
+  await installMissing([...previewTools, browser, ps, ...(needsPartners ? partners : [])]);
+  process.env.PATH += path.delimiter + path.join(peersFolder, 'bin');
   process.env.SATCHEL_BACKEND_BUILD = await buildBackend();
   await runSteps(Object.fromEntries(chosen.map((name) => [`${name} tests`, suites[name]])));
   console.log('All tests passed.');
