@@ -45,6 +45,7 @@ const filtered = [
   'POST /sync',
   'POST /recent',
   'POST /offline/plan',
+  'POST /sources/check',
   'OPTIONS /files',
 ];
 /** These answer an administrator about their own organisation. */
@@ -59,6 +60,9 @@ const ownOrganisation = [
   'POST /admin/groups',
   'GET /admin/gateways',
   'POST /admin/gateways',
+  'GET /admin/repositories',
+  'POST /admin/repositories',
+  'POST /admin/repositories/test',
   'PATCH /policy',
   'GET /admin/provider',
   'PUT /admin/provider',
@@ -105,6 +109,7 @@ async function prepare(t) {
     '/shares/': (await shareWith(editor, file, member)).id,
     '/admin/devices/': (await member.get('/devices/me/compliance')).deviceId,
     '/admin/users/': member.id,
+    '/admin/repositories/': projects.repositoryId,
     '/admin/gateways/': (await admin.call('POST', '/admin/gateways', { name: 'Office' })).id,
     '/admin/groups/': (await admin.call('POST', '/admin/groups', { name: 'Buyers' })).id,
   };
@@ -120,6 +125,8 @@ async function prepare(t) {
     'POST /recent': { body: { opened: [{ fileId: file.id, at: '2030-01-01T00:00:00Z' }] } },
     'POST /offline/plan': { body: { fileIds: [file.id] } },
     'POST /offline/bundle': { body: { items: [{ ...version, part: 'content' }] } },
+    'POST /sources/check': { body: { folderIds: [secrets.id], fileIds: [file.id] } },
+    'PATCH /admin/repositories/{id}': { body: { name: 'x' } },
     'POST /folders': { body: { parentId: secrets.id, name: 'x' } },
     'PATCH /folders/{id}': { body: { name: 'x' } },
     'PATCH /files/{id}': { body: { name: 'x' } },
