@@ -65,9 +65,11 @@ export const sourceCheck = z.object({
 });
 export type SourceCheck = z.infer<typeof sourceCheck>;
 
-/** An id in neither list was not reached in time, or is not in an internal repository. */
+/** What the user cannot see, or is not in an internal repository, is in no list. */
 export const sourceReport = z.object({
   checked: z.array(id),
+  /** Not reached in time: ask again. */
+  pending: z.array(id),
   failed: z.array(z.object({ id, code: errorCode })),
 });
 export type SourceReport = z.infer<typeof sourceReport>;

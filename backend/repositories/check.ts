@@ -26,14 +26,15 @@ export async function checkSources(
       [await loadFolders(access, folderIds), await heldFiles(access, fileIds)] as const,
   );
   const deadline = Date.now() + holdMs;
-  const report: SourceReport = { checked: [], failed: [] };
+  const report: SourceReport = { checked: [], pending: [], failed: [] };
   const limit = pLimit(checksAtOnce);
 
   function check(id: string, reached: (waitMs: number) => Promise<boolean>) {
     return limit(async () => {
       const waitMs = deadline - Date.now();
       try {
-        if (waitMs > 0 && (await reached(waitMs))) report.checked.push(id);
+        const inTime = waitMs > 0 && (await reached(waitMs));
+        (inTime ? report.checked : report.pending).push(id);
       } catch (error) {
         if (!(error instanceof SatchelError)) throw error;
         report.failed.push({ id, code: error.code as ServerErrorCode });
@@ -41,13 +42,8 @@ export async function checkSources(
     });
   }
 
-  // What the user cannot see, or what has no source, is answered too, so that nobody asks for ever.
   const outsideFolders = folders.filter(({ sourceName }) => sourceName !== null);
   const outsideFiles = files.map(({ row }) => row).filter(({ sourceName }) => sourceName !== null);
-  const outside = new Set([...outsideFolders, ...outsideFiles].map(({ id }) => id));
-  for (const id of [...folderIds, ...fileIds]) {
-    if (!outside.has(id)) report.failed.push({ id, code: 'not_found' });
-  }
   await Promise.all([
     ...outsideFolders.map(({ id }) => check(id, (waitMs) => refreshWithin(context, id, waitMs))),
     ...outsideFiles.map((row) =>
