@@ -123,8 +123,15 @@ const seaweedfs: Need = {
   conda: 'seaweedfs',
 };
 
-/** The servers that the backend's tests start on loopback. */
-export const partners = [rclone, samba, postgres, seaweedfs];
+const openssl: Need = {
+  name: 'OpenSSL',
+  present: () => Boolean(findProgram('openssl')),
+  apt: ['openssl'],
+  brew: ['openssl'],
+};
+
+/** The servers that the backend's tests start on loopback, and what makes their certificates. */
+export const partners = [openssl, rclone, samba, postgres, seaweedfs];
 
 function installCommands(needs: Need[]): string[][] {
   const packages = needs.flatMap((need) => need.apt);

@@ -10,7 +10,7 @@ interface Managed {
   getManagedConfiguration(keys: readonly string[]): Promise<Record<string, unknown>>;
 }
 
-/** Chrome and Edge give it to a web app that a policy has installed, and refuse any other. */
+/** Chromium gives it to an origin that `ManagedConfigurationPerOrigin` names, and refuses others. */
 async function managedConfig() {
   const { managed } = navigator as { managed?: Managed };
   return (await managed?.getManagedConfiguration(managedKeys).catch(() => null)) ?? {};
