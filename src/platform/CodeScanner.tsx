@@ -1,6 +1,7 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { AppState, Linking, type StyleProp, View, type ViewStyle } from 'react-native';
+import { CameraView } from 'expo-camera';
+import { type ReactNode, useRef } from 'react';
+import { Linking, type StyleProp, View, type ViewStyle } from 'react-native';
+import { cameraPermission, usePermission } from './permission';
 
 interface Props {
   style?: StyleProp<ViewStyle>;
@@ -12,19 +13,11 @@ interface Props {
 export const canScanCodes: boolean = true;
 
 export function CodeScanner({ style, onCode, renderRefusal }: Props): ReactNode {
-  const [permission, , readPermission] = useCameraPermissions({ request: true });
+  const allowed = usePermission(cameraPermission);
   const lastCode = useRef<string>(null);
 
-  // The user may come back from the system's settings with the camera allowed.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void readPermission();
-    });
-    return () => subscription.remove();
-  }, [readPermission]);
-
-  if (permission?.status === 'denied') return renderRefusal(() => void Linking.openSettings());
-  if (!permission?.granted) return <View style={style} />;
+  if (allowed === false) return renderRefusal(() => void Linking.openSettings());
+  if (!allowed) return <View style={style} />;
   return (
     <CameraView
       style={style}

@@ -1,16 +1,16 @@
-import { CameraView, useCameraPermissions, useMicrophonePermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { AppState, Linking, StyleSheet } from 'react-native';
 import { SatchelError } from '../../contract/errors';
-import { writeFailure } from './files';
-import { chosenFromCache } from './pick-files';
+import { cameraPermission, microphonePermission, usePermission } from './permission';
+import { chosenFromCache, pickerFailure } from './pick-files';
 import type { ViewfinderProps } from './viewfinder-types';
 
 const openSettings = () => void Linking.openSettings();
 
 /** The camera writes to the app's cache alone, never to the gallery. */
 async function captured(capture?: Promise<{ uri: string } | undefined>) {
-  const result = await capture?.catch((error: unknown) => Promise.reject(writeFailure(error)));
+  const result = await capture?.catch(pickerFailure);
   if (!result) throw new SatchelError('file_unreadable', 'The camera gave nothing.');
   return chosenFromCache(result);
 }
@@ -20,25 +20,22 @@ export function Viewfinder({
   facing,
   ref,
   onReady,
+  whileAway,
   renderObstacle,
 }: ViewfinderProps): ReactNode {
   const view = useRef<CameraView>(null);
   const video = mode === 'video';
-  const [camera, , readCamera] = useCameraPermissions({ request: true });
-  const [microphone, , readMicrophone] = useMicrophonePermissions({
-    // Android answers one request at a time.
-    request: video && camera?.granted === true,
-  });
+  const camera = usePermission(cameraPermission, whileAway);
+  // Android answers one request at a time.
+  const microphone = usePermission(video && camera === true && microphonePermission, whileAway);
   const [broken, setBroken] = useState(false);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') view.current?.stopRecording();
-      // The user may come back from the system's settings with a new answer.
-      if (state === 'active') void Promise.all([readCamera(), readMicrophone()]);
     });
     return () => subscription.remove();
-  }, [readCamera, readMicrophone]);
+  }, []);
 
   useImperativeHandle(ref, () => ({
     photograph: () => captured(view.current?.takePictureAsync({ quality: 0.9 })),
@@ -48,10 +45,10 @@ export function Viewfinder({
     stop: () => view.current?.stopRecording(),
   }));
 
-  if (camera?.status === 'denied') return renderObstacle('camera', openSettings);
-  if (video && microphone?.status === 'denied') return renderObstacle('microphone', openSettings);
+  if (camera === false) return renderObstacle('camera', openSettings);
+  if (microphone === false) return renderObstacle('microphone', openSettings);
   if (broken) return renderObstacle('unavailable');
-  if (!camera?.granted || (video && !microphone?.granted)) return null;
+  if (!camera || (video && !microphone)) return null;
   return (
     <CameraView
       ref={view}

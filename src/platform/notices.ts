@@ -19,8 +19,8 @@ const openChannel = () =>
 export async function askToNotify(): Promise<void> {
   try {
     await openChannel();
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status !== 'granted') await Notifications.requestPermissionsAsync();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   } catch (error) {
     reportCrash(error);
   }

@@ -4,12 +4,15 @@ import { Platform } from 'react-native';
 import { SatchelError } from '../../contract/errors';
 import type { ChosenFile } from '../container/ports';
 import { removeIfPresent, writeFailure } from './files';
+import { sweepPickers } from './plaintext';
 
 const unreadable = (cause: unknown) =>
   new SatchelError('file_unreadable', 'The file could not be read.', { cause });
 
+/** A picker or camera that fails leaves what it had written, and does not say where. */
 export function pickerFailure(error: unknown): never {
   const failure = writeFailure(error);
+  sweepPickers();
   throw failure instanceof SatchelError ? failure : unreadable(error);
 }
 

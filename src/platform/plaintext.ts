@@ -16,10 +16,13 @@ function inboxes(): Directory[] {
   );
 }
 
-export const sweepPlaintext = (async ({ pickers }) => {
-  sweepHandOver();
-  if (!pickers) return;
+/** Deletes whatever the pickers and the camera have left in the app's storage. */
+export const sweepPickers = () =>
   [...inCache.map((name) => new Directory(Paths.cache, name)), ...inboxes()].forEach(
     removeIfPresent,
   );
+
+export const sweepPlaintext = (async ({ pickers }) => {
+  sweepHandOver();
+  if (pickers) sweepPickers();
 }) satisfies Platform['sweepPlaintext'];

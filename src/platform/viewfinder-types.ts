@@ -9,6 +9,9 @@ export interface Shutter {
   stop(): void;
 }
 
+/** Runs a prompt that takes the app out of the front, as each permission request does on Android. */
+export type WhileAway = <Result>(prompt: () => Promise<Result>) => Promise<Result>;
+
 export type Obstacle = 'camera' | 'microphone' | 'unavailable';
 
 /** It fills its parent. Mount it anew to change a setting. */
@@ -17,6 +20,7 @@ export interface ViewfinderProps {
   facing: 'back' | 'front';
   ref: Ref<Shutter>;
   onReady(): void;
+  whileAway: WhileAway;
   /** A page has no way to open the browser's settings. */
   renderObstacle(obstacle: Obstacle, openSettings?: () => void): ReactNode;
 }

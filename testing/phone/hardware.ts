@@ -31,6 +31,7 @@ export const defaults = () => ({
   credentials: null as { email: string; password: string } | null,
   /** Chosen the next time the picker opens. A number is the size of a file of zeros. */
   filesToPick: [] as { name: string; content: Uint8Array | string | number }[],
+  /** What the user answers when asked, or has since chosen in the system's settings. */
   cameraAllowed: true,
   microphoneAllowed: true,
   /** The content of each photo and video that the camera takes. */
@@ -51,6 +52,7 @@ export const defaults = () => ({
   registeredTasks: new Set<string>(),
   notices: new Map<string, Notice>(),
   haptics: [] as string[],
+  permissionsAsked: [] as string[],
   biometricPrompts: [] as string[],
   requests: [] as { method: string; url: string; headers: Record<string, string> }[],
   screenCaptureBlocked: false,

@@ -4,6 +4,7 @@ import { startBackend } from '../../../e2e/support/backend';
 import { restartLater } from '../../../e2e/support/later';
 import { launchApp, launchSignedIn, rowOf } from '../../../testing/app';
 import { phone } from '../../../testing/phone';
+import english from '../../locales/en.json';
 
 const day = 24 * 60 * 60 * 1000;
 let backend;
@@ -117,6 +118,32 @@ test('a refused permission is explained, and a video is kept when the app is lef
   expect(await homeFiles()).toEqual([
     [expect.stringMatching(/^Video .*\.(mov|mp4)$/), 'A crane at dawn'],
   ]);
+});
+
+test('a permission prompt does not lock an app that locks at once', async () => {
+  await addFile('member', 'Notes.txt');
+  const app = await launchSignedIn(backend);
+  await app.container.setAutoLock(0);
+  await app.open('My files');
+  await app.keepOffline('Notes.txt');
+  await app.waitFor(() => expect(phone.permissionsAsked).toEqual(['notificationsAllowed']));
+  await app.press('Back');
+  await app.press('Capture');
+  await app.screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await app.press('Video', 'radio');
+  await pressOnceEnabled(app, 'Start recording');
+  await app.press('Stop recording');
+  await app.control('Upload here');
+  expect(phone.permissionsAsked.slice(1).sort()).toEqual(['cameraAllowed', 'microphoneAllowed']);
+});
+
+test('a capture that fills the disk says so, and leaves no part of itself', async () => {
+  const app = await launchSignedIn(backend);
+  await app.press('Capture');
+  phone.freeBytes = 'A crane'.length;
+  await pressOnceEnabled(app, 'Take photo');
+  await app.sees(english.errors.storage_full);
+  expect(phone.findInStorage('A crane')).toEqual([]);
 });
 
 test('acceptance check 8: a share until tomorrow is listed for the colleague, until it expires', async () => {

@@ -7,6 +7,7 @@ import { codeText } from '../../lib/translation';
 import { Viewfinder } from '../../platform/Viewfinder';
 import type { ViewfinderProps } from '../../platform/viewfinder-types';
 import { useCapture } from '../../state/capture';
+import { useContainer } from '../../state/container';
 import { Chip, chipRow } from '../../ui/Chip';
 import { Problem } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
@@ -41,6 +42,7 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
   const [attempt, setAttempt] = useState(0);
   const [ready, setReady] = useState(false);
   const { shutter, capture, stop, recordingSince, busy, error } = useCapture(onSealed);
+  const { whileAway } = useContainer();
   const recording = recordingSince !== null;
 
   function restart(change?: () => void) {
@@ -94,7 +96,7 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
             key={attempt}
             ref={shutter}
             onReady={() => setReady(true)}
-            {...{ mode, facing, renderObstacle }}
+            {...{ mode, facing, whileAway, renderObstacle }}
           />
         </View>
         <View style={styles.controls}>

@@ -1,24 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { createElement, useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { createElement, useEffect, useImperativeHandle, type Ref } from 'react';
 import { View } from 'react-native';
 import { hardware, nativeCall, sandbox, subscribe } from '../hardware';
 import { place } from './document-picker';
+import { permission } from './permissions';
 
-function permissionHook(setting: 'cameraAllowed' | 'microphoneAllowed') {
-  const permission = () => ({
-    granted: hardware[setting],
-    status: hardware[setting] ? 'granted' : 'denied',
-  });
-  return function usePermission() {
-    const [answer, setAnswer] = useState(permission);
-    const [read] = useState(() => async () => setAnswer(permission()));
-    return [answer, read, read];
-  };
-}
+const [getCameraPermissionsAsync, requestCameraPermissionsAsync] = permission('cameraAllowed');
+const [getMicrophonePermissionsAsync, requestMicrophonePermissionsAsync] =
+  permission('microphoneAllowed');
 
-export const useCameraPermissions = permissionHook('cameraAllowed');
-export const useMicrophonePermissions = permissionHook('microphoneAllowed');
+export const Camera = {
+  getCameraPermissionsAsync,
+  requestCameraPermissionsAsync,
+  getMicrophonePermissionsAsync,
+  requestMicrophonePermissionsAsync,
+};
 
 function save(extension: string, maxBytes = Infinity) {
   const file = path.join(sandbox.cache, 'Camera', randomUUID() + extension);

@@ -8,6 +8,10 @@ export function place(file: string, content: Uint8Array | string | number): stri
   fs.mkdirSync(path.dirname(file), { recursive: true });
   fs.writeFileSync(file, typeof content === 'number' ? '' : content);
   if (typeof content === 'number') fs.truncateSync(file, content);
+  if (fs.statSync(file).size > hardware.freeBytes) {
+    fs.truncateSync(file, hardware.freeBytes);
+    throw new Error('No space left on device');
+  }
   return pathToFileURL(file).href;
 }
 

@@ -1,4 +1,5 @@
 import { hardware, nativeCall, subscribe } from '../hardware';
+import { permission } from './permissions';
 
 interface Request {
   identifier: string;
@@ -9,17 +10,13 @@ interface Request {
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
-const permission = nativeCall(() => ({
-  status: hardware.notificationsAllowed ? 'granted' : 'denied',
-}));
 const withdrawing = (shown: boolean) =>
   nativeCall((identifier: string) => {
     const at = hardware.notices.get(identifier)?.at ?? 0;
     if (at <= Date.now() === shown) hardware.notices.delete(identifier);
   });
 
-export const getPermissionsAsync = permission;
-export const requestPermissionsAsync = permission;
+export const [getPermissionsAsync, requestPermissionsAsync] = permission('notificationsAllowed');
 export const setNotificationChannelAsync = nativeCall(() => null);
 export const cancelScheduledNotificationAsync = withdrawing(false);
 export const dismissNotificationAsync = withdrawing(true);
