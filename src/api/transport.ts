@@ -39,6 +39,12 @@ export function createTransport(
     const abort = () => controller.abort();
     const cancelled = () => signals.some((signal) => signal?.aborted);
 
+    function unanswered(cause: unknown): SatchelError {
+      if (cancelled()) return new SatchelError('cancelled');
+      if (!config.mayBeBlocked) events.unreachable();
+      return new SatchelError('unreachable', 'The server did not answer.', { cause });
+    }
+
     async function hear<Result>(start: () => Promise<Result>): Promise<Result> {
       const timer = setTimeout(abort, config.timeout);
       let onAbort = () => {};
@@ -51,9 +57,7 @@ export function createTransport(
           start().then(resolve, reject);
         });
       } catch (cause) {
-        if (cancelled()) throw new SatchelError('cancelled');
-        if (!config.mayBeBlocked) events.unreachable();
-        throw new SatchelError('unreachable', 'The server did not answer.', { cause });
+        throw unanswered(cause);
       } finally {
         clearTimeout(timer);
         controller.signal.removeEventListener('abort', onAbort);
@@ -80,15 +84,26 @@ export function createTransport(
       const chunks: Bytes[] = [];
       const take = (response.ok && config.onChunk) || ((chunk: Bytes) => void chunks.push(chunk));
       const reader = response.body?.getReader();
+      let received = 0;
       while (reader) {
         const { done, value } = await hear(() => reader.read());
         if (done) break;
+        received += value.length;
         await take(value, replyHeaders);
       }
 
+      // Android gives a body that was cut before its first read as a whole one.
+      const stated = config.method !== 'head' && !replyHeaders['content-encoding'];
+      if (stated && received < Number(replyHeaders['content-length']))
+        throw unanswered('Cut short');
       const body = joinBytes(chunks);
-      if (!response.ok) throw refusal(response.status, body);
-      const data = config.responseType === 'arraybuffer' ? body : parse(body);
+      let data: unknown = body;
+      try {
+        if (!response.ok || config.responseType !== 'arraybuffer') data = parse(body);
+      } catch (cause) {
+        throw unanswered(cause);
+      }
+      if (!response.ok) throw refusal(response.status, data);
       return {
         data,
         status: response.status,
@@ -115,8 +130,8 @@ const codeByStatus: Record<number, ServerErrorCode> = {
   410: 'not_found',
 };
 
-function refusal(status: number, body: Bytes): SatchelError {
-  const { code, message } = (parse(body) ?? {}) as { code?: ServerErrorCode; message?: string };
+function refusal(status: number, data: unknown): SatchelError {
+  const { code, message } = (data ?? {}) as { code?: ServerErrorCode; message?: string };
   const known = code !== undefined && code in serverErrorStatus;
   return new SatchelError(known ? code : (codeByStatus[status] ?? 'internal'), message);
 }

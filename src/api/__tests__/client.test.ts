@@ -28,6 +28,17 @@ test.each([200, 401, 404, 502])(
   },
 );
 
+test.each([
+  ['bytes', { 'content-length': '100' }, { responseType: 'arraybuffer' }],
+  ['unzipped JSON', {}, {}],
+])('a reply of %s that ends early counts as no answer', async (_kind, stated, config) => {
+  const { get, events } = clientFor(
+    () => new Response('{"files":[', { headers: { ...ours, ...stated } }),
+  );
+  await expect(get(config)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(events.unreachable).toHaveBeenCalledTimes(1);
+});
+
 test('30 s of silence ends a call, and a slow transfer that moves does not', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   let body;

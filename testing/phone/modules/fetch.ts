@@ -49,7 +49,8 @@ class NativeResponse extends SharedObject<Events> {
       if (error) this.emit('didFailWithError', error.message);
       else this.emit('didComplete');
     }
-    this.state = error ? 'failed' : 'complete';
+    // Android forgets a failure that comes before the first read.
+    this.state = error && process.env.EXPO_OS === 'ios' ? 'failed' : 'complete';
     this.emit('readyForJSFinalization');
   }
 
