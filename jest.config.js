@@ -42,7 +42,7 @@ function phoneProject(platform) {
     ...shared,
     displayName: platform,
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    testMatch: ['**/*.phone.test.ts?(x)'],
+    testMatch: ['**/*.phone.test.ts?(x)', `**/*.${platform}-phone.test.tsx`],
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'].filter(() =>
       fs.existsSync('testing/phone/setup.ts'),
     ),

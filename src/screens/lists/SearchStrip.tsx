@@ -1,14 +1,14 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { searchable, type Filters } from '../../state/search';
+import { useBackDismisses } from '../../ui/android-back';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { metrics } from '../../ui/theme';
 import { usePlace } from '../routes';
-import { useBackDismisses } from './android-back';
 import { FilterSheet } from './FilterSheet';
 
 interface Props {
@@ -29,8 +29,7 @@ export function SearchStrip(props: Props) {
   const { shown } = usePlace();
   const field = useRef<TextInput>(null);
   const [filtering, setFiltering] = useState<{ anchor?: Anchor } | null>(null);
-  const clear = useCallback(() => onType(''), [onType]);
-  useBackDismisses(shown && typed !== '' && clear);
+  useBackDismisses(shown && typed !== '' && (() => onType('')));
 
   useEffect(() => {
     if (!shown || Platform.OS !== 'web') return;
