@@ -23,7 +23,7 @@ async function uploadToMyFiles(page) {
   await button(page, 'Upload here').click();
 }
 
-test('acceptance check 3: an uploaded PDF is listed, drawn, and in Activity', async ({
+test('acceptance check 3: an uploaded 2 MB PDF is listed, drawn, and in Activity', async ({
   page,
   backend,
 }) => {
@@ -38,7 +38,7 @@ test('acceptance check 3: an uploaded PDF is listed, drawn, and in Activity', as
 
   await button(page, 'Activity').click();
   await matching(page, /^Plan\.pdf, Uploaded by Test member/).click();
-  await expect.poll(() => inkOn(drawnPages(page).first())).toBeGreaterThan(1000);
+  await expect.poll(() => inkOn(drawnPages(page).first())).toBeGreaterThan(100_000);
   await expect(page).toHaveURL(/\/app\/activity\/files\/[\w-]{36}$/);
   await goBack(page);
   await expect(page).toHaveURL(/\/app\/activity$/);

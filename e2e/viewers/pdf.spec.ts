@@ -1,24 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { sampleDocx, samplePdf, samplePptx, sampleXlsx } from '../../backend/demo/samples';
-import { button, openPath, row, unlock, uploadFiles } from '../support/app';
+import { button, openPath, unlock } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { browseTo, openNew } from './support/open';
 import { chapters, linkedPdf, scannedPdf, turnedJapanesePdf } from './support/pdfs';
 import * as view from './support/viewer';
 
 const { chooseFromMenu, drawnPages, pdfPage, shown, status } = view;
-
-test('acceptance check 3: an uploaded 2 MB PDF is rendered by the Viewer', async ({
-  page,
-  backend,
-}) => {
-  await browseTo(page, backend, {});
-  const buffer = Buffer.from(await scannedPdf(2, randomBytes));
-  await uploadFiles(page, { name: 'Scan.pdf', mimeType: 'application/pdf', buffer });
-  await row(page, 'Scan.pdf').click();
-  await expect(status(page)).toHaveText('1 / 2');
-  await expect.poll(() => view.inkOn(drawnPages(page).first())).toBeGreaterThan(100_000);
-});
 
 test('a long PDF scrolls, jumps, finds and zooms, and reopens at its last page', async ({
   page,
