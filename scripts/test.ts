@@ -14,7 +14,7 @@ import { withSharedStorage } from './partners/shared-storage';
 const workers = Math.min(4, availableParallelism());
 
 /** These use no backend, or start the storage that they need themselves. */
-const sameOnAnyStorage = /^integration\/(hermes|servers)\//;
+const sameOnAnyStorage = /^integration\/(hermes|malformed|servers)\//;
 
 async function backendTests(): Promise<string[]> {
   const folders = ['backend', 'integration'].map((name) => path.join(projectFolder, name));
