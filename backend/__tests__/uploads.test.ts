@@ -7,6 +7,7 @@ import { bytesPerMb } from '../../contract/protocol';
 import { samplePdf } from '../demo/samples';
 import { days } from '../durations';
 import { tidy } from '../housekeeping';
+import { withNewBlob } from '../storage/new-blob';
 import { creationHeaders, tusHeaders } from '../testing';
 import { assertRefused, namesOf, startCompany } from './support';
 
@@ -119,6 +120,26 @@ test('a full disk is named, and the upload carries on once there is room', async
   await assertRefused(upload.patch(2, 'cd'), 507, 'server_storage_full');
   assert.equal((await upload.head()).headers['upload-offset'], '2');
   assert.equal(String(await contentOf(editor, fileIdOf(await upload.patch(2, 'cd')))), 'abcd');
+});
+
+test('a small file leaves no bytes behind when it is refused, or a crash comes before its commit', async (t) => {
+  const { context, countBlobs, clock, editor, member, projects } = await startCompany(t);
+  const refused = member.sendFile({ folderId: projects.id, name: 'refused.txt' }, 'no');
+  await assertRefused(refused, 403, 'forbidden');
+  assert.equal(await countBlobs(), 0);
+
+  await new Promise((crash) =>
+    withNewBlob(context, (key) =>
+      context.blobs.append(key, 0, [Buffer.from('lost')]).then(() => new Promise(crash)),
+    ),
+  );
+  const kept = await editor.upload(projects.id, 'kept.txt', 'kept');
+  await tidy(context);
+  assert.equal(await countBlobs(), 2);
+  clock.now += days(2);
+  await tidy(context);
+  assert.equal(await countBlobs(), 1);
+  assert.equal((await editor.send('GET', `/files/${kept.id}/content`)).body, 'kept');
 });
 
 test('an abandoned upload is cleaned up', async (t) => {

@@ -314,7 +314,7 @@ export interface Tables extends IdentityTables {
   favouriteFiles: { userId: string; fileId: string };
   favouriteFolders: { userId: string; folderId: string };
   /** Blobs whose rows are gone, until the store has confirmed their removal. */
-  discardedBlobs: { storageKey: string };
+  discardedBlobs: { storageKey: string; sparedUntil: Generated<number> };
   backupHolds: { id: string; heldUntil: number };
   /** The objects that make up each blob in an object store. */
   blobPieces: { storageKey: string; start: number; length: number; objectId: string };

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { editKindOf } from '../../contract/edit-kinds';
 import type { SaveRequest, Saved } from '../../contract/editing';
 import { SatchelError } from '../../contract/errors';
@@ -11,6 +11,7 @@ import type { EditingSessionRow } from '../db/schema';
 import { inspectBlob, requireContent } from '../files/inspect';
 import { addFile } from '../files/records';
 import { readAs, writeAs } from '../http/api';
+import { withNewBlob } from '../storage/new-blob';
 import { refuseConflict, saveOver } from '../versions/conflicts';
 import { nameOfCopy, type Documents } from './documents';
 import { requireRoomForCopy, requireSession, type SessionKey } from './sessions';
@@ -59,10 +60,7 @@ export async function saveEdits(
     ? nameOfCopy(withoutForbidden(before.file.row.name), original.mimeType)
     : before.target.row.name;
 
-  const storageKey = randomUUID();
-  // A commit that fails may still have happened, if only the database's answer was lost.
-  let mayBeRecorded = false;
-  try {
+  return withNewBlob(context, async (storageKey, keep) => {
     const changes = { edits, language, author: user.displayName, now: context.now() };
     const sizeBytes = await documents.edit(user.id, original, changes, (bytes) =>
       context.blobs.append(storageKey, 0, bytes),
@@ -84,16 +82,10 @@ export async function saveEdits(
         .set({ ...written, sequence, savedDigest, touchedAt: change.now })
         .where((eb) => eb.and(key))
         .execute();
-      mayBeRecorded = true;
+      await keep(change.db);
       return { target: written, isNew: true };
     });
     if (outcome.isNew) context.events.emit('versionAdded', content);
     return savedAs(outcome.target);
-  } catch (error) {
-    // A source's refusal comes after a run that was rolled back.
-    if (error instanceof SatchelError) mayBeRecorded = false;
-    throw error;
-  } finally {
-    if (!mayBeRecorded) await context.blobs.remove(storageKey);
-  }
+  });
 }

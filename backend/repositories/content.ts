@@ -1,6 +1,6 @@
 // The bytes of files in internal repositories: passed through, or fetched once into our own store.
 import { LRUCache } from 'lru-cache';
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { bytesPerMb } from '../../contract/protocol';
 import { loadVersions } from '../access/held-files';
 import { notFound } from '../access/refusals';
@@ -12,6 +12,7 @@ import type { Download } from '../http/send-blob';
 import { detectTypeOf } from '../previews/detect-type';
 import { within } from '../previews/processes/deadline';
 import type { BlobSource } from '../storage/blob-store';
+import { withNewBlob } from '../storage/new-blob';
 import { randomAccess } from '../storage/random-access';
 import { gathered, handOver } from '../storage/streams';
 import { locateFile } from './mirror/locate';
@@ -23,6 +24,7 @@ import type { Span } from './sources/source';
 /** A file up to this size is fetched whole when it is opened, which also tells its type. */
 const fetchedOnOpening = 4 * bytesPerMb;
 const lookCloserMs = 2500;
+const mostFruitlessTries = 8;
 
 export interface FileAndVersion {
   row: FileRow;
@@ -35,23 +37,37 @@ const typedOf = perNode(() => new LRUCache<string, true>({ max: 10_000 }));
 
 export const isStored = ({ checksum }: Pick<FileVersionRow, 'checksum'>) => checksum !== '';
 
-/** The last chunk waits until the source has confirmed that the file did not change meanwhile. */
-async function* bytesAtSource(context: Context, file: FileRow, span?: Span): AsyncIterable<Buffer> {
+/**
+ * A download that is cut goes on from where it was. The last chunk waits until the source has
+ * confirmed that the file did not change meanwhile.
+ */
+async function* bytesAtSource(
+  context: Context,
+  file: FileRow,
+  { start, length }: Span,
+): AsyncIterable<Buffer> {
   const { source, path } = await locateFile(context, file);
-  const expected = span?.length ?? file.sizeBytes;
-  let [last, received]: [Buffer | undefined, number] = [undefined, 0];
-  try {
-    for await (const chunk of (expected > 0 && (await source.read(path, span))) || []) {
-      if ((received += chunk.length) > expected) break;
-      if (last) yield last;
-      last = chunk;
+  let last: Buffer | undefined;
+  let [received, fruitless] = [0, 0];
+  do {
+    const before = received;
+    const rest = { start: start + received, length: length - received };
+    let failure: unknown = unreachable('it sent another length than it listed');
+    try {
+      const span = rest.length === file.sizeBytes ? undefined : rest;
+      for await (const chunk of (length > 0 && (await source.read(path, span))) || []) {
+        if ((received += chunk.length) > length) break;
+        if (last) yield last;
+        last = chunk;
+      }
+    } catch (error) {
+      failure = error;
     }
-  } catch (error) {
-    // Asking again gives the better cause, such as a tunnel that is down.
-    if (await isCurrent(context, file)) throw asSourceFailure(error);
-  }
-  if (!(await isCurrent(context, file))) throw changedAtSource();
-  if (received !== expected) throw unreachable('it sent another length than it listed');
+    // After a failure this also gives the better cause, such as a tunnel that is down.
+    if (!(await isCurrent(context, file))) throw changedAtSource();
+    fruitless = received === before && length > 0 ? fruitless + 1 : 0;
+    if (received > length || fruitless === mostFruitlessTries) throw asSourceFailure(failure);
+  } while (received < length);
   if (last) yield last;
 }
 
@@ -66,18 +82,20 @@ async function recordType(change: Write, { id, currentVersionId }: FileRow, mime
   await recordRevision(change, file, { mimeType });
 }
 
-async function fetchVersion(context: Context, { row, version }: FileAndVersion) {
+function fetchVersion(context: Context, { row, version }: FileAndVersion) {
   const { blobs } = context;
-  const storageKey = randomUUID();
-  let kept = false;
-  try {
-    await blobs.append(storageKey, 0, bytesAtSource(context, row));
+  return withNewBlob(context, async (storageKey, keep) => {
+    await blobs.append(
+      storageKey,
+      0,
+      bytesAtSource(context, row, { start: 0, length: row.sizeBytes }),
+    );
     const checksum = await blobs.checksum(storageKey);
     const mimeType = await detectTypeOf(
       randomAccess(blobs.source(storageKey), row.sizeBytes),
       row.name,
     );
-    return await write(context, row.orgId, async (change) => {
+    return write(context, row.orgId, async (change) => {
       const { db } = change;
       await db
         .updateTable('fileVersions')
@@ -88,13 +106,11 @@ async function fetchVersion(context: Context, { row, version }: FileAndVersion) 
       const [latest] = (await loadVersions(db, [version.id])).values();
       if (!latest) throw notFound('version');
       await recordType(change, row, mimeType);
-      // Another node may have been quicker. Set here, as a commit that fails may have happened.
-      kept = latest.storageKey === storageKey;
+      // Another node may have been quicker.
+      if (latest.storageKey === storageKey) await keep(db);
       return { row: { ...row, mimeType }, version: latest };
     });
-  } finally {
-    if (!kept) await blobs.remove(storageKey);
-  }
+  });
 }
 
 /** The same file and version, once the bytes are in our own store. */

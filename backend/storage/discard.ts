@@ -5,7 +5,10 @@ import { minutes } from '../durations';
 /** Blobs are listed for removal in the transaction that drops their rows, so a crash leaks none. */
 export async function removeDiscardedBlobs({ db, blobs, now }: Context): Promise<void> {
   const holds = db.selectFrom('backupHolds').select('id').where('heldUntil', '>', now());
-  const discarded = db.selectFrom('discardedBlobs').where(({ not, exists }) => not(exists(holds)));
+  const discarded = db
+    .selectFrom('discardedBlobs')
+    .where('sparedUntil', '<=', now())
+    .where(({ not, exists }) => not(exists(holds)));
   for (const { storageKey } of await discarded.selectAll().execute()) {
     await blobs.remove(storageKey);
     await db.deleteFrom('discardedBlobs').where('storageKey', '=', storageKey).execute();

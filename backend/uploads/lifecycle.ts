@@ -5,7 +5,7 @@ import type { Actor } from '../access/grants';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
 import type { Db, UploadRow } from '../db/schema';
-import { write } from '../db/transactions';
+import { write, type Write } from '../db/transactions';
 import { loadPolicy } from '../directory/policy';
 import { inspectBlob } from '../files/inspect';
 import { addFile } from '../files/records';
@@ -20,23 +20,41 @@ export async function requireUpload(db: Db, id: string): Promise<UploadRow> {
   return upload;
 }
 
-/** Creates an upload, or finds the one that this user already created with the same `uploadId`. */
-export function openUpload(context: Context, actor: Actor, metadata: string, sizeBytes: number) {
-  const { destination, clientId = randomUUID() } = readMetadata(metadata);
-  const identity = { userId: actor.user.id, clientId };
-  const plan = { destination: JSON.stringify(destination), sizeBytes };
-  return writeAs(context, actor, async ({ db, now }, access) => {
-    const earlier = db.selectFrom('uploads').where((eb) => eb.and(identity));
-    const known = await earlier.selectAll().executeTakeFirst();
-    if (known?.destination === plan.destination && known.sizeBytes === sizeBytes) return known;
-    if (known) throw new SatchelError('already_exists', 'That uploadId belongs to another file.');
-    await checkDestination(access, destination, sizeBytes);
-    const fresh = { id: randomUUID(), storageKey: randomUUID(), receivedBytes: 0, touchedAt: now };
-    return db
-      .insertInto('uploads')
-      .values({ ...identity, ...plan, ...fresh })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+export type UploadPlan = ReturnType<typeof planUpload>;
+
+export function planUpload({ user }: Actor, metadata: string, sizeBytes: number) {
+  return { ...readMetadata(metadata), userId: user.id, sizeBytes };
+}
+
+/** The upload that this user already created with the same `uploadId`. */
+export async function findUpload(db: Db, plan: UploadPlan): Promise<UploadRow | undefined> {
+  const { userId, clientId, destination, sizeBytes } = plan;
+  if (!clientId) return undefined;
+  const earlier = db.selectFrom('uploads').where((eb) => eb.and({ userId, clientId }));
+  const known = await earlier.selectAll().executeTakeFirst();
+  const isSame =
+    known?.destination === JSON.stringify(destination) && known.sizeBytes === sizeBytes;
+  if (!known || isSame) return known;
+  throw new SatchelError('already_exists', 'That uploadId belongs to another file.');
+}
+
+export async function insertUpload(
+  { db, now }: Write,
+  { destination, clientId = randomUUID(), ...plan }: UploadPlan,
+  progress: Pick<UploadRow, 'storageKey' | 'receivedBytes' | 'fileId'>,
+): Promise<UploadRow> {
+  const identity = { id: randomUUID(), clientId, destination: JSON.stringify(destination) };
+  const upload = { ...plan, ...identity, ...progress, touchedAt: now };
+  await db.insertInto('uploads').values(upload).execute();
+  return upload;
+}
+
+export function openUpload(context: Context, actor: Actor, plan: UploadPlan) {
+  return writeAs(context, actor, async (change, access) => {
+    const known = await findUpload(change.db, plan);
+    if (known) return known;
+    await checkDestination(access, plan.destination, plan.sizeBytes);
+    return insertUpload(change, plan, { storageKey: randomUUID(), receivedBytes: 0, fileId: null });
   });
 }
 

@@ -4,10 +4,12 @@ import { SatchelError } from '../../contract/errors';
 import { headers } from '../../contract/protocol';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
+import type { UploadRow } from '../db/schema';
 import { idParams, type Api } from '../http/api';
-import { openUpload, requireUpload } from './lifecycle';
+import { openUpload, planUpload, requireUpload } from './lifecycle';
 import { settleInTime } from './slow-sources';
 import { createTus, uploadPath } from './tus';
+import { storeWholeFile } from './whole-file';
 
 const creationHeaders = z.looseObject({
   'tus-resumable': z.literal('1.0.0'),
@@ -27,14 +29,16 @@ export function uploadRoutes(api: Api, context: Context) {
   api.addContentTypeParser('*', (_request, _body, done) => done(null));
   api.addHook('onSend', async (_request, reply) => void reply.header('tus-resumable', '1.0.0'));
 
+  async function tellProgress({ caller }: FastifyRequest, reply: FastifyReply, upload: UploadRow) {
+    const fileId = await settleInTime(context, caller, upload);
+    reply.header('upload-offset', upload.receivedBytes);
+    if (fileId) reply.header(headers.fileId, fileId);
+  }
+
   async function serve(request: FastifyRequest, reply: FastifyReply, id: string) {
     const answer = await tus(request, id);
-    if (request.method !== 'DELETE') {
-      const upload = await requireUpload(context.db, id);
-      const fileId = await settleInTime(context, request.caller, upload);
-      reply.header('upload-offset', upload.receivedBytes);
-      if (fileId) reply.header(headers.fileId, fileId);
-    }
+    if (request.method !== 'DELETE')
+      await tellProgress(request, reply, await requireUpload(context.db, id));
     return reply.code(answer.status).headers(answer.headers).send();
   }
 
@@ -55,8 +59,12 @@ export function uploadRoutes(api: Api, context: Context) {
       if (Number(request.headers['content-length']) > Number(length)) {
         throw new SatchelError('request_too_large', 'The body is longer than Upload-Length.');
       }
-      const { id } = await openUpload(context, request.caller, metadata, Number(length));
-      return serve(request, reply, id);
+      const plan = planUpload(request.caller, metadata, Number(length));
+      const whole = await storeWholeFile(context, request, plan);
+      if (!whole)
+        return serve(request, reply, (await openUpload(context, request.caller, plan)).id);
+      await tellProgress(request, reply, whole);
+      return reply.code(201).header('location', `${uploadPath}/${whole.id}`).send();
     },
   );
 

@@ -13,8 +13,7 @@ const holdMs = { device: 5000, script: 50_000 };
 
 const settlingOf = perNode(() => new LRUCache<string, Promise<string | null>>({ max: 10_000 }));
 
-async function goesToSource(db: Db, upload: UploadRow): Promise<boolean> {
-  const destination: Destination = JSON.parse(upload.destination);
+export async function goesToSource(db: Db, destination: Destination): Promise<boolean> {
   const [table, id] =
     'fileId' in destination
       ? (['files', destination.fileId] as const)
@@ -33,7 +32,7 @@ async function goesToSource(db: Db, upload: UploadRow): Promise<boolean> {
  */
 export async function settleInTime(context: Context, caller: Caller, upload: UploadRow) {
   const isDue = upload.fileId === null && upload.receivedBytes === upload.sizeBytes;
-  if (!isDue || !(await goesToSource(context.db, upload)))
+  if (!isDue || !(await goesToSource(context.db, JSON.parse(upload.destination))))
     return settleUpload(context, caller, upload);
   const settling = settlingOf(context);
   const outcome = settling.get(upload.id) ?? settleUpload(context, caller, upload);

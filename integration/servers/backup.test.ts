@@ -183,7 +183,8 @@ for (const [kind, storage] of Object.entries(kinds)) {
     }));
     assert.deepEqual(await backUp(context, file), { blobs: 1, damaged: [] });
     await tidy(context);
-    assert.deepEqual(await context.db.selectFrom('discardedBlobs').selectAll().execute(), []);
+    const due = context.db.selectFrom('discardedBlobs').where('sparedUntil', '=', 0);
+    assert.deepEqual(await due.selectAll().execute(), []);
 
     const rows = await rowsOf(source);
     assert.match(await refusal(source.satchel(['restore', file])), /Satchel data here already/);

@@ -175,7 +175,10 @@ create table "favouriteFolders" (
 );
 create index "favouritesByFolder" on "favouriteFolders" ("folderId");
 
-create table "discardedBlobs" ("storageKey" text primary key);
+create table "discardedBlobs" (
+  "storageKey" text primary key,
+  "sparedUntil" bigint not null default 0
+);
 
 create table "backupHolds" (id text primary key, "heldUntil" bigint not null);
 `;
