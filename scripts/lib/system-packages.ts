@@ -154,11 +154,23 @@ async function installFromConda(needs: Need[]): Promise<void> {
   }
 }
 
+/** As it would be typed, so that it can be pasted into a shell. */
+const typed = (command: string[]) =>
+  command
+    .map((word) => (/^[\w/.+-]+$/.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`))
+    .join(' ');
+
 async function mayRun(commands: string[][]): Promise<boolean> {
+  const lacksSudo = commands.some(([program]) => program === 'sudo') && !findProgram('sudo');
+  if (lacksSudo) {
+    console.error(commands.map((command) => `  As root: ${typed(command.slice(1))}`).join('\n'));
+    return false;
+  }
   if (isRoot || process.env.CI) return true;
-  console.error(commands.map((command) => `  ${command.join(' ')}`).join('\n'));
+  console.error(commands.map((command) => `  ${typed(command)}`).join('\n'));
   if (!process.stdin.isTTY) return false;
   const terminal = createInterface({ input: process.stdin, output: process.stderr });
+  terminal.on('SIGINT', () => process.exit(130));
   const answer = await terminal.question('Run this now? [y/N] ').finally(() => terminal.close());
   return /^y/i.test(answer.trim());
 }
