@@ -9,13 +9,13 @@ export interface LogOptions {
 const withoutAddress = (text: string) => text.replace(/ in (the )?"\/.*"/g, '');
 
 /** Libraries hang requests, replies and rows on their errors, so only these fields are kept. */
-function describeError(error: unknown, depth = 0): object {
+function loggedForm(error: unknown, depth = 0): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.name,
     code: 'code' in error ? String(error.code) : undefined,
     stack: withoutAddress(error.stack ?? error.message),
-    cause: error.cause && depth < 3 ? describeError(error.cause, depth + 1) : undefined,
+    cause: error.cause && depth < 3 ? loggedForm(error.cause, depth + 1) : undefined,
   };
 }
 
@@ -23,7 +23,7 @@ function describeError(error: unknown, depth = 0): object {
 export function loggerOptions({ level, stream = process.stderr }: LogOptions = { level: 'warn' }) {
   const serializers: Record<string, (value: never) => unknown> = {
     msg: (text: unknown) => withoutAddress(String(text)),
-    err: describeError,
+    err: loggedForm,
     req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions?.url }),
   };
   return { level, stream, serializers } as FastifyServerOptions['logger'];

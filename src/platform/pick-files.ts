@@ -40,7 +40,7 @@ export function chosenFromCache({ uri, name }: { uri: string; name?: string | nu
 }
 
 /** Empty if the user cancels. */
-export async function pickFiles({ multiple = true } = {}): Promise<ChosenFile[]> {
+export async function pickDocuments({ multiple = true } = {}): Promise<ChosenFile[]> {
   try {
     // iOS has made a copy already. Android gives a stream that may not seek unless it is copied.
     const copyToCacheDirectory = Platform.OS === 'android';

@@ -2,4 +2,4 @@
 import type * as Phone from './pick-photos';
 
 export const hasPhotoLibrary: typeof Phone.hasPhotoLibrary = false;
-export { pickFiles as pickPhotos } from './pick-files';
+export { pickDocuments as pickPhotos } from './pick-files';

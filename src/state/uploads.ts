@@ -4,7 +4,7 @@ import type { ChosenFile } from '../container/ports';
 import type { PendingUpload } from '../container/types';
 import { errorText, i18n } from '../lib/translation';
 import { haptics } from '../platform/haptics';
-import { pickFiles } from '../platform/pick-files';
+import { pickDocuments } from '../platform/pick-files';
 import { pickPhotos } from '../platform/pick-photos';
 import { whileBusy } from '../ui/busy';
 import { showFailure, showToast } from '../ui/toasts';
@@ -48,9 +48,9 @@ export function useUploading(folderId: string) {
     [workspace, folderId],
   );
 
-  const from = (picker: typeof pickFiles) => () =>
+  const from = (picker: typeof pickDocuments) => () =>
     container.whileAway(picker).then(add, showFailure);
-  return { add, pick: from(pickFiles), pickPhotos: from(pickPhotos) };
+  return { add, pick: from(pickDocuments), pickPhotos: from(pickPhotos) };
 }
 
 /** Says when a batch of uploads has arrived, unless a failure is on show. */

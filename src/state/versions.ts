@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import type { FileVersion } from '../../contract/editing';
 import type { FileView } from '../../contract/model';
 import { i18n } from '../lib/translation';
-import { pickFiles } from '../platform/pick-files';
+import { pickDocuments } from '../platform/pick-files';
 import { showToast } from '../ui/toasts';
 import { useContainer } from './container';
 import { usePages, useSubmission } from './loading';
@@ -38,7 +38,7 @@ export function useVersions(file: FileView) {
       submit(async () => {
         setPicking(true);
         const [chosen] = await container
-          .whileAway(() => pickFiles({ multiple: false }))
+          .whileAway(() => pickDocuments({ multiple: false }))
           .finally(() => setPicking(false));
         if (chosen) await uploads.replace(file, chosen);
       }),

@@ -88,7 +88,7 @@ test('after viewing, searching, uploading and a kill, only the hand-over folder 
 
   phone.setAirplaneMode(true);
   phone.filesToPick = [{ name: `${marker} unsent.txt`, content: body }];
-  const [picked] = await require('../pick-files').pickFiles();
+  const [picked] = await require('../pick-files').pickDocuments();
   await workspace.uploads.add(homeFolderId, picked);
   const source = await (await workspace.open(kept.id)).part('content');
   const handed = await require('../hand-over').handOver(source, 'document.txt');

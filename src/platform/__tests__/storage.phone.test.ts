@@ -110,7 +110,7 @@ describe('the hand-over folder', () => {
 describe('picked files', () => {
   test('are read in ranges from a single copy, which discard deletes', async () => {
     phone.filesToPick = [{ name: 'Plan [1].txt', content: '0123456789' }];
-    const [file] = await launch().pickFiles();
+    const [file] = await launch().pickDocuments();
     expect(file).toMatchObject({ name: 'Plan [1].txt', size: 10 });
     expect(Buffer.from(await file.read(7, 100)).toString()).toBe('789');
     expect(phone.files()).toHaveLength(1);
@@ -122,7 +122,7 @@ describe('picked files', () => {
   test('are swept only when asked, as one may be being sealed during a lock', async () => {
     phone.filesToPick = [{ name: 'plan.txt', content: 'text' }];
     const app = launch();
-    await app.pickFiles();
+    await app.pickDocuments();
     await app.sweepPlaintext({ pickers: false });
     expect(phone.files()).toHaveLength(1);
     await app.sweepPlaintext({ pickers: true });
@@ -130,7 +130,7 @@ describe('picked files', () => {
   });
 
   test('are none if the user cancels', async () => {
-    expect(await launch().pickFiles()).toEqual([]);
+    expect(await launch().pickDocuments()).toEqual([]);
   });
 });
 
