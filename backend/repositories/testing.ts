@@ -66,6 +66,9 @@ load printers = no
 [files]
 path = ${folder}
 read only = no
+# Or a busy server sends interim answers, on which rclone fails: see docs/repositories.md.
+aio read size = 0
+aio write size = 0
 `,
   );
   execFileSync(requireProgram('pdbedit'), ['-s', config, '-a', '-t', '-u', username], {

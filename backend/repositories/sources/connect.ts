@@ -16,7 +16,10 @@ export interface Connection {
   password: string;
 }
 
-export const patience = {
+/** Nothing has it, but only the server can say so. */
+const probedName = '.satchel-probe';
+
+const patience = {
   /** A call that takes longer than this makes us ask whether the server is there at all. */
   slowMs: 5000,
   probeMs: 10_000,
@@ -65,7 +68,7 @@ export function connect(context: Context, connection: Connection): Source {
 
   /** Whether the server answers, if only to refuse. If not, every call that waits on it ends. */
   function probe(): Promise<boolean> {
-    const asking = async () => Promise.allSettled([(await driver()).stat([])]);
+    const asking = async () => Promise.allSettled([(await driver()).stat([probedName])]);
     return (probing ??= within(patience.probeMs, Promise.allSettled([asking()])).then((heard) => {
       [probing, silent] = [undefined, !heard];
       if (silent) void hangUp();

@@ -56,6 +56,7 @@ export async function startRclone({ via, username, password }: Route) {
     RCLONE_CONFIG_SOURCE_DOMAIN: domain,
     RCLONE_CONFIG_SOURCE_USER: user,
     RCLONE_CONFIG_SOURCE_PASS: await obscured(program, password),
+    RCLONE_CONFIG_SOURCE_IDLE_TIMEOUT: '20s',
     // rclone's own internal spelling, so that it maps no character of a name to another.
     RCLONE_CONFIG_SOURCE_ENCODING: 'Slash,Ctl,Del,Dot',
   };

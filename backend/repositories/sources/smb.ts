@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { json } from 'node:stream/consumers';
-import { SatchelError, hasCode } from '../../../contract/errors';
+import { hasCode } from '../../../contract/errors';
 import { rootOf } from './address';
-import {
-  nameTaken,
-  nothingThere,
-  refused,
-  signInRefused,
-  sourceFull,
-  unreachable,
-} from './failures';
-import { bodyOf, rangeHeader, type Reply } from './http';
+import { changedAtSource, nameTaken, refused, unreachable } from './failures';
+import { bodyOf, rangeHeader, type Call } from './http';
 import { nameAtSource, sourceNameOf } from './names';
 import { remote, startRclone, type Rclone } from './rclone';
-import type { Entry, Route, Source, SourcePath } from './source';
+import { failureOf, isAFolder, isSigningFault } from './rclone-failures';
+import type { Entry, Route, Source, SourcePath, Span } from './source';
 
 interface Item {
   Name: string;
@@ -22,40 +16,13 @@ interface Item {
   IsDir: boolean;
 }
 
-const opt = { noMimeType: true };
+/** Enough for a small file to get past the fault in `rclone-failures.ts`. */
+const mostTries = 5;
 
 function entryOf({ Name, Size, ModTime, IsDir }: Item): Entry {
   const [sizeBytes, modifiedAt] = [Math.max(0, Size), Date.parse(ModTime) || 0];
   const stamp = `${sizeBytes} ${modifiedAt}`;
   return { sourceName: sourceNameOf(Name), isFolder: IsDir, sizeBytes, modifiedAt, stamp };
-}
-
-/** rclone gives causes as text alone. Its text is not passed on, since it names files. */
-const causes: [RegExp, () => SatchelError][] = [
-  [/logon|user account|account has|password|guest account/i, signInRefused],
-  [/network name|share name/i, () => nothingThere('it has no such share')],
-  [
-    /(directory|object) not found|does not exist|not a directory/i,
-    () => new SatchelError('not_found'),
-  ],
-  [/disk (was|is) full|quota/i, sourceFull],
-  [/permission denied|access denied|write.protected/i, () => refused('permission is denied')],
-  [/share access flags|is being used|locked/i, () => refused('the file is open elsewhere')],
-  [/already exists/i, nameTaken],
-  [/connection refused/i, () => unreachable('ECONNREFUSED')],
-  [/no such host/i, () => unreachable('ENOTFOUND')],
-  [/response error/i, () => refused('it does not allow that name or operation')],
-];
-
-async function failureOf(reply: Reply): Promise<SatchelError> {
-  const { error = '' } = (await json(reply)) as { error?: string };
-  // The cause comes after the path, in which a file's name could pass for one.
-  const cause = error.slice(Math.max(0, error.lastIndexOf(': ')));
-  const found = causes.find(([pattern]) => pattern.test(cause));
-  if (found) return found[1]();
-  return /response error: /.test(error)
-    ? refused('it does not allow that name or operation')
-    : unreachable('the SMB connection failed');
 }
 
 const orNull = (error: unknown) => {
@@ -77,8 +44,15 @@ export function openSmb(route: Route): Source {
     return current === before ? (current = startRclone(route)) : current!;
   }
 
+  async function send(call: Call) {
+    const reply = await (await rclone()).send(call);
+    if (reply.statusCode >= 400 && reply.headers['content-type'] === 'application/json') {
+      throw await failureOf(reply);
+    }
+    return reply;
+  }
+
   async function command<Result>(name: string, input: object): Promise<Result> {
-    const { send } = await rclone();
     const headers = { 'content-type': 'application/json' };
     const reply = await send({
       method: 'POST',
@@ -86,27 +60,58 @@ export function openSmb(route: Route): Source {
       headers,
       body: JSON.stringify(input),
     });
-    if (reply.statusCode !== 200) throw await failureOf(reply);
+    if (reply.statusCode !== 200) throw unreachable(`rclone answered ${reply.resume().statusCode}`);
     return json(reply) as Promise<Result>;
   }
 
-  const operation = <Result>(name: string, path: SourcePath) =>
-    command<Result>(`operations/${name}`, { fs: remote, remote: pathOf(path), opt });
+  const operation = <Result>(name: string, path: SourcePath, filesOnly = false) =>
+    command<Result>(`operations/${name}`, {
+      fs: remote,
+      remote: pathOf(path),
+      opt: { noMimeType: true, filesOnly },
+    });
 
-  /** After the server has restarted, each connection that rclone kept would fail once. */
-  function looking<Result>(look: () => Promise<Result>): Promise<Result | null> {
-    return look()
-      .catch(async (error: unknown) => {
-        if (!hasCode(error, 'repository_unreachable')) throw error;
-        await command('fscache/clear', {});
-        return look();
-      })
-      .catch(orNull);
+  /** After a failure, as when the server has restarted, each kept connection would fail in turn. */
+  const dropConnections = () => command('fscache/clear', {}).catch(() => undefined);
+
+  /** For what is safe to repeat. */
+  async function trying<Result>(task: () => Promise<Result>): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await task();
+      } catch (error) {
+        const mayPass =
+          isSigningFault(error) || (tries === 1 && hasCode(error, 'repository_unreachable'));
+        if (mayPass) await dropConnections();
+        if (!mayPass || tries === mostTries) throw error;
+      }
+    }
   }
 
-  async function stat(path: SourcePath) {
-    const found = await looking(() => operation<{ item: Item | null }>('stat', path));
-    return found?.item ? entryOf(found.item) : null;
+  const get = (path: SourcePath, span?: Span) =>
+    send({
+      method: 'GET',
+      path: `/[${remote}]/${[...root, ...path].join('/')}`,
+      headers: rangeHeader(span),
+    });
+
+  /** To tell a folder from nothing, rclone's own `stat` would list the whole parent. */
+  async function stat(path: SourcePath): Promise<Entry | null> {
+    const { item } = await trying(() => operation<{ item: Item | null }>('stat', path, true));
+    if (item) return entryOf(item);
+    try {
+      (await trying(() => get(path, { start: 0, length: 1 }))).resume();
+      throw changedAtSource();
+    } catch (error) {
+      if (!isAFolder(error)) return orNull(error);
+      return {
+        sourceName: path.at(-1) ?? '',
+        isFolder: true,
+        sizeBytes: 0,
+        modifiedAt: 0,
+        stamp: '',
+      };
+    }
   }
 
   /** A backslash would be read as a separator, and Windows drops a final dot. */
@@ -117,35 +122,25 @@ export function openSmb(route: Route): Source {
   return {
     stat,
 
-    async list(path) {
-      const found = await looking(() => operation<{ list: Item[] }>('list', path));
-      return found && found.list.map(entryOf);
-    },
+    list: (path) =>
+      trying(() => operation<{ list: Item[] }>('list', path)).then(
+        ({ list }) => list.map(entryOf),
+        orNull,
+      ),
 
-    read: (path, span) =>
-      looking(async () => {
-        const reply = await (
-          await rclone()
-        ).send({
-          method: 'GET',
-          path: `/[${remote}]/${[...root, ...path].join('/')}`,
-          headers: rangeHeader(span),
-        });
-        if (reply.headers['content-type'] === 'application/json' && reply.statusCode >= 400) {
-          throw await failureOf(reply);
-        }
-        const body = bodyOf(reply, span);
-        if (!body) throw refused('the file cannot be read');
-        return body;
-      }),
+    async read(path, span) {
+      const reply = await trying(() => get(path, span)).catch(orNull);
+      if (!reply) return null;
+      const body = bodyOf(reply.once('error', dropConnections), span);
+      if (!body) throw refused('the file cannot be read');
+      return body;
+    },
 
     async write(path, bytes, sizeBytes) {
       const boundary = randomUUID();
       const query = new URLSearchParams({ fs: remote, remote: pathOf(path.slice(0, -1)) });
       const part = `Content-Disposition: form-data; name="file"; filename*=UTF-8''${path.at(-1)}`;
-      const reply = await (
-        await rclone()
-      ).send({
+      const call: Call = {
         method: 'POST',
         path: `/operations/uploadfile?${query}`,
         headers: { 'content-type': `multipart/form-data; boundary=${boundary}` },
@@ -154,9 +149,8 @@ export function openSmb(route: Route): Source {
           await bytes.copyTo(sink, 0, sizeBytes);
           sink.write(`\r\n--${boundary}--\r\n`);
         },
-      });
-      if (reply.statusCode !== 200) throw await failureOf(reply);
-      reply.resume();
+      };
+      (await trying(() => send(call))).resume();
     },
 
     async makeFolder(path) {
