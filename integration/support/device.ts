@@ -28,6 +28,8 @@ export function createDevice({ backend, time }, firstAccount) {
     requests: [],
     /** `(path, request, pass) => Response`, in the place of the network. */
     intercept: null,
+    /** The address that the backend had when this device's storage was written. */
+    movedFrom: backend.origin,
     /** Called before each write, and may kill the app. */
     onWrite: null,
 
@@ -118,7 +120,7 @@ export function createDevice({ backend, time }, firstAccount) {
         if (device.connection === 'none') throw new TypeError('Network request failed');
         const path = `${request.method} ${new URL(url).pathname}`;
         device.requests.push({ path, headers: request.headers });
-        const pass = () => fetch(url, request);
+        const pass = () => fetch(url.replace(device.movedFrom, backend.origin), request);
         return device.intercept ? device.intercept(path, request, pass) : pass();
       },
       presetServer: async () => backend.origin,
