@@ -13,3 +13,6 @@ export const sourceFailures: readonly ErrorCode[] = [
   'repository_full',
   'secret_unreadable',
 ];
+
+/** Those that are about the whole repository and end by themselves, so the app keeps trying. */
+export const sourceOutages: readonly ErrorCode[] = ['tunnel_down', 'repository_unreachable'];

@@ -33,7 +33,7 @@ const rclone = () => process.env.SATCHEL_RCLONE ?? requireProgram('rclone');
 async function webdav({ folder, port, password, cached }: Setup) {
   const username = 'satchel';
   const args = ['serve', 'webdav', folder, '--addr', `127.0.0.1:${port}`, '--baseurl', '/dav'];
-  const env = { RCLONE_USER: username, RCLONE_PASS: password };
+  const env = { ...process.env, RCLONE_USER: username, RCLONE_PASS: password };
   return {
     username,
     baseUrl: `http://127.0.0.1:${port}/dav`,

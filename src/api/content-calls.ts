@@ -64,8 +64,11 @@ export function contentCalls(send: Send) {
       onChunk: OnChunk,
       signal: AbortSignal,
     ) {
+      const ranged = request(address, span);
       await send({
-        ...request(address, span),
+        ...ranged,
+        // A large file of an internal repository has its checksum as its ETag only if asked so.
+        headers: { ...ranged.headers, 'If-Range': `"${checksum}"` },
         signal,
         onChunk(chunk, headers) {
           const from = Number(/\d+/.exec(headers['content-range'] ?? '0')?.[0]);

@@ -10,6 +10,7 @@ import type {
   SearchResult,
 } from '../../contract/browsing';
 import type { FileView, Folder, Policy } from '../../contract/model';
+import type { SourceCheck, SourceReport } from '../../contract/repositories';
 import type { Changes, SyncReply, SyncRequest } from '../../contract/sync';
 import { dataOf, type Send } from './client';
 
@@ -33,7 +34,9 @@ export function fileCalls(send: Send) {
     overview: () => get<Overview>('/overview'),
     changes: (cursor: number) => get<Changes>('/changes', { cursor }),
     sync: (request: SyncRequest) => post<SyncReply>('/sync', request),
-    listing: (id: string, query: ListingQuery) => get<Listing>(folderPath(id), query),
+    checkSources: (request: SourceCheck) => post<SourceReport>('/sources/check', request),
+    listing: (id: string, query: ListingQuery) =>
+      get<Listing>(folderPath(id), { ...query, source: 'skip' }),
     file: (id: string, timeout?: number) => dataOf(send<FileView>({ url: filePath(id), timeout })),
     search: (params: SearchQuery, timeout: number, signal?: AbortSignal) =>
       dataOf(send<SearchResult>({ url: '/search', params, timeout, signal })),

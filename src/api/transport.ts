@@ -128,6 +128,9 @@ const codeByStatus: Record<number, ServerErrorCode> = {
   403: 'forbidden',
   404: 'not_found',
   410: 'not_found',
+  423: 'repository_busy',
+  424: 'repository_refused',
+  503: 'repository_unreachable',
 };
 
 function refusal(status: number, data: unknown): SatchelError {

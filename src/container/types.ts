@@ -237,6 +237,10 @@ export interface Workspace {
   folder(id: string, sorting: Sorting): Promise<FolderContents | null>;
   /** Fetches a folder that the index lacks, or else syncs. Results arrive as `index` events. */
   refreshFolder(id: string, sorting: Sorting): Promise<void>;
+  /** Compares an item of an internal repository with its source, and syncs. Throws if it cannot. */
+  checkSource(item: Item): Promise<void>;
+  /** The same for all that is kept offline. Syncs do this too, but at most once a minute. */
+  checkOfflineSources(): Promise<unknown>;
   /** From the index, else the backend. Throws `not_found` once access has ended. */
   file(id: string): Promise<FileView>;
   search(query: Omit<SearchQuery, 'limit'>, signal?: AbortSignal): Promise<SearchPage>;

@@ -30,6 +30,7 @@ import { createRights } from './rights';
 import { whileOpen } from './sealing/fence';
 import { createStore } from './sealing/store';
 import { openSettings } from './settings';
+import { createSources, hasSource } from './sources';
 import { batched, ignoreFailure, lazily, pause } from './tasks';
 import type { Container, Workspace } from './types';
 import { openUploads } from './uploads/queue';
@@ -109,7 +110,7 @@ export async function openWorkspace({
   const lookup = createLookup(catalog);
   const outbox = createOutbox(catalog, calls);
   const smartViews = createSmartViews(catalog, outbox, mayView);
-  const freshness = createFreshness(catalog.head, clock);
+  const freshness = createFreshness(catalog.head, clock, (file) => hasSource(catalog, file));
   const cache = lazily(() => openCache(storeOf('cache'), now));
   const sync = createSync({
     catalog,
@@ -135,6 +136,18 @@ export async function openWorkspace({
     now,
     makeRoom: async () => !(await cache()).isEmpty() && clearCache().then(() => true),
     onChange: () => events.emit('offline'),
+  });
+  const sources = createSources({
+    catalog,
+    lookup,
+    calls,
+    lifetime,
+    now,
+    copies: offline.copies,
+    pinned: choices.pinned,
+    sync: sync.current,
+    elapsed: () => platform.surroundings.elapsed(),
+    onRenewed: offline.changed,
   });
   const change = createChange(sync.current, refuse);
   const browsing = createBrowsing({
@@ -173,6 +186,8 @@ export async function openWorkspace({
     visibleFile: (id) => [lookup.looseFiles().get(id)].find((file) => file && mayView(file)),
     askBackend: calls.file,
     askVersion: calls.version,
+    hasSource: (file) => hasSource(catalog, file),
+    checkSource: (id) => sources.checkItem({ kind: 'file', id }),
     sync: sync.current,
     onOpened(file: FileView) {
       outbox.opened(file, now());
@@ -230,6 +245,7 @@ export async function openWorkspace({
   async function syncAll() {
     await sync.current();
     await sync.fill();
+    sources.checkChosenIfDue();
   }
 
   function onShareExpiry() {
@@ -256,6 +272,8 @@ export async function openWorkspace({
     user: () => catalog.overview().user,
     actions: rights.actions,
     sync: syncAll,
+    checkSource: sources.checkItem,
+    checkOfflineSources: sources.checkChosen,
     offline: offline.files,
     uploads: queue.uploads,
     administration: adminCalls(send),
@@ -274,7 +292,10 @@ export async function openWorkspace({
       nameOf: async (id) => (await browsing.file(id)).name,
       onDrafts: () => events.emit('uploads'),
     }),
-    idle: async () => void (await Promise.all([offline.downloader.idle(), queue.idle()])),
+    idle: () =>
+      sources
+        .idle()
+        .then(async () => void (await Promise.all([offline.downloader.idle(), queue.idle()]))),
 
     async storageUse() {
       const [copies, cached, persistent] = await Promise.all([

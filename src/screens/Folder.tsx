@@ -22,6 +22,7 @@ import { DropZone } from './lists/DropZone';
 import { EntryList, type Listing } from './lists/EntryList';
 import { Notices } from './lists/Notices';
 import { PathBar } from './lists/PathBar';
+import { itemCountText } from './lists/item-count';
 import { searchListing } from './lists/search-listing';
 import { SearchStrip } from './lists/SearchStrip';
 import { SortButton } from './lists/SortButton';
@@ -38,7 +39,7 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
   const { online } = useStatus();
   const folderName = useFolderName();
   const sorting = useSelector(selectSorting);
-  const { contents, error, refresh } = useFolder(id, sorting, shown || Boolean(viewedId));
+  const { contents, error, source, refresh } = useFolder(id, sorting, shown || Boolean(viewedId));
   const folder = contents?.folder;
   const may = useActions({ id, grant: folder?.grant ?? null });
   const uploads = useUnsentUploads(id);
@@ -56,14 +57,18 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
     return [...contents.folders, ...contents.files];
   }, [contents, kind]);
 
+  const hasItems = (folder?.itemCount ?? 0) > 0;
+
   function emptyList() {
-    if (error) {
-      const icon = online ? 'alert-circle-outline' : 'cloud-offline-outline';
+    const obstacle = error ?? (hasItems ? undefined : source.failure);
+    if (obstacle) {
+      const icon =
+        online && obstacle !== 'tunnel_down' ? 'alert-circle-outline' : 'cloud-offline-outline';
       const retry = () => whileBusy(refresh()).catch(showFailure);
       const action = { label: t('common.retry'), onPress: retry };
-      return <EmptyList icon={icon} text={codeText(error)} action={action} />;
+      return <EmptyList icon={icon} text={codeText(obstacle)} action={action} />;
     }
-    if (!contents) return <Loading />;
+    if (!contents || source.connecting || contents.folder.unread) return <Loading />;
     if (!kind) return <EmptyList icon="folder-open-outline" text={t('folder.empty')} />;
     const action = { label: t('filter.clear'), onPress: () => setFilters({}) };
     return <EmptyList icon="funnel-outline" text={t('filter.noMatch')} action={action} />;
@@ -127,7 +132,9 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
             <PathBar
               path={contents.path}
               onJump={go.toFolder}
-              here={t('folder.items', { count: contents.folder.itemCount })}
+              here={
+                source.connectingSecurely ? t('notices.connecting') : itemCountText(contents.folder)
+              }
             >
               <IconButton
                 icon="ellipsis-horizontal"
@@ -147,6 +154,9 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
             </PathBar>
           )}
           <Notices searchingLocally={search.active && search.local} />
+          {source.failure && hasItems && (
+            <Banner icon="cloud-offline-outline" tone="busy" text={codeText(source.failure)} />
+          )}
           {partial && !online && (
             <Banner icon="list-outline" tone="busy" text={t('folder.partial')} />
           )}

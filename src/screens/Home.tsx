@@ -70,7 +70,7 @@ export function Home() {
     entries,
     uploads,
     empty: all ? <EmptyList icon={emptyIcons[view]} text={emptyText} /> : <Loading />,
-    onRefresh: () => workspace.sync(),
+    onRefresh: () => workspace.sync().then(() => void workspace.checkOfflineSources()),
     footer: (
       <View style={styles.footer}>
         {all && all.length > limit && (

@@ -5,6 +5,7 @@ import type { FolderContents, Sorting } from '../container/types';
 import { selectSorting } from './browsing-slice';
 import { useContainer, useRevision, useStatus } from './container';
 import { useLoaded, useSettled } from './loading';
+import { useSource } from './source';
 import { useWorkspace } from './workspace';
 
 interface Held {
@@ -71,8 +72,13 @@ export function useFolder(id: string, sorting: Sorting, active = true) {
     };
   }, [events, workspace, id, sorting, active, online]);
 
-  const refresh = useCallback(() => refreshNow.current(), []);
-  return { ...(held.id === id ? held : { contents: null, error: undefined }), refresh };
+  const { contents, error } = held.id === id ? held : { contents: null, error: undefined };
+  const { check, ...source } = useSource(contents?.folder, active);
+  const refresh = useCallback(
+    async () => void (await Promise.all([refreshNow.current(), check()])),
+    [check],
+  );
+  return { contents, error, source, refresh };
 }
 
 /** The outermost folder above this one, as far as the index knows. */

@@ -1,6 +1,7 @@
 import { codeOf, type ErrorCode } from '../../../contract/errors';
 import type { FileView } from '../../../contract/model';
 import { limits } from '../../../contract/protocol';
+import { sourceOutages } from '../../../contract/source-failures';
 import type { Connection, Surroundings } from '../ports';
 import { coalesced, ignoreFailure } from '../tasks';
 import type { DownloadProgress } from '../types';
@@ -66,8 +67,10 @@ export function createDownloader(needs: Needs) {
     if (entry?.file.currentVersionId !== file.currentVersionId) return;
     const retryIn = (ms: number) => (entry.notBefore = surroundings.elapsed() + ms);
     if (outcome.state === 'done') return void waiting.delete(file.id);
-    if (outcome.state !== 'failed')
+    if (outcome.state !== 'failed') {
+      entry.error = null;
       return void retryIn(Math.min(longestPollMs, 250 * 1.5 ** entry.polls++));
+    }
 
     const code = codeOf(outcome.error);
     if (code === 'cancelled' || code === 'container_closed') return;
@@ -77,6 +80,10 @@ export function createDownloader(needs: Needs) {
       waiting.delete(file.id);
       waiting.set(file.id, entry);
       return spell.abort();
+    }
+    if (sourceOutages.includes(code)) {
+      entry.error = code;
+      return void retryIn(unreachableRetryMs);
     }
     // The next plan tells whether the network is gone, or only this file is being stopped.
     if (code === 'unreachable') spell.abort();

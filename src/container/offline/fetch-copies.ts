@@ -185,6 +185,14 @@ export async function fetchCopies(
     // A newer version than the index knows of waits for the sync.
     else if (plan.versionId !== file.currentVersionId)
       onOutcome(file, { state: 'failed', error: new SatchelError('version_conflict') });
+    // Its source has yet to give the file, or cannot.
+    else if (plan.parts.length === 0)
+      onOutcome(
+        file,
+        plan.refusals[0]
+          ? { state: 'failed', error: new SatchelError(plan.refusals[0].code) }
+          : { state: 'later' },
+      );
     // An older copy with its previews is of more use than a newer one without.
     else if (plan.pending && copies.copies.has(file.id)) onOutcome(file, { state: 'later' });
     else if (gap && older && passingGaps(older).length === 0)

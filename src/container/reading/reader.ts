@@ -2,8 +2,10 @@ import { Semaphore } from 'async-mutex';
 import type { TypedVersion } from '../../../contract/editing';
 import { SatchelError, hasCode } from '../../../contract/errors';
 import type { FileView } from '../../../contract/model';
+import { sourceFailures } from '../../../contract/source-failures';
 import type { Copy } from '../offline/copies';
 import type { Freshness } from '../offline/freshness';
+import { pause } from '../tasks';
 import { openFile, type Needs as OpenNeeds } from './open-file';
 
 /** How long a file with an older copy at hand waits to learn whether the newer can be had. */
@@ -18,6 +20,9 @@ interface Needs extends OpenNeeds {
   visibleFile(id: string): FileView | undefined;
   askBackend(id: string, timeout?: number): Promise<FileView>;
   askVersion(fileId: string, versionId: string): Promise<TypedVersion>;
+  hasSource(file: FileView): boolean;
+  /** Also syncs, and renews the file's copy if that is still current. */
+  checkSource(id: string): Promise<void>;
   sync(): Promise<void>;
   onOpened(file: FileView): void;
 }
@@ -34,12 +39,34 @@ export function createReader(needs: Needs) {
     throw hasCode(error, 'unreachable') ? new SatchelError(code) : error;
   };
 
+  /** A sync says nothing of a source, so there the source itself is asked. */
+  async function chooseAtSource(file: FileView, copy?: Copy): Promise<[FileView, Copy?]> {
+    const usable = copy && !freshness.isStale(copy, file);
+    if (usable && copy.file.currentVersionId === file.currentVersionId) return [file, copy];
+    if (copy) {
+      const tooSlow = () =>
+        pause(probeMs, needs.lifetime).then(() => Promise.reject(new SatchelError('unreachable')));
+      try {
+        await Promise.race([needs.checkSource(file.id), ...(usable ? [tooSlow()] : [])]);
+      } catch (error) {
+        if (!hasCode(error, 'unreachable', ...sourceFailures)) throw error;
+        if (usable) return [file, copy];
+        throw new SatchelError('copy_stale');
+      }
+    }
+    const latest = await needs.askBackend(file.id).catch(orOffline('not_available_offline'));
+    const renewed = await copyOf(latest);
+    const isCurrent = renewed?.file.currentVersionId === latest.currentVersionId;
+    return isCurrent && !freshness.isStale(renewed, latest) ? [latest, renewed] : [latest];
+  }
+
   async function choose(id: string, mayRenew: boolean): Promise<[FileView, Copy?]> {
     const file = await needs.file(id).catch(orOffline('not_available_offline'));
     if (!needs.mayKeep(file)) {
       return [await needs.askBackend(id).catch(orOffline('not_available_offline'))];
     }
     const copy = await copyOf(file);
+    if (needs.hasSource(file)) return chooseAtSource(file, copy);
     const stale = copy ? freshness.isStale(copy, file) : freshness.indexIsStale();
     if (stale && mayRenew) {
       const wasHeld = copy ?? (await needs.cache()).holdsContentOf(id);
@@ -76,7 +103,9 @@ export function createReader(needs: Needs) {
         if (held ? freshness.isStale(held, latest) : freshness.indexIsStale())
           throw new SatchelError('copy_stale');
       }
-      return { ...openFile(needs, file, copy), check };
+      // Nothing would confirm cached bytes at their source, so those stay in memory alone.
+      const keeping = needs.hasSource(file) ? { ...needs, mayKeep: () => false } : needs;
+      return { ...openFile(keeping, file, copy), check };
     },
 
     async openVersion(id: string, currentVersionId: string) {
@@ -114,7 +143,16 @@ export function createReader(needs: Needs) {
           const source = await opened.part('thumbnail');
           return { bytes: await source.read(0, source.size), mimeType: source.mimeType };
         } catch (error) {
-          if (!hasCode(error, 'not_available_offline', 'cancelled', 'container_closed', 'internal'))
+          if (
+            !hasCode(
+              error,
+              'not_available_offline',
+              'cancelled',
+              'container_closed',
+              'internal',
+              ...sourceFailures,
+            )
+          )
             withoutThumbnail.add(file.currentVersionId);
           return null;
         } finally {

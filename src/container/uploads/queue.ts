@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { SatchelError, codeOf, type ErrorCode } from '../../../contract/errors';
 import { cleanName } from '../../../contract/names';
 import { bytesPerMb } from '../../../contract/protocol';
+import { sourceOutages } from '../../../contract/source-failures';
 import type { UploadCalls } from '../../api/upload-calls';
 import { isDraft } from '../editing/drafts';
 import { newUuid } from '../ids';
@@ -25,7 +26,9 @@ const passing: ErrorCode[] = [
   'too_many_attempts',
   'device_noncompliant',
   'session_ended',
+  ...sourceOutages,
 ];
+const sourceBusyMs = 1000;
 
 interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict' | 'needsFolder'> {
   blob: string;
@@ -128,6 +131,9 @@ export async function openUploads(needs: Needs) {
     } catch (error) {
       const code = codeOf(error);
       if (signal.aborted || lifetime.aborted) return;
+      // The backend has it all, and is still passing it on to its repository.
+      if (code === 'repository_busy')
+        return void notBefore.set(id, surroundings.elapsed() + sourceBusyMs);
       // With no network it was not a fair try.
       if ((await surroundings.connection()) === 'none') return;
       if (code === 'forbidden')

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
 import { useFolderName } from '../roots';
 import { EntryTile } from './EntryTile';
+import { itemCountText } from './item-count';
 import { badges, localStatusText } from './local-status';
 
 export interface RowEvents {
@@ -44,7 +45,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
         dateText(entry.updatedAt),
         located && entry.folderName !== null && folderName(entry.folderId, entry.folderName),
       )
-    : t('folder.items', { count: entry.itemCount });
+    : itemCountText(entry);
   const status = badge && localStatusText(local);
   const unsettled = badge && local.state !== 'available';
   const selecting = selected !== undefined;

@@ -5,6 +5,7 @@ import { isFile, type Entry } from '../../state/entries';
 import { useLocalState } from '../../state/marks';
 import { Facts } from '../../ui/Facts';
 import { Sheet } from '../../ui/Sheet';
+import { itemCountText } from '../lists/item-count';
 import { localStatusText } from '../lists/local-status';
 import { useFolderName, useRepositories } from '../roots';
 
@@ -20,12 +21,7 @@ export function DetailsSheet({ entry, onClose }: { entry: Entry; onClose(): void
         facts={[
           [t('facts.name'), folderName(entry.id, entry.name)],
           [t('filter.type'), file ? t(`kinds.${kindOf(file.mimeType)}`) : t('folder.title')],
-          [
-            t('facts.size'),
-            isFile(entry)
-              ? sizeText(entry.sizeBytes)
-              : t('folder.items', { count: entry.itemCount }),
-          ],
+          [t('facts.size'), isFile(entry) ? sizeText(entry.sizeBytes) : itemCountText(entry)],
           [t('facts.modified'), dateTimeText(entry.updatedAt)],
           [t('facts.version'), file && numberText(file.version)],
           [

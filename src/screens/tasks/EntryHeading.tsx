@@ -4,6 +4,7 @@ import { dotted, sizeText } from '../../lib/format';
 import { isFile, type Entry } from '../../state/entries';
 import { Summary } from '../../ui/ListRow';
 import { EntryTile } from '../lists/EntryTile';
+import { itemCountText } from '../lists/item-count';
 import { useFolderName } from '../roots';
 
 /** Says which file or folder a sheet is about. */
@@ -16,7 +17,7 @@ export function EntryHeading({ entry }: { entry: Entry }) {
         sizeText(entry.sizeBytes),
         t('facts.versionNumber', { number: entry.version }),
       )
-    : t('folder.items', { count: entry.itemCount });
+    : itemCountText(entry);
   return (
     <Summary
       tile={<EntryTile entry={entry} />}

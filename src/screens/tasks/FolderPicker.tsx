@@ -14,6 +14,7 @@ import { SheetRow } from '../../ui/SheetRow';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { RowList } from '../lists/RowList';
+import { itemCountText } from '../lists/item-count';
 import { useFolderName, useRoots } from '../roots';
 
 const byName: Sorting = { field: 'name', descending: false };
@@ -36,7 +37,8 @@ export function FolderPicker({ onClose, ...props }: Props) {
   const folderName = useFolderName();
   const [entered, setEntered] = useState<Folder | null>();
   const id = entered === undefined ? props.startAt : (entered?.id ?? null);
-  const { contents, error } = useFolder(id ?? '', byName, id !== null);
+  const { contents, source, ...held } = useFolder(id ?? '', byName, id !== null);
+  const error = held.error ?? source.failure;
   // Offline, a folder can be chosen although its listing is not on the device.
   const here = contents?.folder ?? (error === 'not_available_offline' ? entered : null);
   const may = useActions({ id: id ?? '', grant: here?.grant ?? null });
@@ -102,12 +104,12 @@ export function FolderPicker({ onClose, ...props }: Props) {
                 aria-label={item.name}
                 tile={<Tile icon="folder-outline" />}
                 name={item.name}
-                detail={t('folder.items', { count: item.itemCount })}
+                detail={itemCountText(item)}
                 onPress={() => setEntered(item)}
               />
             )}
             ListEmptyComponent={
-              contents || error ? (
+              (contents && !source.connecting) || error ? (
                 <EmptyList
                   icon="folder-open-outline"
                   text={error ? codeText(error) : t('move.noFolders')}

@@ -1,7 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { codeOf, type ErrorCode } from '../../../contract/errors';
+import { sourceOutages } from '../../../contract/source-failures';
 import { codeText } from '../../lib/translation';
 import { useStatus } from '../../state/container';
 import { StatusPage } from '../../ui/StatusPage';
@@ -11,7 +12,10 @@ const needNetwork: ErrorCode[] = [
   'copy_damaged',
   'not_available_offline',
   'unreachable',
+  ...sourceOutages,
 ];
+/** Nothing tells the device that a repository is back. */
+const sourceRetryMs = 10_000;
 
 /** Causes in the file itself, which another try cannot change. */
 const lasting =
@@ -27,6 +31,12 @@ export function FailurePage({ error, onRetry }: { error: unknown; onRetry(): voi
     if (waitsForNetwork && online && !wasOnline.current) onRetry();
     wasOnline.current = online;
   }, [waitsForNetwork, online, onRetry]);
+  const retry = useEffectEvent(onRetry);
+  useEffect(() => {
+    if (!sourceOutages.includes(code)) return;
+    const timer = setTimeout(() => retry(), sourceRetryMs);
+    return () => clearTimeout(timer);
+  }, [code]);
 
   const stale = code === 'copy_stale';
   return (
