@@ -28,6 +28,7 @@ function reloadOnHangUp(api: Api, load: () => Identity) {
 export async function serve(options: ServeSettings): Promise<void> {
   const { port, host, web, publicUrl, tlsCert, tlsKey } = options;
   checkExposure(options);
+  if (options.rclone) process.env.SATCHEL_RCLONE = options.rclone;
   const identity = tlsCert && tlsKey ? () => loadIdentity(tlsCert, tlsKey) : undefined;
   const tls = identity?.();
   const context = await openData(options);

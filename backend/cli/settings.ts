@@ -85,6 +85,7 @@ export const serveSettings = {
     wholeNumber(0, 3600).default(20),
   ),
   soffice: setting('file', 'LibreOffice, if not on the PATH', file),
+  rclone: setting('file', 'rclone, for SMB repositories, if not on the PATH', file),
   ffmpeg: setting('file', 'ffmpeg, with ffprobe beside it, if not on the PATH', file),
   officeSeconds: setting(
     'number',
