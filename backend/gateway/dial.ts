@@ -21,9 +21,10 @@ function explain(error: Error & { level?: string }): Error {
   return new Error('The server is not the one that issued the token.');
 }
 
-function explainStatus(status?: number): Error {
+function explainStatus(status = 0): Error {
   if (status === 410) return new Error('The server has no such gateway. Was it removed?');
-  return new Error(`The server answered ${status}. A proxy before it must pass WebSockets.`);
+  const advice = status < 500 ? ' A proxy in front of it must pass WebSockets.' : '';
+  return new Error(`The server answered ${status}.${advice}`);
 }
 
 /** Opens SSH to a backend. The secret is sent only once the server has proved who it is. */

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { GatewayRow } from '../db/gateway-rows';
 import { limitsMs } from './carrier';
 import { addRoute, findGateway, removeRoutes, renewRoutes, renewedEveryMs } from './records';
-import { hostUnreachable, linkLost } from './refusals';
+import { hostUnreachable, linkLost, tunnelDown } from './refusals';
 import { streamOf } from './streams';
 import { nameOf, parseTarget, type Target } from './targets';
 
@@ -41,13 +41,19 @@ const connectFailed = 2;
 /** Asks the other end of a link for a channel, and gives it as a stream or says what is wrong. */
 export function openChannel(
   target: Target,
-  { lost, drop }: Pick<Peer, 'lost' | 'drop'>,
+  lost: AbortSignal,
   ask: (done: (error: (Error & { reason?: number }) | undefined, channel: Channel) => void) => void,
 ): Promise<Duplex> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(drop, limitsMs.answer).unref();
+    let late = false;
+    // The link stays: it may only be busy, and its keep-alives will tell.
+    const timer = setTimeout(() => {
+      late = true;
+      reject(tunnelDown('The gateway does not answer.'));
+    }, limitsMs.answer).unref();
     ask((error, channel) => {
       clearTimeout(timer);
+      if (!error && late) return void streamOf(channel, lost).destroy();
       if (!error) return resolve(streamOf(channel, lost));
       if (error.reason !== connectFailed) return reject(linkLost(error));
       reject(hostUnreachable(`The gateway cannot reach ${nameOf(target)}.`));
@@ -56,7 +62,7 @@ export function openChannel(
 }
 
 export function openOnLink(link: Link, target: Target): Promise<Duplex> {
-  return openChannel(target, link, (done) =>
+  return openChannel(target, link.lost, (done) =>
     link.ssh.forwardOut(target.host, target.port, '127.0.0.1', 0, done),
   );
 }

@@ -25,7 +25,7 @@ export async function openThroughNode(
     },
   );
   try {
-    const stream = await openChannel(target, { lost, drop }, (done) =>
+    const stream = await openChannel(target, lost, (done) =>
       ssh.forwardOut('127.0.0.1', 0, target.host, target.port, done),
     );
     return stream.once('close', () => ssh.end());

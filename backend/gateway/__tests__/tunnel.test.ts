@@ -6,6 +6,7 @@ import { connect } from 'node:net';
 import { buffer, json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { assertRefused, dumpDatabase, startCompany } from '../../__tests__/support';
+import { limitsMs } from '../carrier';
 import { dial } from '../dial';
 import { linksOf, openOnLink } from '../link';
 import { parseTarget } from '../targets';
@@ -229,6 +230,21 @@ test('a gateway notices a link that has gone silent, and dials again', async (t)
   await until(() => count('went silent') > silences && count('Connected') > links);
   await until(async () => String(await echo(await open(), 'again')) === 'again');
   relay.close();
+});
+
+test('a gateway that is slow to answer fails that connection and keeps its link', async (t) => {
+  const { context, origin, host, startGateway, open } = await prepare(t);
+  const relay = await startRelay(t, origin);
+  await startGateway({ origin: relay.origin });
+  const [link] = linksOf(context).values();
+  const [fromGateway] = relay.open;
+  fromGateway.pause();
+  const usual = limitsMs.answer;
+  limitsMs.answer = 1;
+  await assert.rejects(open(), { code: 'tunnel_down' }).finally(() => (limitsMs.answer = usual));
+  fromGateway.resume();
+  await until(() => host.seen.connections === 1 && host.open.size === 0);
+  assert.equal(String(await echo(await openOnLink(link, host.target), 'kept')), 'kept');
 });
 
 test('a second gateway takes over a host that both list', async (t) => {
