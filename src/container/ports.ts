@@ -9,6 +9,8 @@ export type Unsubscribe = () => void;
 export interface ByteSource {
   size: number;
   read(offset: number, length: number): Promise<Bytes>;
+  /** Given if the bytes come in pieces: a read that stops here waits for only one. */
+  pieceEnd?(offset: number): number;
 }
 
 export const areas = [

@@ -20,18 +20,18 @@ const refusal = (status: 404 | 416, headers = {}): RangeReply => ({
 
 export const notFound = refusal(404);
 
-/** With `pieceBytes`, a range is cut at the next multiple of it, and the player asks again. */
+/** With `pieceEnd`, a range is cut there, and the player asks again. */
 export function replyToRange(
   { size, mimeType }: MediaSource,
   header: string | null,
-  pieceBytes?: number,
+  pieceEnd?: MediaSource['pieceEnd'],
 ): RangeReply {
   const ranges = header === null ? null : parseRange(size, header);
   if (ranges === -1) return refusal(416, { 'Content-Range': `bytes */${size}` });
   const range = Array.isArray(ranges) ? ranges[0] : undefined;
   const start = range?.start ?? 0;
   const asked = range ? range.end + 1 : size;
-  const end = pieceBytes ? Math.min(asked, start - (start % pieceBytes) + pieceBytes) : asked;
+  const end = Math.min(asked, pieceEnd?.(start) ?? asked);
   const partial = range !== undefined || end < size;
   return {
     status: partial ? 206 : 200,

@@ -54,7 +54,8 @@ async function onQuestion({ data, ports: [port] }: MessageEvent<RangeQuestion | 
 async function answerTo({ mediaToken, range }: RangeQuestion): Promise<RangeAnswer | null> {
   const opening = served.get(mediaToken);
   if (!opening) return { ...notFound, body: null };
-  const { start, end, ...reply } = replyToRange(opening.source, range, bytesPerMb);
+  const { pieceEnd = (offset) => offset + bytesPerMb } = opening.source;
+  const { start, end, ...reply } = replyToRange(opening.source, range, pieceEnd);
   try {
     // Each read has a buffer of its own, so it can be handed over.
     return { ...reply, body: (await opening.source.read(start, end - start)).buffer };

@@ -3,7 +3,7 @@ import { hasCode } from '../../../contract/errors';
 import type { PartAddress, PartPiece } from '../../api/content-calls';
 import { partLabel } from '../offline/copies';
 import type { Bytes } from '../ports';
-import { blobSegments } from '../sealing/blob-reader';
+import { blobSegments, type SegmentReader } from '../sealing/blob-reader';
 import { openJournal } from '../sealing/journal';
 import { lastSegment, type SegmentCipher } from '../sealing/segments';
 import type { SealedStore } from '../sealing/store';
@@ -40,6 +40,7 @@ export async function openCache(
   const entries = journal.table('entries');
   await store.removeOrphans(names, new Set([...entries.values()].map(({ blob }) => blob)));
   const writing = new Mutex();
+  const lastKeeps = new Map<string, Promise<unknown>>();
   const bytes = () => [...entries.values()].reduce((sum, entry) => sum + entry.storedBytes, 0);
 
   async function evict(keys: string[]) {
@@ -67,6 +68,8 @@ export async function openCache(
     return true;
   }
 
+  // Both spare a read of the first segment, which holds the header.
+  let lastRead: { blob: string; read: SegmentReader } | undefined;
   let lastWritten: { blob: string; cipher: SegmentCipher } | undefined;
   async function cipherFor(key: string, entry: CacheEntry | undefined) {
     if (!entry) return store.sealing.begin(key);
@@ -100,6 +103,7 @@ export async function openCache(
         bytes: await cipher.seal(segment, segment === lastSegment(facts.sizeBytes), plain),
       },
     ]);
+    lastWritten = { blob, cipher };
     journal.set('entries', key, {
       ...facts,
       fileId,
@@ -130,12 +134,11 @@ export async function openCache(
     async segment(address: PartAddress, checksum: string, segment: number) {
       const entry = entries.get(keyOf(address));
       if (entry?.checksum !== checksum || !entry.segments.includes(segment)) return null;
-      return blobSegments(
-        store,
-        entry.blob,
-        keyOf(address),
-        entry.sizeBytes,
-      )(segment).catch((error: unknown) => {
+      const { blob, sizeBytes } = entry;
+      if (lastRead?.blob !== blob) {
+        lastRead = { blob, read: blobSegments(store, blob, keyOf(address), sizeBytes) };
+      }
+      return lastRead.read(segment).catch((error: unknown) => {
         if (hasCode(error, 'copy_damaged')) return null;
         throw error;
       });
@@ -143,10 +146,17 @@ export async function openCache(
 
     /** Viewing goes on whether or not the disk takes it. */
     keep(allowed: () => boolean, ...segment: Parameters<typeof write>) {
-      return writing
+      const key = keyOf(segment[0]);
+      const kept: Promise<unknown> = writing
         .runExclusive(async () => (allowed() ? write(...segment) : undefined))
-        .catch(ignoreFailure);
+        .catch(ignoreFailure)
+        .then(() => lastKeeps.get(key) === kept && lastKeeps.delete(key));
+      lastKeeps.set(key, kept);
+      return kept;
     },
+
+    /** Settles once all that was given to `keep` for this part is stored. */
+    written: (address: PartAddress) => lastKeeps.get(keyOf(address)),
 
     retain: (keep: (entry: CacheEntry) => boolean) =>
       writing.runExclusive(() =>

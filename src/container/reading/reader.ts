@@ -103,9 +103,11 @@ export function createReader(needs: Needs) {
         if (held ? freshness.isStale(held, latest) : freshness.indexIsStale())
           throw new SatchelError('copy_stale');
       }
-      // Nothing would confirm cached bytes at their source, so those stay in memory alone.
-      const keeping = needs.hasSource(file) ? { ...needs, mayKeep: () => false } : needs;
-      return { ...openFile(keeping, file, copy), check };
+      // Nothing would confirm cached bytes at their source, so those stay in memory alone. Nor may
+      // what was held back from the cache reach it once access has ended.
+      const mayKeep = (shown: FileView) =>
+        !needs.hasSource(file) && Boolean(needs.visibleFile(id)) && needs.mayKeep(shown);
+      return { ...openFile({ ...needs, mayKeep }, file, copy), check };
     },
 
     async openVersion(id: string, currentVersionId: string) {

@@ -3,14 +3,14 @@ import type { FileView } from '../../../contract/model';
 import type { Part } from '../../../contract/parts';
 import type { ContentCalls, PartAddress, PartPiece } from '../../api/content-calls';
 import { sourceOver } from '../sealing/blob-reader';
-import { damaged, segmentSpan, segmentStart } from '../sealing/segments';
+import { damaged, lastSegment, segmentSpan, segmentStart } from '../sealing/segments';
 import { pause } from '../tasks';
 import type { TypedSource } from '../types';
 import type { Cache, PartFacts } from './cache';
+import { createWriteBehind } from './write-behind';
 
 const firstPollMs = 200;
 const longestPollMs = 2000;
-const mostUnkept = 12;
 
 interface Needs {
   calls: Pick<ContentCalls, 'piece'>;
@@ -32,7 +32,7 @@ export async function remotePart(
   const address: PartAddress = { fileId: file.id, versionId: file.currentVersionId, part };
   const mayKeep = () => needs.mayKeep(file);
   const cache = await needs.cache();
-  const unkept: Promise<unknown>[] = [];
+  const behind = createWriteBehind(signal);
 
   async function fetchSegment(segment: number, known?: PartFacts): Promise<PartPiece> {
     const span = { start: segmentStart(segment), end: segmentStart(segment + 1) };
@@ -49,9 +49,10 @@ export async function remotePart(
           await cache.retain((entry) => entry.fileId !== file.id);
           throw damaged();
         }
-        unkept.push(cache.keep(mayKeep, address, file.folderId, facts, segment, bytes));
-        // A long read waits for the disk, or its segments would pile up in memory.
-        if (unkept.length > mostUnkept) await unkept.shift();
+        await behind.add(segment, bytes, () =>
+          cache.keep(mayKeep, address, file.folderId, facts, segment, bytes),
+        );
+        if (lastSegment(facts.sizeBytes) === 0) behind.flush();
         return piece;
       }
       await pause(waitMs, signal);
@@ -61,14 +62,17 @@ export async function remotePart(
   if (part === 'content' && file.sizeBytes === 0) {
     return { size: 0, mimeType: file.mimeType, read: async () => new Uint8Array() };
   }
+  await cache.written(address);
   const cached = mayKeep() ? cache.use(address) : undefined;
-  const first = cached ? undefined : await fetchSegment(0);
+  const first = cached ? undefined : await behind.during(fetchSegment(0));
   const facts = (cached ?? first)!;
 
   async function read(segment: number) {
     if (segment === 0 && first) return first.bytes;
-    const kept = mayKeep() && (await cache.segment(address, facts.checksum, segment));
-    return kept || (await fetchSegment(segment, facts)).bytes;
+    const kept =
+      behind.held(segment) ??
+      (mayKeep() && (await cache.segment(address, facts.checksum, segment)));
+    return kept || (await behind.during(fetchSegment(segment, facts))).bytes;
   }
 
   // The backend serves content that a browser could run under a harmless type.

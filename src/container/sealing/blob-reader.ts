@@ -14,20 +14,28 @@ export function blobSegments(
   label: string,
   size: number,
 ): SegmentReader {
-  let cipher: SegmentCipher | undefined;
+  let cipher: Promise<SegmentCipher> | undefined;
   const stored = async (segment: number) => {
     const sealed = await store.get(name, segment);
     if (!sealed) throw damaged();
     return sealed;
   };
   return async (segment) => {
-    const sealed = await stored(segment);
-    cipher ??= await store.sealing.resume(label, segment === 0 ? sealed : await stored(0));
-    return cipher.open(segment, segment === lastSegment(size), sealed);
+    const reading = stored(segment);
+    cipher ??= (segment === 0 ? reading : stored(0))
+      .then((first) => store.sealing.resume(label, first))
+      .catch((error: unknown) => {
+        cipher = undefined;
+        throw error;
+      });
+    const [{ open }, sealed] = await Promise.all([cipher, reading]);
+    return open(segment, segment === lastSegment(size), sealed);
   };
 }
 
 const segmentsKept = 8;
+const tailSegments = 3;
+const pieceEnd = (offset: number) => segmentStart(segmentAt(offset) + 1);
 
 /** Random access over segments. It keeps the last few in memory, and reads ahead of a scan. */
 export function sourceOver(size: number, read: SegmentReader, lifetime: AbortSignal): ByteSource {
@@ -42,19 +50,26 @@ export function sourceOver(size: number, read: SegmentReader, lifetime: AbortSig
     return bytes;
   }
 
+  function readAhead(segment: number, readGoesOn: boolean) {
+    const left = lastSegment(size) - segment;
+    // A video's, a zip's and a PDF's index lies at the end, and is read to the last byte.
+    const inTail = segment > 0 && left <= tailSegments;
+    const scanning = readGoesOn || (kept.has(segment - 1) && kept.has(segment - 2));
+    const count = inTail ? left : Number(scanning && left > 0);
+    for (let next = 1; next <= count; next++) segmentBytes(segment + next).catch(ignoreFailure);
+  }
+
   return {
     size,
+    pieceEnd,
     async read(offset, length) {
       assertOpen(lifetime);
       const end = Math.min(size, offset + length);
       const pieces: Bytes[] = [];
-      for (let at = Math.max(0, offset); at < end; at = segmentStart(segmentAt(at) + 1)) {
+      for (let at = Math.max(0, offset); at < end; at = pieceEnd(at)) {
         const segment = segmentAt(at);
-        const scanning = kept.has(segment - 1) && kept.has(segment - 2);
         const bytes = segmentBytes(segment);
-        if ((scanning || segmentAt(end - 1) > segment) && segment < lastSegment(size)) {
-          segmentBytes(segment + 1).catch(ignoreFailure);
-        }
+        readAhead(segment, segmentAt(end - 1) > segment);
         const start = segmentStart(segment);
         pieces.push((await bytes).subarray(at - start, end - start));
       }

@@ -1,6 +1,6 @@
 import type { Bytes } from '../ports';
 import { ignoreFailure } from '../tasks';
-import { segmentStart, type SegmentCipher } from './segments';
+import { sealedSegmentBytes, segmentStart, type SegmentCipher } from './segments';
 import type { SealedStore } from './store';
 
 const segmentsInFlight = 4;
@@ -15,16 +15,25 @@ export function createBlobWriter(
   firstSegment = 0,
 ) {
   let segment = firstSegment;
-  const newBuffer = () => new Uint8Array(segmentStart(segment + 1) - segmentStart(segment));
+  /** Whole buffers whose bytes have been sealed, to be filled again. */
+  const spare: ArrayBuffer[] = [];
+  const newBuffer = () =>
+    new Uint8Array(
+      spare.pop() ?? new ArrayBuffer(sealedSegmentBytes),
+      0,
+      segmentStart(segment + 1) - segmentStart(segment),
+    );
   let buffer = newBuffer();
   let filled = 0;
   const storing: Promise<void>[] = [];
 
   async function flush(last: boolean) {
     const index = segment++;
-    const stored = cipher
-      .seal(index, last, buffer.subarray(0, filled))
-      .then((bytes) => store.put([{ name, segment: index, bytes }]));
+    const plain = buffer.subarray(0, filled);
+    const stored = cipher.seal(index, last, plain).then((bytes) => {
+      spare.push(plain.buffer);
+      return store.put([{ name, segment: index, bytes }]);
+    });
     // Its failure surfaces where it is awaited, which may be later.
     stored.catch(ignoreFailure);
     storing.push(stored);

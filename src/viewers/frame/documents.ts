@@ -34,7 +34,7 @@ export function entryDocument(
     sizeBytes: size,
     depth,
     async part(part) {
-      if (part === 'content') return { mimeType, size, read: (...range) => source.read(...range) };
+      if (part === 'content') return { ...source, mimeType };
       try {
         return await opened.part(`entries/${checksum}/${part}`);
       } catch (error) {

@@ -34,7 +34,7 @@ export function useStream(document: ViewedDocument, frame: ViewerFrame) {
       return bytes;
     }
     return serveMedia(
-      { size: source.size, mimeType, read },
+      { ...source, mimeType, read },
       {
         onUrl: (url) => setAddress({ of: loaded, url }),
         onError(error) {
