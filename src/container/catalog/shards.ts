@@ -2,6 +2,7 @@ import { hasCode } from '../../../contract/errors';
 import type { FileItem } from '../../../contract/model';
 import { searchText, sortKey } from '../../../contract/text-keys';
 import type { SealedStore } from '../sealing/store';
+import { fromColumns, toColumns } from './columns';
 
 export interface IndexedFile {
   item: FileItem;
@@ -19,6 +20,21 @@ export function byName(a: IndexedFile, b: IndexedFile): number {
   if (a.sortKey !== b.sortKey) return a.sortKey < b.sortKey ? -1 : 1;
   return a.item.id < b.item.id ? -1 : 1;
 }
+
+type StoredShard = ReturnType<typeof pack>;
+
+const pack = (files: IndexedFile[]) => ({
+  items: toColumns(files.map((file) => file.item)),
+  sortKeys: files.map((file) => file.sortKey),
+  searchTexts: files.map((file) => file.searchText),
+});
+
+const unpack = ({ items, sortKeys, searchTexts }: StoredShard): IndexedFile[] =>
+  fromColumns(items).map((item, at) => ({
+    item,
+    sortKey: sortKeys[at]!,
+    searchText: searchTexts[at]!,
+  }));
 
 const filesPerShard = 2000;
 
@@ -39,12 +55,12 @@ export function createShards(store: SealedStore) {
   const unsaved = new Map<string, IndexedFile[]>();
 
   async function read(name: string) {
-    const files = await store.getDocument<IndexedFile[]>(name).catch((error: unknown) => {
+    const stored = await store.getDocument<StoredShard>(name).catch((error: unknown) => {
       if (hasCode(error, 'copy_damaged')) return null;
       throw error;
     });
-    if (files) loaded.set(name, files);
-    return files !== null;
+    if (stored) loaded.set(name, unpack(stored));
+    return stored !== null;
   }
 
   function add(files: IndexedFile[]) {
@@ -94,7 +110,7 @@ export function createShards(store: SealedStore) {
 
     async save() {
       const shards = [...unsaved];
-      await store.putDocuments(shards);
+      await store.putDocuments(shards.map(([name, files]) => [name, pack(files)]));
       for (const [name] of shards) unsaved.delete(name);
     },
 

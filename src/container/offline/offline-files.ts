@@ -130,12 +130,15 @@ export function createOffline(needs: Needs) {
   /** `released` are files that the user just gave up, which go even while the index has gaps. */
   const reconcile = (released?: ReadonlyMap<string, unknown>) =>
     turns.runExclusive(async () => {
+      const loadChosen = () => catalog.loadAll(lookup.tree(choices.pinned('folder')));
+      // The index goes first, since a search waits for it and not for the larger record of copies.
+      await loadChosen();
       const stored = await copies();
       if (choices.damaged && !held) await chooseAgain(stored);
       let generation;
       do {
         generation = catalog.generation();
-        await catalog.loadAll(lookup.tree(choices.pinned('folder')));
+        await loadChosen();
       } while (generation !== catalog.generation());
       const wanted = wantedFiles(needs);
       const whole = sync.whole();
