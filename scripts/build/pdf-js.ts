@@ -1,5 +1,6 @@
-import { cp } from 'node:fs/promises';
+import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { build } from 'esbuild';
 import { addPdfJsWorker } from './pdf-js-worker';
 
@@ -16,6 +17,13 @@ const copied = [
 /** The engine for scripts inside PDFs, which never run, and decoders for want of WebAssembly. */
 const unused = /quickjs|nowasm/i;
 
+/** A page of text for an idle worker to practise on. */
+async function rehearsalPdf() {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.addPage().drawText('Satchel');
+  return pdf.save();
+}
+
 /** pdf.js is loaded as ES modules from `/pdfjs/`, outside Metro's bundle. */
 export async function addPdfJs(webFolder: string): Promise<void> {
   const folder = path.join(webFolder, 'pdfjs');
@@ -27,6 +35,7 @@ export async function addPdfJs(webFolder: string): Promise<void> {
     logLevel: 'error',
   });
   await addPdfJsWorker(folder);
+  await writeFile(path.join(folder, 'rehearsal.pdf'), await rehearsalPdf());
   for (const name of copied) {
     await cp(path.join(source, name), path.join(folder, path.basename(name)), {
       recursive: true,

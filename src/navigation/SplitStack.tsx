@@ -21,7 +21,8 @@ import {
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { FileView } from '../../contract/model';
-import { PlaceContext, type Place, type Routes } from '../screens/routes';
+import { InFrontContext, PlaceContext, type Place, type Routes } from '../screens/routes';
+import { Resting } from '../state/Resting';
 import { browserOnly } from '../ui/browser-only';
 import { palettes } from '../ui/palettes';
 import { useReducedMotion, useWide } from '../ui/theme';
@@ -35,13 +36,15 @@ function Scene({ routeKey, children }: { routeKey: string; children: ReactNode }
   const place = front?.key === routeKey ? front : behind;
   return (
     <PlaceContext value={place}>
-      <View
-        role="main"
-        aria-hidden={!place.shown}
-        style={[styles.fill, !place.shown && styles.covered]}
-      >
-        {children}
-      </View>
+      <InFrontContext value={place.shown || Boolean(place.viewedId)}>
+        <View
+          role="main"
+          aria-hidden={!place.shown}
+          style={[styles.fill, !place.shown && styles.covered]}
+        >
+          <Resting resting={!place.shown}>{children}</Resting>
+        </View>
+      </InFrontContext>
     </PlaceContext>
   );
 }
@@ -112,5 +115,10 @@ const styles = StyleSheet.create({
     borderEndWidth: 1,
     borderColor: palettes.viewer.outline,
   },
-  covered: browserOnly({ visibility: 'hidden' }),
+  // The first also spares the browser any styling and layout of what is inside.
+  covered: browserOnly(
+    globalThis.CSS?.supports('content-visibility', 'hidden')
+      ? { contentVisibility: 'hidden' }
+      : { visibility: 'hidden' },
+  ),
 });

@@ -28,18 +28,18 @@ import { SearchStrip } from './lists/SearchStrip';
 import { SortButton } from './lists/SortButton';
 import { Page } from './Page';
 import { useFolderName } from './roots';
-import { useGo, usePlace, type Routes } from './routes';
+import { useGo, useInFront, type Routes } from './routes';
 import type { Task } from './tasks/task';
 
 export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
   const { id } = route.params;
   const { t } = useTranslation();
   const go = useGo();
-  const { shown, viewedId } = usePlace();
+  const inFront = useInFront();
   const { online } = useStatus();
   const folderName = useFolderName();
   const sorting = useSelector(selectSorting);
-  const { contents, error, source, refresh } = useFolder(id, sorting, shown || Boolean(viewedId));
+  const { contents, error, source, refresh } = useFolder(id, sorting, inFront);
   const folder = contents?.folder;
   const may = useActions({ id, grant: folder?.grant ?? null });
   const uploads = useUnsentUploads(id);

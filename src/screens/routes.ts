@@ -36,6 +36,10 @@ export interface Place {
 export const PlaceContext = createContext<Place>({ shown: true, offerSiblings() {} });
 export const usePlace = () => useContext(PlaceContext);
 
+/** True while the page is shown or lies under the Viewer, so opening a file does not change it. */
+export const InFrontContext = createContext(true);
+export const useInFront = () => useContext(InFrontContext);
+
 export function useGo() {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   return useMemo(() => {

@@ -1,29 +1,26 @@
 // How components reach the container, and follow its events.
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Container, ContainerEvents, Status } from '../container/types';
+import { createNotifier } from '../lib/notifier';
 
 type EventName = keyof ContainerEvents;
 
 /** Counts the container's events, so that one between a render and its effects is not missed. */
 export function observe(container: Container) {
   const counts = { status: 0, overview: 0, policy: 0, index: 0, offline: 0, uploads: 0 };
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createNotifier();
   for (const name of Object.keys(counts) as EventName[]) {
     container.events.on(name, () => {
       counts[name]++;
-      listeners.forEach((listener) => listener());
+      notify();
     });
   }
-  const subscribe = (listener: () => void) => {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  };
   return { container, counts, subscribe };
 }
 
 export const ContainerContext = createContext<ReturnType<typeof observe> | null>(null);
 
-function useObserved() {
+export function useObserved() {
   const observed = useContext(ContainerContext);
   if (!observed) throw new Error('There is no ContainerContext above this component.');
   return observed;

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { languages, type Language } from '../../contract/protocol';
 import { bestLanguage } from '../lib/languages';
+import { createNotifier } from '../lib/notifier';
 import { isRightToLeft, switchLanguage } from '../lib/translation';
 import { deviceLanguages } from '../platform/device-languages';
 import { applyLanguage } from '../platform/text-direction';
@@ -23,11 +24,11 @@ const keys = { language: 'satchel-language', appearance: 'satchel-appearance' };
 
 export function openPreferences() {
   let chosen: Chosen | null = null;
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createNotifier();
 
   function publish(next: Chosen) {
     chosen = next;
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   async function speak(language: Language | null) {
@@ -50,10 +51,7 @@ export function openPreferences() {
   return {
     ready: load(),
     current: () => chosen,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     async setLanguage(language: Language | null) {
       const spoken = await speak(language);
       await AsyncStorage.setItem(keys.language, language ?? '');

@@ -11,7 +11,7 @@ export const pdfjsAsset = (path: string) => new URL(`/pdfjs/${path}`, location.h
 
 const rangeBytes = 256 * 1024;
 /** The start and the end of a file cost two sealed segments in any case. */
-const wholeUpTo = 3 * 1024 * 1024;
+const wholeUpTo = 2 * 1024 * 1024;
 
 const loadModule = (path: string) =>
   import(/* @metro-ignore */ pdfjsAsset(path)).catch((cause: unknown) => {
@@ -23,6 +23,15 @@ export async function loadCore(): Promise<PdfCore> {
   core.GlobalWorkerOptions.workerSrc = pdfjsAsset('pdf.worker.min.mjs');
   return core;
 }
+
+const settingsFor = (core: PdfCore, worker: Core.PDFWorker) => ({
+  worker,
+  verbosity: core.VerbosityLevel.ERRORS,
+  cMapUrl: pdfjsAsset('cmaps/'),
+  iccUrl: pdfjsAsset('iccs/'),
+  standardFontDataUrl: pdfjsAsset('standard_fonts/'),
+  wasmUrl: pdfjsAsset('wasm/'),
+});
 
 let stylesheet: Promise<unknown> | undefined;
 
@@ -78,11 +87,27 @@ async function feed(core: PdfCore, { source, signal, onReadError }: Opening) {
 /** A worker serves one file, so that its plaintext goes with it. The next one is started ahead. */
 let spareWorker: Core.PDFWorker | undefined;
 
+const startWorker = (core: PdfCore) =>
+  core.PDFWorker.create({ verbosity: core.VerbosityLevel.ERRORS });
+
+/** A worker's first page takes several times as long as the next, as it compiles its own code. */
+async function rehearse(core: PdfCore, worker: Core.PDFWorker) {
+  const data = await (await fetch(pdfjsAsset('rehearsal.pdf'))).arrayBuffer();
+  if (worker !== spareWorker) return;
+  const task = core.getDocument({ ...settingsFor(core, worker), data });
+  await task.promise
+    .then(async (pdf) => (await pdf.getPage(1)).getOperatorList())
+    .finally(() => task.destroy());
+}
+
+export function startSpareWorker(core: PdfCore): void {
+  if (!spareWorker) rehearse(core, (spareWorker = startWorker(core))).catch(() => {});
+}
+
 function takeWorker(core: PdfCore, signal: AbortSignal): Core.PDFWorker {
-  const start = () => core.PDFWorker.create({ verbosity: core.VerbosityLevel.ERRORS });
-  const worker = spareWorker ?? start();
+  const worker = spareWorker ?? startWorker(core);
   spareWorker = undefined;
-  signal.addEventListener('abort', () => (spareWorker ??= start()));
+  signal.addEventListener('abort', () => startSpareWorker(core));
   return worker;
 }
 
@@ -100,16 +125,11 @@ export async function openPdf(opening: Opening) {
   signal.throwIfAborted();
   task = core.getDocument({
     ...bytes,
-    worker,
+    ...settingsFor(core, worker),
     password,
     rangeChunkSize: rangeBytes,
     disableAutoFetch: true,
     disableStream: true,
-    verbosity: core.VerbosityLevel.ERRORS,
-    cMapUrl: pdfjsAsset('cmaps/'),
-    iccUrl: pdfjsAsset('iccs/'),
-    standardFontDataUrl: pdfjsAsset('standard_fonts/'),
-    wasmUrl: pdfjsAsset('wasm/'),
   });
   try {
     return await task.promise;

@@ -6,6 +6,7 @@ import type { Folder } from '../../../contract/model';
 import type { PendingUpload } from '../../container/types';
 import { haptics } from '../../platform/haptics';
 import { isFile, type Entry } from '../../state/entries';
+import { usePreparedViewer } from '../../state/viewing/use-prepared-viewer';
 import { useBackDismisses } from '../../ui/android-back';
 import { useToastsAbove } from '../../ui/toasts';
 import { useBottomClearance } from '../Page';
@@ -64,6 +65,7 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
     [uploads, entries],
   );
 
+  usePreparedViewer(shown ? entries : []);
   useToastsAbove(shown ? cardHeight : 0);
   useBackDismisses(shown && selecting && selection.clear);
   useEffect(() => {
@@ -89,6 +91,7 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
     [go, selection, selecting, ids, selected, onTask],
   );
 
+  const markedId = shown ? viewedId : undefined;
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<Row>) =>
       isUpload(item) ? (
@@ -104,12 +107,12 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
           index={index - (uploads?.length ?? 0)}
           first={index === 0}
           selected={selecting ? ids.has(item.id) : undefined}
-          viewed={item.id === viewedId}
+          viewed={item.id === markedId}
           located={located}
           events={events}
         />
       ),
-    [selecting, ids, viewedId, located, events, onTask, uploads?.length],
+    [selecting, ids, markedId, located, events, onTask, uploads?.length],
   );
 
   const at = (index: number) => entries.slice(index, index + 1);

@@ -88,7 +88,7 @@ export function ListKeys({ children, ...list }: KeyTarget & { children: ReactNod
   useEffect(() => {
     if (Platform.OS !== 'web' || !shown) return;
     const focused = document.activeElement ?? document.body;
-    if (focused !== document.body && getComputedStyle(focused).visibility === 'visible') return;
+    if (focused !== document.body && !focused.closest('[aria-hidden=true]')) return;
     (row?.isConnected ? row : (page.current as unknown as HTMLElement)).focus({
       preventScroll: true,
     });

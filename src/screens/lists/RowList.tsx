@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
+import { memo, useState, type Ref } from 'react';
 import { browserOnly } from '../../ui/browser-only';
 import { ListCell } from '../../ui/ListCell';
 import { showFailure } from '../../ui/toasts';
@@ -16,7 +16,7 @@ const keyOf = ({ id }: { id: string }) => id;
 // The browser's own anchoring would move the list a second time, and its pull would reload the app.
 const scrollerStyle = browserOnly({ overflowAnchor: 'none', overscrollBehaviorY: 'contain' });
 
-export function RowList<Row extends { id: string }>({ onRefresh, clearance, ...list }: Props<Row>) {
+function Rows<Row extends { id: string }>({ onRefresh, clearance, ...list }: Props<Row>) {
   const [refreshing, setRefreshing] = useState(false);
   const [atTop, setAtTop] = useState(true);
 
@@ -45,3 +45,6 @@ export function RowList<Row extends { id: string }>({ onRefresh, clearance, ...l
     />
   );
 }
+
+/** Each render makes FlashList measure its rows again. */
+export const RowList = memo(Rows) as typeof Rows;

@@ -1,19 +1,17 @@
+import { createNotifier } from '../../lib/notifier';
 import type { Chrome } from '../types';
 
 /** Lets the header follow a viewer without that viewer rendering again. */
 export function createChromeStore() {
   let chrome: Chrome = {};
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createNotifier();
   return {
     get: () => chrome,
     set(next: Chrome) {
       chrome = next;
-      listeners.forEach((listener) => listener());
+      notify();
     },
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 
