@@ -1,15 +1,22 @@
 import type { ScreenGuard } from './screen-guard-types';
 
-const guardStyle = `
+function addStyle(textContent: string, media: string) {
+  const style = Object.assign(document.createElement('style'), { textContent, media });
+  return document.head.appendChild(style);
+}
+
+const screenRules = `
   [data-guard] :is(img, canvas, video) { -webkit-touch-callout: none; }
   [data-guard=no-copy], [data-guard=no-copy] :not(input, textarea) {
     -webkit-user-select: none !important;
     user-select: none !important;
-  }
-  @media print {
-    body > :not([data-print-sheet]) { display: none !important; }
-    body:not(:has(> [data-print-sheet]))::before { content: attr(data-print-notice); }
   }`;
+const printRules = `
+  body > :not([data-print-sheet]) { display: none !important; }
+  body:not(:has(> [data-print-sheet]))::before { content: attr(data-print-notice); }`;
+
+/** It stays, since each change of the screen's rules makes the browser style the page anew. */
+let screenStyle: HTMLStyleElement | undefined;
 
 const shortcuts: Record<string, 'print' | 'openIn'> = { p: 'print', s: 'openIn' };
 
@@ -24,12 +31,14 @@ export const screenGuard: ScreenGuard = {
   blocksScreenshots: false,
   guard(view, rules) {
     const pane = view as unknown as HTMLElement;
-    const style = Object.assign(document.createElement('style'), { textContent: guardStyle });
-    document.head.append(style);
+    screenStyle ??= addStyle(screenRules, 'screen');
+    const printStyle = addStyle(printRules, 'print');
     document.body.dataset.printNotice = rules.printNotice;
     pane.dataset.guard = rules.copy ? 'copy' : 'no-copy';
     const selection = document.getSelection();
-    if (!rules.copy && selection?.containsNode(pane, true)) selection.removeAllRanges();
+    // Not `containsNode`, which lays the page out first.
+    const range = selection?.rangeCount ? selection.getRangeAt(0) : null;
+    if (!rules.copy && range?.intersectsNode(pane)) selection?.removeAllRanges();
 
     const guarding = new AbortController();
     const first = { capture: true, signal: guarding.signal };
@@ -69,7 +78,7 @@ export const screenGuard: ScreenGuard = {
     pane.addEventListener('dragstart', guardPointer, first);
     return () => {
       guarding.abort();
-      style.remove();
+      printStyle.remove();
     };
   },
 };

@@ -16,6 +16,7 @@ import { neighboursOf } from './frame/neighbours';
 import { useFileMenu } from './frame/use-file-menu';
 import { ViewerHeader } from './frame/ViewerHeader';
 import { ViewerNotice } from './frame/ViewerNotice';
+import { useOutOfPatience } from './parts/use-patience';
 import { Waiting } from './parts/Waiting';
 
 interface Props {
@@ -39,6 +40,7 @@ function Unopened(
     failure: { error: unknown } | null;
   },
 ) {
+  if (!useOutOfPatience() && !props.failure) return null;
   return (
     <>
       <ViewerHeader name={props.name ?? ''} onBack={props.onClose} />

@@ -1,5 +1,6 @@
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { OpenFile } from '../../container/types';
 import { screenGuard } from '../../platform/screen-guard';
 import { usePosition } from '../../state/viewing/use-position';
@@ -29,7 +30,7 @@ interface Props extends Pick<ViewerProps, 'allowed'> {
 
 const alone = { previous: null, next: null };
 
-function ChosenViewer(props: ViewerProps) {
+function LoadedViewer(props: ViewerProps) {
   const { document, frame } = props;
   const viewer = useLoaded(
     frame,
@@ -37,6 +38,13 @@ function ChosenViewer(props: ViewerProps) {
   );
   return viewer ? <viewer.default {...props} /> : <Waiting />;
 }
+
+/** Each sync renders the frame again, and `allowed` is then a new object. */
+const ChosenViewer = memo(
+  LoadedViewer,
+  ({ allowed: before, ...last }, { allowed, ...next }) =>
+    shallowEqual(before, allowed) && shallowEqual(last, next),
+);
 
 /** One document under its header, and over it the zip entry that the user opened, if any. */
 export function DocumentLayer({ opened, document, allowed, ...props }: Props) {

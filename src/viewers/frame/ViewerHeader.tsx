@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,10 @@ interface Props extends Pick<Chrome, 'status' | 'buttons' | 'menu' | 'overlay' |
 function useOpacity(faded: boolean) {
   const [opacity] = useState(() => new Animated.Value(1));
   const duration = useReducedMotion() ? 0 : 200;
+  const everFaded = useRef(false);
   useEffect(() => {
+    everFaded.current ||= faded;
+    if (!everFaded.current) return;
     const useNativeDriver = Platform.OS !== 'web';
     const fade = Animated.timing(opacity, { toValue: faded ? 0 : 1, duration, useNativeDriver });
     fade.start();
