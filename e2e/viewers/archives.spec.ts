@@ -2,7 +2,7 @@ import iconv from 'iconv-lite';
 import { sampleDocx, samplePicture, sampleZip } from '../../backend/demo/samples';
 import { crowdedZip, handmadeZip } from '../../testing/handmade-zip';
 import { madeSound, madeVideo, madeZip } from '../../testing/made-media';
-import { button, openPath } from '../support/app';
+import { button, openPath, row } from '../support/app';
 import { findPlaintext, newMarker } from '../support/plaintext-scan';
 import { expect, failure, test } from './support/my-files';
 import { enterFilePassword, goBack, status } from './support/viewer';
@@ -50,6 +50,27 @@ for (const place of ['show', 'showOffline'] as const) {
     expect(await findPlaintext(device, [marker])).toEqual([]);
   });
 }
+
+test("the browser's Back leaves an entry, then a folder, then the archive", async ({
+  page,
+  show,
+}) => {
+  await show({ 'pack.zip': sampleZip({ 'notes/a.txt': 'inside the entry' }) });
+  await openPath(page, 'pack.zip');
+  await entry(page, 'notes').click();
+  await entry(page, 'a.txt').click();
+  await shows(page, 'inside the entry');
+  const address = page.url();
+
+  for (const name of ['a.txt', 'notes']) {
+    await page.evaluate(() => history.back());
+    await expect(entry(page, name)).toBeVisible();
+    await expect(page).toHaveURL(address);
+  }
+  await page.evaluate(() => history.back());
+  await expect(page.getByTestId('viewer')).toBeHidden();
+  await expect(row(page, 'pack.zip')).toBeVisible();
+});
 
 test('a password is asked for once, also offline', async ({ page, showOffline }) => {
   const inside = { 'a.txt': 'first secret', 'b.mp3': await madeSound('mp3', 3) };
