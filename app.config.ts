@@ -7,6 +7,7 @@ import { version } from './package.json';
 import { brand } from './plugins/brand';
 import { withHttpsOnly } from './plugins/https-only';
 import { withManagedConfig } from './plugins/managed-config';
+import { withManagementLibrary } from './plugins/management-library';
 import { withNoBackups } from './plugins/no-backups';
 import { withNoOutsideServices } from './plugins/no-outside-services';
 import { usageDescriptions } from './plugins/permission-texts';
@@ -105,5 +106,5 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     addedAuthorities: env.SATCHEL_TRUST_ADDED_AUTHORITIES === '1',
   });
   config = withNoOutsideServices(config, { crashReports });
-  return withManagedConfig(withNoBackups(config));
+  return withManagementLibrary(withManagedConfig(withNoBackups(config)));
 }

@@ -5,6 +5,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 import { languages } from '../../contract/protocol';
+import { managementModule } from '../management-library';
 
 const checkout = path.resolve(__dirname, '../..');
 const modules = path.join(checkout, 'node_modules');
@@ -166,6 +167,15 @@ describe('a build with no settings', () => {
       expect(built.read('android/app/src/main/res/values/strings.xml')).toContain(
         `"managed_${key}"`,
       );
+  });
+
+  test("brings the management library's Kotlin into line with React Native's", () => {
+    const bridge = 'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/bridge';
+    const parameters = (file) => built.read(file).match(/fun onActivityResult\((.*)\)/)[1];
+    expect(parameters(managementModule)).toBe(parameters(`${bridge}/ActivityEventListener.kt`));
+    expect(new Set(built.read(managementModule).match(/[\w.]*currentActivity/g))).toEqual(
+      new Set(['reactApplicationContext.currentActivity']),
+    );
   });
 
   test('runs on Android 10 and tablets, rotates, takes the redirect and wakes in the background', () => {
