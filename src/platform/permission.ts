@@ -26,13 +26,13 @@ export function usePermission(
   whileAway: WhileAway = (prompt) => prompt(),
 ): boolean | undefined {
   const [granted, setGranted] = useState<boolean>();
-  const away = useEffectEvent(whileAway) as WhileAway;
+  const ask = useEffectEvent(({ request }: Permission) => whileAway(request));
   useEffect(() => {
     if (!permission) return;
     const note = (answer: PermissionResponse) => setGranted(answer.granted);
     permission
       .read()
-      .then((held) => (held.granted || !held.canAskAgain ? held : away(permission.request)))
+      .then((held) => (held.granted || !held.canAskAgain ? held : ask(permission)))
       .then(note, reportCrash);
     // The user may come back from the system's settings with a new answer.
     const presence = AppState.addEventListener('change', (state) => {
