@@ -53,6 +53,7 @@ export const serverErrorStatus = {
   repository_full: 424,
   secret_unreadable: 424,
   provider_unavailable: 424,
+  server_unhealthy: 503,
   repository_unreachable: 503,
   tunnel_down: 503,
   too_many_attempts: 429,

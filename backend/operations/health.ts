@@ -39,6 +39,6 @@ export function healthRoute(api: Api, { db, blobs }: Context) {
     const failing = await (running ??= failingParts().finally(() => (running = undefined)));
     if (failing.length === 0) return { status: 'ok' as const };
     const message = `No answer from the ${failing.join(' or the ')}.`;
-    return reply.code(503).send({ code: 'internal', message });
+    return reply.code(503).send({ code: 'server_unhealthy', message });
   });
 }

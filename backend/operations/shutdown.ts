@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 
 /** For closing down once the requests are over, in case a database or a program hangs. */
-const closingMs = 10_000;
+const closingMs = 30_000;
 
 /** Every acknowledged write is already durable, so cutting short loses nothing that was promised. */
 export function stopOnSignal(api: Api, context: Context, graceSeconds: number): void {

@@ -111,23 +111,23 @@ test('it serves HTTPS, and takes a renewed certificate without a restart', async
     ['--tls-cert', first.cert, '--tls-key', first.key, '--public-url', 'https://localhost'],
     { SATCHEL_TLS_CRET: 'misspelt' },
   );
-  async function health({ pem: ca }) {
-    const [reply] = await once(get(`${origin}/health`, { ca, agent: false }), 'response');
+  async function ask({ pem: ca }) {
+    const [reply] = await once(get(`${origin}/me`, { ca, agent: false }), 'response');
     return [reply.resume().statusCode, reply.headers['strict-transport-security']];
   }
-  const healthy = [200, 'max-age=31536000'];
+  const answered = [401, 'max-age=31536000'];
   await logged(/SATCHEL_TLS_CRET is not a setting/);
-  assert.deepEqual(await health(first), healthy);
-  await logged(/"route":"\/health"/);
+  assert.deepEqual(await ask(first), answered);
+  await logged(/"route":"\/me"/);
 
   await writeFile(first.cert, 'half written');
   child.kill('SIGHUP');
   await logged(/holds no certificate/);
-  assert.deepEqual(await health(first), healthy);
+  assert.deepEqual(await ask(first), answered);
   await Promise.all([copyFile(second.cert, first.cert), copyFile(second.key, first.key)]);
   child.kill('SIGHUP');
   await logged(/read again/);
-  assert.deepEqual(await health(second), healthy);
+  assert.deepEqual(await ask(second), answered);
 });
 
 /** A server that has been told to stop, with an event stream open and an upload half sent. */
