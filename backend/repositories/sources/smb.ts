@@ -122,11 +122,16 @@ export function openSmb(route: Route): Source {
   return {
     stat,
 
-    list: (path) =>
-      trying(() => operation<{ list: Item[] }>('list', path)).then(
-        ({ list }) => list.map(entryOf),
-        orNull,
-      ),
+    async list(path) {
+      try {
+        return (await trying(() => operation<{ list: Item[] }>('list', path))).list.map(entryOf);
+      } catch (error) {
+        // Listing a file is refused in words that name no cause.
+        const isFile =
+          hasCode(error, 'repository_refused') && (await stat(path))?.isFolder === false;
+        return isFile ? null : orNull(error);
+      }
+    },
 
     async read(path, span) {
       const reply = await trying(() => get(path, span)).catch(orNull);
