@@ -15,6 +15,7 @@ test('an administrator brings a colleague in, blocks their browser and shuts the
     await dialog(admin).getByPlaceholder('Name or email').fill(name);
     await pick(name);
     await press('Save');
+    await expect(button(admin, 'Add people')).toBeVisible();
     await expect(button(admin, `Remove ${name}`)).toBeVisible();
     await press('Close');
   }

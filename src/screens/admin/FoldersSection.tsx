@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { PageHeader } from '../../ui/PageHeader';
 import { Tile } from '../../ui/Tile';
-import { useBackDismisses } from '../lists/android-back';
+import { useBackDismisses } from '../../ui/android-back';
 import { usePlace } from '../routes';
 import { FolderMembersSheet } from './AssignmentSheets';
 import { useLayers } from './layers';
@@ -53,7 +53,7 @@ export function FoldersSection() {
           />
         )}
       >
-        <Banner icon="people-outline" text={t('sharing.membersExplanation')} />
+        {parent && <Banner icon="people-outline" text={t('sharing.membersExplanation')} />}
       </LongList>
     </>
   );

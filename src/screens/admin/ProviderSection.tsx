@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasCode } from '../../../contract/errors';
 import type { ProviderSettings } from '../../../contract/identity';
 import { useAdministration, useAdminValue } from '../../state/administration';
 import { Card } from '../../ui/Card';
@@ -8,26 +10,45 @@ import { SettingRow } from '../../ui/SettingRow';
 import { metrics } from '../../ui/theme';
 import { FormDialog } from '../forms/FormDialog';
 import { Unloaded } from '../sharing/parts';
-import { CopyableField, Question } from './dialogs';
+import { Cause, CopyableField, Question } from './dialogs';
 import { useLayers } from './layers';
 import { Explanation, SectionPage } from './SectionPage';
 
-const unset = { issuer: '', clientId: '', allowPasswords: true, trustAddresses: false };
+const unset = {
+  issuer: '',
+  clientId: '',
+  clientSecret: '',
+  allowPasswords: true,
+  trustAddresses: false,
+};
 
 function ProviderForm({ provider }: Pick<ProviderSettings, 'provider'>) {
   const { t } = useTranslation();
   const { close } = useLayers();
   const { setProvider } = useAdministration();
-  const labelled = <Name extends keyof typeof unset | 'clientSecret'>(name: Name) => ({
+  const labelled = (name: keyof typeof unset) => ({
     name,
-    label: t(`admin.provider.fields.${name as keyof typeof unset}`),
+    label: t(`admin.provider.fields.${name}`),
   });
+  const [cause, setCause] = useState<string>();
+
+  async function save({ clientSecret, ...rest }: typeof unset) {
+    setCause(undefined);
+    try {
+      await setProvider({ ...rest, clientSecret: clientSecret.trim() || undefined });
+      close();
+    } catch (failure) {
+      if (hasCode(failure, 'provider_unavailable')) setCause((failure as Error).message);
+      throw failure;
+    }
+  }
+
   return (
     <FormDialog
       title={t('admin.sections.provider')}
-      initial={{ ...(provider ?? unset), clientSecret: '' }}
+      initial={{ ...unset, ...provider }}
       inputs={[
-        { ...labelled('issuer'), kind: 'url', required: true, codes: ['provider_unavailable'] },
+        { ...labelled('issuer'), kind: 'url', required: true },
         { ...labelled('clientId'), required: true },
         {
           ...labelled('clientSecret'),
@@ -42,11 +63,11 @@ function ProviderForm({ provider }: Pick<ProviderSettings, 'provider'>) {
         { ...labelled('allowPasswords'), hint: t('admin.provider.passwordsHint') },
         { ...labelled('trustAddresses'), hint: t('admin.provider.trustHint') },
       ]}
-      save={({ clientSecret, ...rest }) =>
-        setProvider({ ...rest, clientSecret: clientSecret.trim() || undefined }).then(close)
-      }
+      save={save}
       onClose={close}
-    />
+    >
+      {() => cause && <Cause text={cause} />}
+    </FormDialog>
   );
 }
 

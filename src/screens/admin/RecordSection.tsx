@@ -9,6 +9,7 @@ import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Tile } from '../../ui/Tile';
+import { reasonText } from '../gate/Halted';
 import { useLayers } from './layers';
 import { LongList } from './LongList';
 import { SectionHeader } from './SectionPage';
@@ -55,6 +56,7 @@ function factOf([field, value]: [string, RecordDetails[string]]): [string, strin
   const shown = field === 'role' ? value === 'admin' : value;
   if (typeof shown === 'boolean') return [label, i18n.t(shown ? 'report.yes' : 'report.no')];
   const text = String(shown ?? '');
+  if (field === 'reason') return [label, reasonText(text)];
   if (field === 'permission') return [label, textOr(text, `facts.grants.${text}`)];
   return [label, field === 'kind' ? textOr(text, `home.repositoryKinds.${text}`) : text];
 }

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/Field';
 import { Text } from '../../ui/Text';
 import { FormDialog } from '../forms/FormDialog';
-import { nameCodes } from './dialogs';
+import { Cause, nameCodes } from './dialogs';
 import { useLayers } from './layers';
 
 type Outcome = { itemCount: number } | { failure: Error };
@@ -43,9 +43,7 @@ function ConnectionCheck({ connection }: { connection: ConnectionTest }) {
       {outcome && 'failure' in outcome && (
         <>
           <Problem text={errorText(outcome.failure)} />
-          <Text variant="caption" tone="secondary">
-            {outcome.failure.message}
-          </Text>
+          <Cause text={outcome.failure.message} />
         </>
       )}
     </>

@@ -48,6 +48,15 @@ export function Question<Result>(props: QuestionProps<Result>) {
   );
 }
 
+/** The backend's own words on why an outside server failed. They are English, and name the detail. */
+export function Cause({ text }: { text: string }) {
+  return (
+    <Text selectable variant="caption" tone="secondary">
+      {text}
+    </Text>
+  );
+}
+
 /** Selectable text, since phones do not let a read-only field be selected. */
 export function CopyableField({ label, value }: { label: string; value: string }) {
   const styles = useStyles();

@@ -100,8 +100,8 @@ export function FormDialog<Values extends FormValues>(props: Props<Values>) {
       }}
     >
       {inputs.map(control)}
-      {children?.(values)}
       {error && !blamed && <Problem text={codeText(error)} />}
+      {children?.(values)}
     </Dialog>
   );
 }
