@@ -1,10 +1,8 @@
 import type { Context } from '../context';
-import type { UserRow } from '../db/schema';
 import { write } from '../db/transactions';
 import { cleanEmail, findUser } from '../directory/users';
 import { minutes } from '../durations';
 import { passwordMatches } from './passwords';
-import { findProvider } from './provider/records';
 import { digestOf } from './tokens';
 
 export const throttle = { failures: 10, window: minutes(15) };
@@ -31,19 +29,13 @@ function countAttempt(context: Context, orgId: string, key: string): Promise<boo
   });
 }
 
-/** Administrators always may, so that a broken provider cannot shut them all out. */
-async function mayUsePassword({ db }: Context, user: UserRow) {
-  if (user.disabled) return false;
-  return user.role === 'admin' || (await findProvider(db, user.orgId))?.allowPasswords !== 0;
-}
-
 export async function checkCredentials(context: Context, attempt: Attempt) {
   const { orgId, email, password, address } = attempt;
   const key = digestOf(JSON.stringify([orgId, cleanEmail(email), address]));
   if (!(await countAttempt(context, orgId, key))) return 'throttled';
   const user = await findUser(context.db, orgId, email);
   if (!(await passwordMatches(user?.passwordHash, password)) || !user) return 'wrong';
-  if (!(await mayUsePassword(context, user))) return 'wrong';
+  if (user.disabled) return 'wrong';
   await context.db.deleteFrom('signInAttempts').where('key', '=', key).execute();
   return user;
 }

@@ -42,7 +42,10 @@ export async function signInPageRoutes(api: Api, context: Context, publicUrl?: U
     async (request, reply) => {
       const { query, body, host, ip: address } = request;
       const page = await loadPage(context, query, publicUrl, host);
-      const outcome = await checkCredentials(context, { ...body, orgId: page.orgId, address });
+      const checked = await checkCredentials(context, { ...body, orgId: page.orgId, address });
+      // Administrators keep their passwords, so that a broken provider cannot shut them all out.
+      const isMember = typeof checked !== 'string' && checked.role !== 'admin';
+      const outcome = isMember && page.provider?.allowPasswords === 0 ? 'wrong' : checked;
       if (typeof outcome === 'string') {
         reply.code(outcome === 'throttled' ? 429 : 400);
         return sendSignInPage(reply, { ...page, email: body.email, problem: outcome });
