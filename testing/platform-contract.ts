@@ -146,6 +146,6 @@ export const platformContract: Record<string, Check> = {
     const { model, osVersion, ...rest } = await platform.identity();
     same([typeof model, typeof osVersion], ['string', 'string']);
     const hidden = { serial: null, imei: null, simId: null, phoneNumber: null, macAddress: null };
-    same(rest, { ...hidden, ssid: null, rooted: false });
+    same(rest, { enrolmentToken: null, ...hidden, ssid: null, rooted: false });
   },
 };
