@@ -5,6 +5,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 import { languages } from '../../contract/protocol';
+import { devDependencies } from '../../package.json';
 import { managementModule } from '../management-library';
 
 const checkout = path.resolve(__dirname, '../..');
@@ -48,6 +49,9 @@ async function prebuild(settings, files = {}) {
   const template = path.join(modules, 'expo/template.tgz');
   run(project, 'cli', ['prebuild', '--no-install', '--template', template], settings);
 
+  // Prebuild copies Expo and React Native into `dependencies`, which must not be why they link.
+  fs.cpSync(path.join(checkout, 'package.json'), path.join(project, 'package.json'));
+
   const read = (name) => fs.readFileSync(path.join(project, name), 'utf8');
   const linked = (platform) =>
     JSON.parse(
@@ -61,6 +65,10 @@ async function prebuild(settings, files = {}) {
     resource: (name) => XML.parseXMLAsync(read(`android/app/src/main/res/xml/${name}.xml`)),
     info: plist.parse(read('ios/Satchel/Info.plist')),
     linked: { android: Object.keys(linked('android')), ios: Object.keys(linked('ios')) },
+    expoModules: (platform) =>
+      JSON.parse(
+        run(project, 'autolinking', ['resolve', '--json', '--platform', platform]),
+      ).modules.map(({ packageName }) => packageName),
     extra: JSON.parse(run(project, 'cli', ['config', '--json', '--type', 'public'], settings))
       .extra,
   };
@@ -102,6 +110,22 @@ describe('a build with no settings', () => {
       'USE_FINGERPRINT',
       'VIBRATE',
       'WAKE_LOCK',
+    ]);
+  });
+
+  test('links every library that has native code, though all are development dependencies', () => {
+    const filesOf = (name) => fs.readdirSync(path.join(modules, name));
+    const libraries = Object.keys(devDependencies).filter(
+      (name) => !isFirebase(name) && name !== 'jest-expo',
+    );
+    const unlinked = (folder, linked) =>
+      libraries.filter((name) => filesOf(name).includes(folder) && !linked.includes(name));
+    expect(libraries).toEqual(expect.arrayContaining(['expo-camera', 'react-native-pdf']));
+    expect(unlinked('android', [...built.linked.android, ...built.expoModules('android')])).toEqual(
+      [],
+    );
+    expect(unlinked('ios', [...built.linked.ios, ...built.expoModules('apple')])).toEqual([
+      '@mattermost/react-native-emm',
     ]);
   });
 
