@@ -1,5 +1,5 @@
 // A real OpenID provider on loopback, whose sign-in page asks for a subject's name and nothing else.
-import { generateKeyPairSync } from 'node:crypto';
+import { createPrivateKey, generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -8,9 +8,13 @@ import Provider, { type Configuration } from 'oidc-provider';
 
 const page = `<!doctype html><link rel="icon" href="data:,"><form method="post">
   <label>Work name <input name="subject"></label><button>Enter</button></form>`;
-const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
-  format: 'jwk',
+// By way of PEM: exporting a freshly generated key object as JWK can deadlock Node 20.
+const { privateKey } = generateKeyPairSync('rsa', {
+  modulusLength: 2048,
+  publicKeyEncoding: { type: 'spki', format: 'pem' },
+  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
 });
+const key = createPrivateKey(privateKey).export({ format: 'jwk' });
 
 export async function startProvider(redirectUris: string[], configuration: Configuration = {}) {
   const server = createServer().listen(0, '127.0.0.1');
