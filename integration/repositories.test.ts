@@ -140,6 +140,23 @@ test('only its source renews a copy, and that downloads nothing', async (t) => {
   );
 });
 
+test('a file whose name breaks our rule takes a new version, and a conflict copy', async (t) => {
+  const name = 'what: now?.txt';
+  const { device, server, find } = await withRepository(t, 'webdav', { [name]: 'one' });
+  const { uploads } = device.workspace;
+  const file = await device.workspace.file((await find(name)).id);
+  await server.put(name, 'theirs');
+  await uploads.replace(file, chosenFile('x.txt', Buffer.from('mine')));
+  await until('the conflict shows', () => uploads.list()[0].inConflict);
+  await uploads.retry(uploads.list()[0].id, 'keepBoth');
+  await until('it is done', () => uploads.list()[0].state === 'done');
+  const onDisk = (path) => readFile(join(server.folder, path), 'utf8');
+  assert.deepEqual(
+    [await onDisk(name), await onDisk('what_ now_ (conflict).txt')],
+    ['theirs', 'mine'],
+  );
+});
+
 test('an upload that a slow source holds up is no failure, and is written once', async (t) => {
   const { device, server, root, find, listed } = await withRepository(t, 'webdav', {});
   const { uploads } = device.workspace;

@@ -170,7 +170,8 @@ export async function openUploads(needs: Needs) {
   type Destination = Pick<Queued, 'folderId' | 'name' | 'replaces'>;
 
   async function seal({ folderId, replaces, ...destination }: Destination, file: ChosenFile) {
-    const name = cleanName(destination.name);
+    // A new version keeps the file's name, which in an internal repository may break our rule.
+    const name = replaces ? destination.name : cleanName(destination.name);
     if (file.size > needs.maxUploadMb() * bytesPerMb)
       throw new SatchelError('file_too_large', 'File exceeds the size limit.');
     const id = newUuid(platform.crypto);
