@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { assertRefused, namesOf, shareWith } from '../../__tests__/support';
 import { days } from '../../durations';
-import { creationHeaders } from '../../testing';
+import { createServer } from '../../server';
+import { clientOf, creationHeaders } from '../../testing';
 import { protocols, startWithSource, until } from './support';
 
 const visible = (names) => names.filter((name) => !name.startsWith('.satchel-deleted-'));
@@ -140,15 +141,18 @@ for (const protocol of protocols) {
       assert.deepEqual(await world.namesOnDisk(), ['a.txt']);
     });
 
-    test('loses nothing when uploads of one name race with refreshes', async (t) => {
+    test('loses nothing when uploads of one name on two nodes race with refreshes', async (t) => {
       const { root, editor, onDisk, ...world } = await startWithSource(t, protocol);
+      const peer = await createServer({ ...world.context });
+      const nodes = [editor, clientOf(peer, editor.token)];
       const contents = ['a', 'bb', 'ccc', 'dddd', 'eeeee'];
       let done = false;
       const refreshing = until(async () => (await world.list(root)) && done);
       const files = await Promise.all(
-        contents.map((text) => editor.upload(root.id, 'x.txt', text)),
+        contents.map((text, at) => nodes[at % 2].upload(root.id, 'x.txt', text)),
       );
       done = true;
+      await peer.close();
       await refreshing;
       assert.deepEqual(await Promise.all(files.map(({ name }) => onDisk(name))), contents);
       const stateOf = (found) => found.map(({ id, version }) => `${id} ${version}`).sort();

@@ -14,7 +14,7 @@ import type { Arrival, Differences } from './differences';
 import type { Located } from './locate';
 
 /** Other requests get the database between two transactions. */
-const rowsPerTransaction = 250;
+const rowsPerTransaction = 500;
 
 interface Step {
   change: Write;
@@ -52,7 +52,22 @@ const versionOf = ({ repositoryName }: Step, file: FileRow) => ({
   foundIn: repositoryName,
 });
 
-async function addFiles(step: Step, arrivals: Arrival[]) {
+/**
+ * In name order, with ids in order too. A transaction then writes a few neighbouring pages of each
+ * index where it would write them all, and devices get the top of the list first.
+ */
+function inIndexOrder(arrivals: Arrival[]) {
+  const sortedIds = () => arrivals.map(() => randomUUID()).sort();
+  const [ids, versionIds] = [sortedIds(), sortedIds()];
+  return arrivals
+    .map((arrival) => ({ ...arrival, labels: labelColumns(arrival.name, []) }))
+    .sort(({ labels: a }, { labels: b }) =>
+      a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
+    )
+    .map((arrival, at) => ({ ...arrival, id: ids[at]!, versionId: versionIds[at]! }));
+}
+
+async function addFiles(step: Step, arrivals: ReturnType<typeof inIndexOrder>) {
   const { change, folder } = step;
   const { db, orgId } = change;
   // Each file needs a log position of its own, but one entry tells devices about them all.
@@ -63,16 +78,17 @@ async function addFiles(step: Step, arrivals: Arrival[]) {
     .execute();
   const last = await change.log({ kind: 'folder', folderId: folder.id });
   const rows = arrivals.map((arrival, index): FileRow => ({
-    ...labelColumns(arrival.name, []),
+    ...arrival.labels,
     ...contentColumns(step, arrival, 1),
-    id: randomUUID(),
+    id: arrival.id,
+    currentVersionId: arrival.versionId,
     orgId,
     folderId: folder.id,
     nameKey: arrival.nameKey,
     sourceName: arrival.entry.sourceName,
     createdBy: folder.ownerId,
     deletedAt: null,
-    revision: last - index,
+    revision: last - arrivals.length + 1 + index,
   }));
   await db.insertInto('files').values(rows).execute();
   await db
@@ -170,6 +186,6 @@ export async function applyDifferences(
   await inSteps(folders.renewed, renewFolders);
   await inSteps(folders.added, addFolders);
   await inSteps(files.renewed, renewFiles);
-  await inSteps(files.added, addFiles);
+  await inSteps(inIndexOrder(files.added), addFiles);
   await inSteps(unread ? [id] : [], markRead);
 }

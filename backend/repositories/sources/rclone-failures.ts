@@ -51,7 +51,9 @@ const causes: [RegExp, () => SatchelError][] = [
 ];
 
 export async function failureOf(reply: Reply): Promise<SatchelError> {
-  const { error = '' } = (await json(reply)) as { error?: string };
+  // It answers in plain text if it finds a file and then cannot open it.
+  const { error } = (await json(reply).catch(() => ({}))) as { error?: string };
+  if (error === undefined) return refused('the file cannot be opened');
   // The cause comes after the path, in which a file's name could pass for one.
   const cause = error.slice(Math.max(0, error.lastIndexOf(': ')));
   const found = causes.find(([pattern]) => pattern.test(cause));

@@ -17,7 +17,7 @@ interface Item {
 }
 
 /** Enough for a small file to get past the fault in `rclone-failures.ts`. */
-const mostTries = 5;
+const mostTries = 10;
 
 function entryOf({ Name, Size, ModTime, IsDir }: Item): Entry {
   const [sizeBytes, modifiedAt] = [Math.max(0, Size), Date.parse(ModTime) || 0];
@@ -46,9 +46,7 @@ export function openSmb(route: Route): Source {
 
   async function send(call: Call) {
     const reply = await (await rclone()).send(call);
-    if (reply.statusCode >= 400 && reply.headers['content-type'] === 'application/json') {
-      throw await failureOf(reply);
-    }
+    if (reply.statusCode >= 400 && reply.statusCode !== 416) throw await failureOf(reply);
     return reply;
   }
 
