@@ -89,7 +89,7 @@ survives("a player's range", 2000, ['200', '206', '416'], ({ pick, garble }) => 
   const { status, start, end, headers } = replyToRange(
     { size, mimeType: 'a/b' },
     header,
-    pick([undefined, 64]),
+    pick([undefined, (from) => from + 64]),
   );
   assert.ok(start >= 0 && start <= end && end <= size, header);
   assert.equal(headers['Content-Length'], String(end - start));
