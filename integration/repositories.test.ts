@@ -3,7 +3,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { startTestGateway } from '../backend/gateway/testing';
-import { startFileServer } from '../backend/repositories/testing';
+import { startFileServer } from '../scripts/partners/file-servers';
 import {
   assertReads,
   assertRefused,
@@ -79,8 +79,8 @@ test('with the tunnel down, copies and the cloud work, and the rest waits', asyn
   const { workspace } = device;
   const [kept, other] = [await find('kept.txt'), await find('other.txt')];
   await keep(device, fileItem(kept));
+  workspace.offline.pause();
   await server.put('kept.txt', 'newer');
-  await workspace.offline.pause();
   await workspace.checkSource(folderItem(root));
   await gateway.stop();
   workspace.offline.resume();

@@ -1,4 +1,4 @@
-import { startFileServer } from '../../backend/repositories/testing';
+import { startFileServer } from '../../scripts/partners/file-servers';
 import { startProvider } from '../../backend/sign-in/__tests__/provider';
 import { dialog, text } from '../browsing/support';
 import { button, row } from '../support/app';

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { startTestGateway } from '../../backend/gateway/testing';
-import { startFileServer } from '../../backend/repositories/testing';
+import { startFileServer } from '../../scripts/partners/file-servers';
 import { button, keepOffline, openPath, row, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { viewer } from '../viewers/support/viewer';

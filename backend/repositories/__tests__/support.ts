@@ -3,7 +3,7 @@ import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startCompany } from '../../__tests__/support';
-import { startFileServer } from '../testing';
+import { startFileServer } from '../../../scripts/partners/file-servers';
 
 export const protocols = ['webdav', 'smb'];
 

@@ -7,8 +7,8 @@ import { createConnection } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { reservePorts } from '../../scripts/partners/ports';
-import { findProgram } from '../../scripts/lib/programs';
+import { reservePorts } from './ports';
+import { findProgram } from '../lib/programs';
 
 export type Protocol = 'webdav' | 'smb';
 export type FileServer = Awaited<ReturnType<typeof startFileServer>>;
