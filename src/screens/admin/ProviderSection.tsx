@@ -25,17 +25,19 @@ const unset = {
 function ProviderForm({ provider }: Pick<ProviderSettings, 'provider'>) {
   const { t } = useTranslation();
   const { close } = useLayers();
-  const { setProvider } = useAdministration();
+  const calls = useAdministration();
   const labelled = (name: keyof typeof unset) => ({
     name,
     label: t(`admin.provider.fields.${name}`),
   });
   const [cause, setCause] = useState<string>();
 
-  async function save({ clientSecret, ...rest }: typeof unset) {
+  async function save(values: typeof unset, edited: Partial<typeof unset>) {
     setCause(undefined);
     try {
-      await setProvider({ ...rest, clientSecret: clientSecret.trim() || undefined });
+      const { provider: current } = await calls.provider();
+      const { clientSecret, ...rest } = { ...values, ...(provider && current), ...edited };
+      await calls.setProvider({ ...rest, clientSecret: clientSecret.trim() || undefined });
       close();
     } catch (failure) {
       if (hasCode(failure, 'provider_unavailable')) setCause((failure as Error).message);

@@ -66,11 +66,12 @@ export function RepositoryForm({ repository }: { repository?: ManagedRepository 
     const kept = repository?.hasPassword && password === '' && rest.username !== '';
     return { ...rest, password: kept ? undefined : password };
   };
-  function save(values: typeof initial) {
-    const entry = { name: values.name, ...connectionOf(values) };
+  function save(values: typeof initial, edited: Partial<typeof initial>) {
+    // With no user name there is no password to keep.
+    const patch = edited.username === '' ? { ...edited, password: values.password } : edited;
     const saving = repository
-      ? changeRepository(repository.id, entry)
-      : addRepository({ kind: 'internal', ...entry });
+      ? changeRepository(repository.id, patch)
+      : addRepository({ kind: 'internal', ...values });
     return saving.then(close);
   }
 

@@ -16,6 +16,11 @@ function PasswordShown({ email, password }: { email: string; password: string })
   return <SecretDialog title={email} label={t('password.label')} secret={password} />;
 }
 
+function withRole<Values extends { administrator?: boolean }>({ administrator, ...named }: Values) {
+  const role: Account['role'] = administrator ? 'admin' : 'member';
+  return { ...named, role: administrator === undefined ? undefined : role };
+}
+
 /** Adds a user, or changes the one given. */
 export function UserForm({ user }: { user?: Account }) {
   const { t } = useTranslation();
@@ -38,10 +43,9 @@ export function UserForm({ user }: { user?: Account }) {
         { name: 'displayName', label: t('facts.name'), maxLength: maxDisplayNameLength },
         { name: 'administrator', label: t('admin.user.administrator') },
       ]}
-      save={async ({ administrator, ...named }) => {
-        const details = { ...named, role: administrator ? 'admin' : 'member' } as const;
-        if (user) return changeUser(user.id, details).then(close);
-        const added = await addUser(details);
+      save={async (values, edited) => {
+        if (user) return changeUser(user.id, withRole(edited)).then(close);
+        const added = await addUser(withRole(values));
         show(<PasswordShown email={added.email} password={added.password} />);
       }}
       onClose={close}

@@ -42,8 +42,11 @@ interface Props<Values> {
   danger?: boolean;
   initial: Values;
   inputs: Input<Values>[];
-  /** Closing the dialog is left to it, since another may follow. */
-  save(values: Values): Promise<unknown>;
+  /**
+   * Sending only what was `edited` keeps a colleague's change to another field. Closing the dialog
+   * is left to it, since another may follow.
+   */
+  save(values: Values, edited: Partial<Values>): Promise<unknown>;
   onClose(): void;
   children?(values: Values): ReactNode;
 }
@@ -64,7 +67,9 @@ export function FormDialog<Values extends FormValues>(props: Props<Values>) {
 
   function confirm() {
     setTried(true);
-    if (!inputs.some(faultOf)) void submit(() => save(values));
+    if (inputs.some(faultOf)) return;
+    const edited = Object.entries(values).filter(([name, value]) => value !== initial[name]);
+    void submit(() => save(values, Object.fromEntries(edited) as Partial<Values>));
   }
 
   function control(input: Input<Values>, index: number) {

@@ -61,6 +61,18 @@ test('a form keeps what was typed through a failure, and a secret is shown once'
   expect(app.screen.queryByText(password)).toBeNull();
 });
 
+test('renaming a user leaves a role that changed meanwhile', async () => {
+  const app = await openSection('Users');
+  await app.press(/^Test member/);
+  await app.press('Edit');
+  const route = `/admin/users/${(await backend.api().me()).id}`;
+  await backend.api('admin').call('PATCH', route, { role: 'admin' });
+  await app.type('Name', 'Mia Lund');
+  await app.press('Save');
+  await app.control(/^Mia Lund/);
+  expect(await backend.api().me()).toMatchObject({ displayName: 'Mia Lund', role: 'admin' });
+});
+
 test('requiring enrolment keeps this phone in, and a device is wiped from its sheet', async () => {
   const app = await openSection('Device management');
   await app.press('Require enrolment', 'switch');
