@@ -43,8 +43,11 @@ export async function addGateway(
 ): Promise<AddedGateway> {
   const id = randomUUID();
   const secret = newSecret();
-  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const hostKey = privateKey.export({ type: 'sec1', format: 'pem' }).toString();
+  const { privateKey: hostKey } = generateKeyPairSync('ec', {
+    namedCurve: 'P-256',
+    privateKeyEncoding: { type: 'sec1', format: 'pem' },
+    publicKeyEncoding: { type: 'spki', format: 'pem' },
+  });
   const row = await db
     .insertInto('gateways')
     .values({

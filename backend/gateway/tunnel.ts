@@ -1,4 +1,5 @@
 // How the rest of the backend reaches a host inside a company's network.
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
@@ -44,13 +45,21 @@ export async function checkTunnel(context: Context, orgId: string, target: Targe
   (await connectThroughTunnel(context, orgId, target)).resume().end();
 }
 
-export interface TunnelPort {
-  port: number;
+export interface TunnelPort extends Target {
   close(): void;
 }
 
 /**
- * Gives a port on 127.0.0.1 that leads to the target, for programs that must dial for themselves.
+ * Any organisation's administrator can have the server dial an address, so a tunnel's must be too
+ * hard to guess. Linux has all of 127.0.0.0/8 on loopback; macOS has the one address.
+ */
+function secretLoopbackAddress(): string {
+  if (process.platform !== 'linux') return '127.0.0.1';
+  return [127, randomInt(1, 256), randomInt(256), randomInt(1, 255)].join('.');
+}
+
+/**
+ * Gives a loopback port that leads to the target, for programs that must dial for themselves.
  * Each connection finds its own way, so the port outlives any link. One that finds none is reset.
  */
 export async function openTunnelPort(
@@ -68,8 +77,10 @@ export async function openTunnelPort(
       () => socket.destroyed || socket.resetAndDestroy(),
     );
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  const host = secretLoopbackAddress();
+  await once(server.listen(0, host).unref(), 'listening');
   return {
+    host,
     port: (server.address() as AddressInfo).port,
     close() {
       server.close();

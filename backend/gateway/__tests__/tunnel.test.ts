@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { connect } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { buffer, json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { assertRefused, dumpDatabase, startCompany } from '../../__tests__/support';
@@ -72,12 +72,12 @@ test('an administrator adds a gateway, sees it connect, and cuts it by removing 
 test('many connections at once each get their own bytes, and close behind them', async (t) => {
   const { context, admin, host, startGateway, open } = await prepare(t);
   await startGateway();
-  const { port, close } = await openTunnelPort(context, admin.orgId, host.target);
+  const { close, ...entrance } = await openTunnelPort(context, admin.orgId, host.target);
   t.after(close);
   const sizes = [1, 32_768, 32_769, 5_000_000, ...Array(20).fill(100_000)];
   await Promise.all(
     sizes.flatMap((size) =>
-      [open(), connect(port, '127.0.0.1')].map(async (opening) => {
+      [open(), connect(entrance)].map(async (opening) => {
         const bytes = randomBytes(size);
         assert.equal(digest(await echo(await opening, bytes)), digest(bytes));
       }),
@@ -94,10 +94,10 @@ test('the last bytes before a close arrive, in both directions', async (t) => {
     received.push(digest(await buffer(socket))),
   );
   await startGateway({ allow: [host.name, sender.name] });
-  const { port, close } = await openTunnelPort(context, admin.orgId, sender.target);
+  const { close, ...entrance } = await openTunnelPort(context, admin.orgId, sender.target);
   t.after(close);
   assert.equal(digest(await buffer(await open(sender.target))), digest(bytes));
-  assert.equal(digest(await buffer(connect(port, '127.0.0.1'))), digest(bytes));
+  assert.equal(digest(await buffer(connect(entrance))), digest(bytes));
   (await open()).end(bytes);
   assert.equal(await until(() => received[0]), digest(bytes));
 });
@@ -164,6 +164,28 @@ test("one organisation's gateway never serves another", async (t) => {
   assert.deepEqual([host.seen.connections, linksOf(context).size], [0, 1]);
 });
 
+test("another organisation cannot name a tunnel's port as its own repository", async (t) => {
+  const { context, admin, host, startGateway, addOrganisation } = await prepare(t, (socket) =>
+    socket.destroy(),
+  );
+  await startGateway();
+  const entrance = await openTunnelPort(context, admin.orgId, host.target);
+  const second = await openTunnelPort(context, admin.orgId, host.target);
+  [entrance, second].forEach(({ close }) => t.after(close));
+  if (process.platform !== 'linux') return assert.equal(entrance.host, '127.0.0.1');
+  assert.notEqual(entrance.host, second.host);
+
+  // Whatever else listens on 127.0.0.1 must not get the request, so this test holds the same port.
+  const decoy = createServer((socket) => socket.destroy()).listen(entrance.port, '127.0.0.1');
+  t.after(() => decoy.close());
+  await once(decoy, 'listening').catch(() => {});
+  await until(() => host.seen.connections === 2);
+  const { admin: other } = await addOrganisation('other');
+  const baseUrl = `http://127.0.0.1:${entrance.port}/`;
+  const reply = await other.send('POST', '/admin/repositories/test', { baseUrl });
+  assert.deepEqual([reply.statusCode >= 400, host.seen.connections], [true, 2]);
+});
+
 test('each end refuses one that cannot prove who it is', async (t) => {
   const { context, origin, admin } = await prepare(t);
   const add = async (name) =>
@@ -192,9 +214,9 @@ test('each end refuses one that cannot prove who it is', async (t) => {
 test('a cut is an error and not an end, and a port outlives it', async (t) => {
   const { context, admin, host, startGateway, open } = await prepare(t);
   const gateway = await startGateway();
-  const { port, close } = await openTunnelPort(context, admin.orgId, host.target);
+  const { close, ...entrance } = await openTunnelPort(context, admin.orgId, host.target);
   t.after(close);
-  const [stream, socket] = [await open(), connect(port, '127.0.0.1')];
+  const [stream, socket] = [await open(), connect(entrance)];
   await once(
     socket.on('connect', () => socket.write('x')),
     'data',
@@ -205,9 +227,9 @@ test('a cut is an error and not an end, and a port outlives it', async (t) => {
   ];
   await gateway.stop();
   await Promise.all(endings);
-  await assert.rejects(buffer(connect(port, '127.0.0.1')), { code: 'ECONNRESET' });
+  await assert.rejects(buffer(connect(entrance)), { code: 'ECONNRESET' });
   await gateway.start();
-  assert.equal(String(await echo(connect(port, '127.0.0.1'), 'back')), 'back');
+  assert.equal(String(await echo(connect(entrance), 'back')), 'back');
 });
 
 test('a host that resets its connection does not seem to have finished', async (t) => {

@@ -47,7 +47,7 @@ export function connect(context: Context, connection: Connection): Source {
   async function open(): Promise<Opened> {
     if (closed) throw unreachable('the connection was closed');
     const tunnel = needsVpn ? await openTunnelPort(context, orgId, target) : undefined;
-    const via = tunnel ? { host: '127.0.0.1', port: tunnel.port } : target;
+    const via = tunnel ? { host: tunnel.host, port: tunnel.port } : target;
     const openDriver = address.protocol === 'smb:' ? openSmb : openWebdav;
     return { tunnel, driver: openDriver({ address, via, username, password }) };
   }
