@@ -4,6 +4,7 @@ import type { Db } from './db/schema';
 import { write } from './db/transactions';
 import { days, restorableSince } from './durations';
 import { within } from './folders/paths';
+import { purgeFetchedVersions } from './repositories/old-versions';
 import { throttle } from './sign-in/credentials';
 import { removeDiscardedBlobs } from './storage/discard';
 import { abandonUpload } from './uploads/lifecycle';
@@ -108,6 +109,7 @@ export async function tidy(context: Context): Promise<void> {
   const { db, now } = context;
   for (const { id } of await db.selectFrom('organisations').select('id').execute()) {
     await purgeDeleted(context, id);
+    await purgeFetchedVersions(context, id);
     await pruneLog(context, id);
   }
   if (context.hasPeers) context.events.emit('contentPurged', []);

@@ -24,7 +24,7 @@ import {
 const signedIn = sharedWorld();
 
 /** A signed-in device whose user may edit a repository that is reached through a gateway. */
-async function withRepository(t, protocol, files, policy = {}) {
+async function withRepository(t, protocol, files, { policy = {}, needsVpn = true } = {}) {
   const team = await signedIn(t, policy);
   const { admin, backend, device } = team;
   const server = await startFileServer(protocol);
@@ -33,7 +33,7 @@ async function withRepository(t, protocol, files, policy = {}) {
   const allow = [`127.0.0.1:${server.port}`];
   const gateway = await startTestGateway({ origin: backend.origin, admin, allow });
   t.after(gateway.stop);
-  const entry = { kind: 'internal', name: 'Archive', needsVpn: true, ...server.connection };
+  const entry = { kind: 'internal', name: 'Archive', needsVpn, ...server.connection };
   const root = { id: (await admin.call('POST', '/admin/repositories', entry)).rootFolderId };
   await team.setGrant(root, 'edit');
   await until('it is scanned', async () =>
@@ -115,11 +115,13 @@ test('with the tunnel down, copies and the cloud work, and the rest waits', asyn
 });
 
 test('only its source renews a copy, and that downloads nothing', async (t) => {
-  const world = await withRepository(t, 'webdav', { 'a.txt': 'A' }, { offlineMaxDays: 1 });
+  // With no tunnel, since the jump of the clock would make the gateway look gone.
+  const options = { policy: { offlineMaxDays: 1 }, needsVpn: false };
+  const world = await withRepository(t, 'webdav', { 'a.txt': 'A' }, options);
   const { device, admin, folder, server, time } = world;
   const [file, cloud] = [await world.find('a.txt'), await admin.upload(folder.id, 'cloud.txt')];
   await device.workspace.refreshFolder(folder.id, byName);
-  await keep(device, fileItem(file));
+  await keep(device, folderItem(world.root));
   await keep(device, fileItem(cloud));
 
   await server.stop();
@@ -128,6 +130,8 @@ test('only its source renews a copy, and that downloads nothing', async (t) => {
   await device.workspace.checkOfflineSources();
   await assertReads(device, cloud, 'cloud.txt');
   await assertRefused(device, file, 'copy_stale');
+  await reaches(device, folderItem(world.root), 'stale');
+  assert.ok(device.workspace.offline.staleWarning().staleAt < time.now());
 
   await server.start();
   device.requests = [];
@@ -138,6 +142,24 @@ test('only its source renews a copy, and that downloads nothing', async (t) => {
     device.requests.filter(({ path }) => /content|bundle/.test(path)),
     [],
   );
+});
+
+test('a kept folder is not available until all of it has been read at its source', async (t) => {
+  const { device, server, root } = await withRepository(t, 'webdav', {});
+  const { workspace } = device;
+  await server.put('New/a.txt');
+  await workspace.checkSource(folderItem(root));
+  await server.stop();
+  await workspace.offline.keep(folderItem(root));
+  await workspace.sync();
+  await workspace.checkOfflineSources();
+  assert.equal(workspace.offline.stateOf(folderItem(root)).state, 'queued');
+
+  await server.start();
+  await workspace.checkOfflineSources();
+  await reaches(device, folderItem(root), 'available');
+  await restartOffline(device);
+  await assertReads(device, (await device.workspace.search({ q: 'a.txt' })).files[0], 'New/a.txt');
 });
 
 test('a file whose name breaks our rule takes a new version, and a conflict copy', async (t) => {

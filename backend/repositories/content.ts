@@ -1,12 +1,14 @@
 // The bytes of files in internal repositories: passed through, or fetched once into our own store.
 import { LRUCache } from 'lru-cache';
 import { hash } from 'node:crypto';
+import { SatchelError } from '../../contract/errors';
 import { bytesPerMb } from '../../contract/protocol';
 import { loadVersions } from '../access/held-files';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
 import type { FileRow, FileVersionRow } from '../db/schema';
 import { write, type Write } from '../db/transactions';
+import { loadPolicy } from '../directory/policy';
 import { recordRevision } from '../files/records';
 import type { Download } from '../http/send-blob';
 import { detectTypeOf } from '../previews/detect-type';
@@ -82,8 +84,15 @@ async function recordType(change: Write, { id, currentVersionId }: FileRow, mime
   await recordRevision(change, file, { mimeType });
 }
 
-function fetchVersion(context: Context, { row, version }: FileAndVersion) {
+async function fetchVersion(context: Context, { row, version }: FileAndVersion) {
   const { blobs } = context;
+  const { maxUploadMb } = await loadPolicy(context.db, row.orgId);
+  if (row.sizeBytes > Math.max(fetchedOnOpening, maxUploadMb * bytesPerMb)) {
+    throw new SatchelError(
+      'file_too_large',
+      `The server fetches a file of at most ${maxUploadMb} MB from a repository.`,
+    );
+  }
   return withNewBlob(context, async (storageKey, keep) => {
     await blobs.append(
       storageKey,

@@ -1,6 +1,7 @@
 // What one node holds for internal repositories. All of it can be lost without harm.
 import type { Context } from '../context';
 import type { RepositoryRow } from '../db/schema';
+import { within } from '../previews/processes/deadline';
 import { seal, unseal } from '../secrets';
 import { connect, type Connection } from './sources/connect';
 import { unreachable } from './sources/failures';
@@ -15,9 +16,12 @@ export function perNode<Value>(make: () => Value): (context: Context) => Value {
   };
 }
 
+const writesEndWithinMs = 10_000;
+
 const stateOf = perNode(() => ({
   sources: new Map<string, { settings: string; source: Source }>(),
   work: new Set<Promise<unknown>>(),
+  writes: new Set<Promise<unknown>>(),
   stopped: false,
 }));
 
@@ -39,15 +43,23 @@ export function connectionOf(
   return { orgId, baseUrl: baseUrl!, needsVpn: needsVpn === 1, username: username ?? '', password };
 }
 
-/** Follows work that may outlive its request, so that the node can wait for it when it stops. */
-export function inBackground<Result>(context: Context, work: Promise<Result>): Promise<Result> {
-  const state = stateOf(context);
-  const settled: Promise<unknown> = Promise.allSettled([work]).then(() =>
-    state.work.delete(settled),
-  );
-  state.work.add(settled);
+function follow<Result>(running: Set<Promise<unknown>>, work: Promise<Result>): Promise<Result> {
+  const settled: Promise<unknown> = Promise.allSettled([work]).then(() => running.delete(settled));
+  running.add(settled);
   return work;
 }
+
+async function allEnded(running: Set<Promise<unknown>>) {
+  while (running.size > 0) await Promise.all(running);
+}
+
+/** Follows work that may outlive its request, so that the node can wait for it when it stops. */
+export const inBackground = <Result>(context: Context, work: Promise<Result>) =>
+  follow(stateOf(context).work, work);
+
+/** For the renames of a write: a node that stops lets them end before it hangs up. */
+export const uninterrupted = <Result>(context: Context, work: Promise<Result>) =>
+  follow(stateOf(context).writes, work);
 
 export function sourceOf(context: Context, repository: RepositoryRow): Source {
   const { sources, stopped } = stateOf(context);
@@ -70,7 +82,8 @@ export function closeSourcesExcept(context: Context, keptIds: string[]): void {
 
 export async function stopSources(context: Context): Promise<void> {
   const state = stateOf(context);
+  await within(writesEndWithinMs, allEnded(state.writes));
   state.stopped = true;
   closeSourcesExcept(context, []);
-  while (state.work.size > 0) await Promise.all(state.work);
+  await allEnded(state.work);
 }

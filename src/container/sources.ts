@@ -128,6 +128,12 @@ export function createSources(needs: Needs) {
       if (needs.elapsed() - checkedAt >= checkAfterMs) void checkChosen();
     },
 
+    /** A chosen folder that nobody has read at its source need not wait for the next scan. */
+    checkUnread() {
+      const tree = [...lookup.tree(needs.pinned('folder'))];
+      if (tree.some((id) => lookup.knownFolders().get(id)?.unread)) void checkChosen();
+    },
+
     async checkItem(item: Item) {
       const [failure] = await check([item]);
       if (failure) throw new SatchelError(failure);

@@ -136,6 +136,7 @@ export async function openWorkspace({
     now,
     makeRoom: async () => !(await cache()).isEmpty() && clearCache().then(() => true),
     onChange: () => events.emit('offline'),
+    onKept: (): void => sources.checkUnread(),
   });
   const sources = createSources({
     catalog,

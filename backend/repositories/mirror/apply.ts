@@ -113,7 +113,8 @@ async function renewFiles(step: Step, arrivals: Differences['renewed']) {
       .where('id', '=', file.currentVersionId)
       .where('checksum', '=', '')
       .execute();
-    const version = versionOf(step, { ...file, ...content });
+    // Dated when it was found, since the version before it is kept for 30 days from then.
+    const version = { ...versionOf(step, { ...file, ...content }), createdAt: change.now };
     await change.db.insertInto('fileVersions').values(version).execute();
   }
 }

@@ -6,11 +6,12 @@ import { days } from '../../durations';
 import { within } from '../../previews/processes/deadline';
 import { inBackground, perNode } from '../node-state';
 import { nothingThere, refused } from '../sources/failures';
-import { readLeftover } from '../sources/names';
+import { markOfAside, readLeftover } from '../sources/names';
 import type { Entry } from '../sources/source';
 import { applyDifferences } from './apply';
 import { differencesIn } from './differences';
 import { locate, locateFile, type Located } from './locate';
+import { recoverAsides } from './recover';
 import { inTurn } from './turns';
 
 const leftoversKeptFor = { deleted: days(limits.deletedDays + 1), upload: days(1) };
@@ -32,26 +33,37 @@ function sift(context: Context, { source, path }: Located, entries: Entry[]): En
   });
 }
 
-async function compare(context: Context, place: Located) {
-  const listed = await place.source.list(place.path);
-  if (!listed) return 'absent' as const;
-  const entries = sift(context, place, listed);
-  return differencesIn(context.db, place.folder, entries);
+const hasAside = (entries: Entry[]) => entries.some(({ sourceName }) => markOfAside(sourceName));
+
+/** Reads afresh, since a write may have come between the first listing and this turn. */
+async function readInTurn(context: Context, folderId: string) {
+  const place = await locate(context, folderId);
+  let listed = await place.source.list(place.path);
+  if (listed && hasAside(listed)) {
+    await recoverAsides(context.db, place, listed);
+    listed = await place.source.list(place.path);
+  }
+  const found =
+    listed && (await differencesIn(context.db, place.folder, sift(context, place, listed)));
+  if (found) await applyDifferences(context, place, found);
+  return listed;
 }
 
 async function read(context: Context, folderId: string, mayHaveMoved = true): Promise<void> {
   // Most readings find nothing new, and so need no turn and write nothing.
   const place = await locate(context, folderId);
-  let found = await compare(context, place);
-  if (found && found !== 'absent') {
+  let listed = await place.source.list(place.path);
+  const found =
+    listed && (await differencesIn(context.db, place.folder, sift(context, place, listed)));
+  if (listed && found) {
+    const isSettled = !hasAside(listed);
     await inTurn(context, folderId, async (turn) => {
-      const undisturbed = turn === place.folder.sourceTurn + 1;
-      const latest = undisturbed ? place : await locate(context, folderId);
-      if (!undisturbed) found = await compare(context, latest);
-      if (found && found !== 'absent') await applyDifferences(context, latest, found);
+      if (isSettled && turn === place.folder.sourceTurn + 1)
+        await applyDifferences(context, place, found);
+      else listed = await readInTurn(context, folderId);
     });
   }
-  if (found !== 'absent') return;
+  if (listed) return;
 
   // Only its parent's listing may say that a folder is gone.
   const { parentId } = place.folder;

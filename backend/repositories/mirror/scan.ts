@@ -14,6 +14,7 @@ const claimFor = minutes(2);
 const lookEveryMs = 20_000;
 const foldersAtOnce = 2;
 
+/** Throws if the root fails. Gives what went wrong further down, if anything did. */
 async function readTree(context: Context, repositoryId: string) {
   const root = await context.db
     .selectFrom('folders')
@@ -23,12 +24,16 @@ async function readTree(context: Context, repositoryId: string) {
     .executeTakeFirstOrThrow();
   await refreshFolder(context, root.id);
   const limit = pLimit(foldersAtOnce);
-  let failure: unknown;
+  let problem: ServerErrorCode | null = null;
+  let outage: unknown;
   async function read({ id }: { id: string }) {
-    if (failure) return;
-    await refreshFolder(context, id).catch((error: unknown) => {
-      // A folder that is closed to the account, or has just gone, is no reason to stop.
-      if (!hasCode(error, 'repository_refused', 'repository_busy', 'not_found')) failure = error;
+    if (outage) return;
+    await refreshFolder(context, id).catch(async (error: unknown) => {
+      // A folder that is closed to the account, or has just gone, is nothing to report.
+      if (hasCode(error, 'repository_refused', 'repository_busy', 'not_found')) return;
+      problem = codeOf(error) as ServerErrorCode;
+      if (problem === 'internal') outage = error;
+      else await refreshFolder(context, root.id).catch((cause: unknown) => (outage = cause));
     });
   }
   for (let level = [root]; level.length > 0;) {
@@ -43,8 +48,9 @@ async function readTree(context: Context, repositoryId: string) {
           .execute(),
     );
     await limit.map(level, read);
-    if (failure) throw failure;
+    if (outage) throw outage;
   }
+  return problem;
 }
 
 /** Does nothing unless the scan is due and no other node has begun it. */
@@ -60,9 +66,9 @@ async function scan(context: Context, id: string) {
   const renew = () => ours().set({ scanDueAt: (scanDueAt = now() + claimFor) });
   const renewing = setInterval(() => Promise.allSettled([renew().execute()]), claimFor / 4);
   try {
-    await readTree(context, id).finally(() => clearInterval(renewing));
+    const problem = await readTree(context, id).finally(() => clearInterval(renewing));
     await ours()
-      .set({ scanDueAt: now() + scanEvery, scannedAt: now(), problem: null })
+      .set({ scanDueAt: now() + scanEvery, scannedAt: now(), problem })
       .execute();
   } catch (error) {
     const problem = codeOf(error) as ServerErrorCode;

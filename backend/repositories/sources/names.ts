@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 const unreserved = /^[\w.~-]*$/;
 
@@ -44,3 +44,13 @@ export function readLeftover(sourceName: string) {
   const found = /^\.satchel-(deleted|upload)-(\d+)-[\da-f-]{36}/.exec(sourceName);
   return found && { kind: found[1] as Leftover, since: Number(found[2]) };
 }
+
+/** Stands for a name, which itself may be too long to fit inside another. */
+export const asideMark = (sourceName: string) => hash('sha256', sourceName).slice(0, 16);
+
+/** Where an item waits between two renames. See `mirror/recover.ts`. */
+export const asideName = (sourceName: string) =>
+  `.satchel-aside-${asideMark(sourceName)}-${randomUUID().slice(0, 8)}`;
+
+export const markOfAside = (sourceName: string) =>
+  /^\.satchel-aside-([\da-f]{16})-[\da-f]{8}$/.exec(sourceName)?.[1];

@@ -34,14 +34,30 @@ export function openWebdav(route: Route): Source {
   const pathOf = (path: SourcePath, isFolder = false) =>
     ['', ...root, ...path, ...(isFolder ? [''] : [])].join('/');
 
+  /** A server may ask for another user in one folder, which says nothing against the password. */
+  async function send(call: Call) {
+    const reply = await client.send(call);
+    const rootPath = pathOf([], true);
+    if (reply.statusCode !== 401 || call.path === rootPath) return reply;
+    reply.resume();
+    const atRoot = await client.send({
+      method: 'PROPFIND',
+      path: rootPath,
+      headers: { depth: 0 },
+      body: '',
+    });
+    if (atRoot.resume().statusCode === 207) throw refused('this item is for other accounts');
+    return reply;
+  }
+
   async function change(call: Call) {
-    const reply = (await client.send(call)).resume();
+    const reply = (await send(call)).resume();
     // 207 reports the members that a change failed on.
     if (reply.statusCode > 204) throw failureOf(reply, call.method);
   }
 
   async function describe(path: SourcePath, depth: 0 | 1, isFolder: boolean) {
-    const reply = await client.send({
+    const reply = await send({
       method: 'PROPFIND',
       path: pathOf(path, isFolder),
       headers: { depth, 'content-type': 'application/xml; charset=utf-8' },
@@ -73,7 +89,7 @@ export function openWebdav(route: Route): Source {
 
     async read(path, span) {
       const headers = rangeHeader(span);
-      const reply = await client.send({ method: 'GET', path: pathOf(path), headers });
+      const reply = await send({ method: 'GET', path: pathOf(path), headers });
       const body = bodyOf(reply, span);
       if (!body && reply.statusCode !== 404) throw failureOf(reply, 'GET');
       return body;

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { duplicateKey } from '../../../contract/names';
 import type { Context } from '../../context';
 import { locate } from '../mirror/locate';
 import { changedAtSource, nameTaken, unreachable } from '../sources/failures';
-import { leftoverName, shownName } from '../sources/names';
+import { asideName, leftoverName, shownName } from '../sources/names';
 import type { Entry, Source, SourcePath } from '../sources/source';
 import type { Outcome, Place, Step } from './steps';
 
@@ -14,7 +13,7 @@ const nameKey = (place: Place) => `${place.folderId}/${duplicateKey(shownName(pl
 const looksLike = (one: Entry, other: Entry | null): other is Entry =>
   one.sizeBytes === other?.sizeBytes && one.modifiedAt === other.modifiedAt;
 
-/** Runs `then` with an item under another name, and puts it back if that fails. */
+/** Runs `then` with an item under another name, and puts it back if that fails, now or at the next reading. */
 async function withMovedAside(
   source: Source,
   { path, aside, isFolder }: { path: SourcePath; aside: SourcePath; isFolder: boolean },
@@ -50,7 +49,7 @@ export function createPerformer(context: Context) {
     const moveIn = () => source.move(beside(place.sourceName), path, false);
     if (replaced) {
       // Once it has another name nobody writes to it, so what we compare is what we replace.
-      const aside = beside(leftoverName('deleted', context.now()));
+      const aside = beside(asideName(step.to.sourceName));
       await withMovedAside(source, { path, aside, isFolder: false }, async () => {
         if (!looksLike(replaced, await source.stat(aside))) throw changedAtSource();
         await moveIn();
@@ -67,7 +66,7 @@ export function createPerformer(context: Context) {
     const [{ source, path }, { path: target }] = [await find(from), await find(to)];
     if (nameKey(from) !== nameKey(to)) return source.move(path, target, isFolder);
     // To a server that ignores case, the new name is taken by the item itself.
-    const aside = path.with(-1, `renaming-${randomUUID()}`);
+    const aside = path.with(-1, asideName(from.sourceName));
     await withMovedAside(source, { path, aside, isFolder }, () =>
       source.move(aside, target, isFolder),
     );

@@ -5,7 +5,7 @@ import type { Db, FileRow, FolderRow } from '../../db/schema';
 import type { Write } from '../../db/transactions';
 import { storedName } from '../../folders/naming';
 import type { StoredBlob } from '../../storage/blob-store';
-import { leftoverName, readLeftover, sourceNameOf } from '../sources/names';
+import { leftoverName, markOfAside, readLeftover, sourceNameOf } from '../sources/names';
 
 export interface Place {
   folderId: string;
@@ -41,7 +41,8 @@ function atSource(change: Write, step: Step): Outcome {
 
 function placeIn(folderId: string, name: string): Place {
   const sourceName = sourceNameOf(name);
-  if (readLeftover(sourceName)) throw new SatchelError('name_reserved', 'That name is reserved.');
+  if (readLeftover(sourceName) || markOfAside(sourceName))
+    throw new SatchelError('name_reserved', 'That name is reserved.');
   return { folderId, sourceName };
 }
 

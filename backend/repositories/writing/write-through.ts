@@ -5,7 +5,7 @@ import { write, type Write } from '../../db/transactions';
 import { isStored, withBytes } from '../content';
 import { refreshFolder } from '../mirror/refresh';
 import { busy, inTurns } from '../mirror/turns';
-import { inBackground } from '../node-state';
+import { inBackground, uninterrupted } from '../node-state';
 import { createPerformer } from './perform';
 import { listenForSteps, type Outcome, type Step } from './steps';
 
@@ -100,7 +100,9 @@ export async function writeThrough<Result>(
       if (round === mostRounds) throw surprise;
       const { steps } = rehearsal;
       try {
-        rehearsal = await ((await prepare(steps)) ? carryOut(steps) : rehearse());
+        rehearsal = await ((await prepare(steps))
+          ? uninterrupted(context, carryOut(steps))
+          : rehearse());
       } catch (error) {
         if (!hasCode(error, 'version_conflict', 'already_exists')) throw error;
         // Once the mirror has the outside change, our own rules decide: a conflict, or "name (2)".

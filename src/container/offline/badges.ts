@@ -40,6 +40,18 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
     return error ? { state: 'failed', error } : { state: 'available' };
   }
 
+  const withSource = new WeakMap<object, FileView[]>();
+
+  /** The files whose copies a sync does not renew: outdated ones, and those that have a source. */
+  function ageingApart(): FileView[] {
+    const waiting = [...downloader.waiting.values()].map(({ file }) => file);
+    const wanted = needs.held()?.wanted;
+    if (!wanted) return waiting;
+    if (!withSource.has(wanted))
+      withSource.set(wanted, [...wanted.values()].filter(freshness.hasSource));
+    return waiting.concat(withSource.get(wanted)!);
+  }
+
   function folderStates() {
     const states = new Map<string, LocalState>();
     const raise = (id: string, state: LocalState) => {
@@ -50,8 +62,7 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
       )
         states.set(id, state);
     };
-    for (const { file } of downloader.waiting.values())
-      raise(file.folderId, stateOfFile(file.id).state);
+    for (const file of ageingApart()) raise(file.folderId, stateOfFile(file.id).state);
     for (const [id, state] of [...states]) {
       const folder = lookup.knownFolders().get(id);
       if (folder) for (const above of lookup.ancestors(folder)) raise(above.id, state);
@@ -63,7 +74,7 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
     const held = needs.held();
     if (!held || held.copies.size === 0) return null;
     let first = freshness.indexStaleAt();
-    for (const { file } of downloader.waiting.values()) {
+    for (const file of ageingApart()) {
       const copy = held.copies.get(file.id);
       if (copy) first = Math.min(first, freshness.staleAt(copy, file));
     }

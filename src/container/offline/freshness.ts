@@ -26,6 +26,7 @@ export function createFreshness(
   const indexStaleAt = () => head().confirmedAt + allowedMs();
 
   return {
+    hasSource,
     confirmedAt,
     staleAt,
     indexStaleAt,

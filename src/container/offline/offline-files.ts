@@ -36,6 +36,7 @@ interface Needs {
   assertMayKeepAny(): void;
   makeRoom(): Promise<boolean>;
   onChange(): void;
+  onKept(): void;
 }
 
 export type Offline = ReturnType<typeof createOffline>;
@@ -103,7 +104,9 @@ export function createOffline(needs: Needs) {
     isPinned: choices.has,
     pinnedFolders: () => choices.pinned('folder'),
     incompleteIn: (id) =>
-      sync.incompleteIn(id) || shardsUnder([id]).some((name) => !reconciledShards.has(name)),
+      sync.incompleteIn(id) ||
+      [...lookup.tree([id])].some((each) => catalog.folders.get(each)?.folder.unread) ||
+      shardsUnder([id]).some((name) => !reconciledShards.has(name)),
     held: () => held,
   });
 
@@ -206,7 +209,7 @@ export function createOffline(needs: Needs) {
       platform.shelf.persist().catch(ignoreFailure);
       await reconcile();
       downloader.roomFreed();
-      sync.fill().catch(ignoreFailure);
+      sync.fill().then(needs.onKept).catch(ignoreFailure);
     },
 
     async cancel() {
