@@ -169,21 +169,28 @@ test("another organisation cannot name a tunnel's port as its own repository", a
     socket.destroy(),
   );
   await startGateway();
-  const entrance = await openTunnelPort(context, admin.orgId, host.target);
-  const second = await openTunnelPort(context, admin.orgId, host.target);
-  [entrance, second].forEach(({ close }) => t.after(close));
-  if (process.platform !== 'linux') return assert.equal(entrance.host, '127.0.0.1');
-  assert.notEqual(entrance.host, second.host);
+  const opened = [];
+  t.after(() => opened.forEach((port) => port.close()));
+  const openPort = async () =>
+    opened[opened.push(await openTunnelPort(context, admin.orgId, host.target)) - 1];
+  const first = await openPort();
+  if (process.platform !== 'linux') return assert.equal(first.host, '127.0.0.1');
+  assert.notEqual(first.host, '127.0.0.1');
 
-  // Whatever else listens on 127.0.0.1 must not get the request, so this test holds the same port.
-  const decoy = createServer((socket) => socket.destroy()).listen(entrance.port, '127.0.0.1');
-  t.after(() => decoy.close());
-  await once(decoy, 'listening').catch(() => {});
-  await until(() => host.seen.connections === 2);
+  // The request must go to a socket of this test, so it holds the same port on 127.0.0.1.
+  const entrance = await until(async () => {
+    const candidate = await openPort();
+    const decoy = createServer((socket) => socket.destroy()).listen(candidate.port, '127.0.0.1');
+    await once(decoy, 'listening');
+    t.after(() => decoy.close());
+    return candidate;
+  });
+  assert.notEqual(entrance.host, first.host);
+  await until(() => host.seen.connections === opened.length);
   const { admin: other } = await addOrganisation('other');
   const baseUrl = `http://127.0.0.1:${entrance.port}/`;
   const reply = await other.send('POST', '/admin/repositories/test', { baseUrl });
-  assert.deepEqual([reply.statusCode >= 400, host.seen.connections], [true, 2]);
+  assert.deepEqual([reply.statusCode >= 400, host.seen.connections], [true, opened.length]);
 });
 
 test('each end refuses one that cannot prove who it is', async (t) => {
