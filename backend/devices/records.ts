@@ -113,7 +113,10 @@ export const setFlag = (change: Write, device: DeviceRow, flagReason: string | n
   reviseDevice(change, device, { flagReason, held: 0 });
 
 export async function requestWipe(change: Write, device: DeviceRow): Promise<void> {
-  const wipe = { wipeRequestedAt: change.now, wipeConfirmedAt: null, recoverySecret: null };
+  const isOwed = device.wipeRequestedAt !== null && device.wipeConfirmedAt === null;
+  // A device that has signed out holds nothing, and would never confirm.
+  const wipeConfirmedAt = device.recoverySecret === null && !isOwed ? change.now : null;
+  const wipe = { wipeRequestedAt: change.now, wipeConfirmedAt, recoverySecret: null };
   await reviseDevice(change, device, { ...wipe, enrolledByAdmin: 0 });
   await change.db
     .updateTable('sessions')

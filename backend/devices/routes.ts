@@ -29,6 +29,10 @@ export function deviceRoutes(api: Api, context: Context) {
         if (caller.superseded) throw unauthenticated();
         // The token says which device this is, whatever the report claims.
         const device = await requireDevice(change, caller.device.id);
+        const session = change.db.selectFrom('sessions').where('id', '=', device.latestSessionId);
+        const { state } = await session.select('state').executeTakeFirstOrThrow();
+        // An ended session changes nothing. A locked app cannot know that, and needs its verdict.
+        if (state !== 'live') return { ...device, deviceId: device.id };
         const { platform: _platform, deviceUid: _uid, enrolmentToken: _token, ...identity } = body;
         return reviseDevice(change, device, {
           ...identity,

@@ -190,3 +190,46 @@ test('the token and the key are stored as hashes, and every change is recorded',
     'mdmKey added',
   ]);
 });
+
+test("the MDM's enrolment follows a change of address", async (t) => {
+  const { admin, member, device, mdm, demand } = await managedCompany(t);
+  await demand();
+  await mdm('A1', member);
+  const phone = await device(member, { serial: 'A1' });
+  await admin.call('PATCH', `/admin/users/${member.id}`, { email: 'married@acme.example' });
+  assert.equal((await phone.report({ serial: 'A1' })).compliance, 'compliant');
+});
+
+test('a wipe is confirmed at once only where the device has signed out', async (t) => {
+  const { admin, member, device } = await managedCompany(t);
+  const [gone, lost] = [await device(member), await device(member)];
+  async function confirmedAfterWipe({ deviceId }) {
+    await admin.call('POST', `/admin/devices/${deviceId}/wipe`);
+    const { devices } = await admin.get('/admin/devices');
+    return devices.find(({ id }) => id === deviceId).wipeConfirmedAt !== null;
+  }
+  await gone.call('POST', '/auth/sign-out');
+  for (let round = 0; round < 2; round++) {
+    assert.deepEqual(
+      [await confirmedAfterWipe(gone), await confirmedAfterWipe(lost)],
+      [true, false],
+    );
+  }
+});
+
+test("an ended session's report gets its verdict and changes nothing", async (t) => {
+  const { app, context, admin, member, device } = await managedCompany(t);
+  const phone = await device(member, { serial: 'A1' });
+  await phone.byAdmin('compliance', { compliance: 'noncompliant', reason: 'Lost' });
+  await admin.call('POST', `/admin/users/${member.id}/password`);
+  const before = await dumpDatabase(context);
+  const report = { platform: 'ios', deviceUid: 'any', serial: 'B2', rooted: true };
+  const headers = { 'satchel-device-token': phone.deviceToken };
+  const reply = await clientOf(app).send('POST', '/devices/report', report, headers);
+  assert.deepEqual(reply.json(), {
+    deviceId: phone.deviceId,
+    compliance: 'noncompliant',
+    reason: 'Lost',
+  });
+  assert.deepEqual(await dumpDatabase(context), before);
+});
