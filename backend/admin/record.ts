@@ -30,13 +30,23 @@ export function activeAdministrators(db: Db, orgId: string) {
  * also refuses an actor who has lost the role since the request was admitted.
  */
 export async function recordAction(
+  change: Write,
+  actor: Pick<User, 'id' | 'email'>,
+  action: AdminAction,
+): Promise<void> {
+  const { db, orgId } = change;
+  if (!(await activeAdministrators(db, orgId).where('id', '=', actor.id).executeTakeFirst())) {
+    throw forbidden('Only an administrator may do this.');
+  }
+  await recordEvent(change, actor, action);
+}
+
+/** Also for the steps by which any user takes hold of an account, which an administrator could too. */
+export async function recordEvent(
   { db, orgId, now }: Write,
   actor: Pick<User, 'id' | 'email'>,
   { topic, verb, subject = '', details = {} }: AdminAction,
 ): Promise<void> {
-  if (!(await activeAdministrators(db, orgId).where('id', '=', actor.id).executeTakeFirst())) {
-    throw forbidden('Only an administrator may do this.');
-  }
   const { last } = await db
     .selectFrom('adminActions')
     .select((eb) => eb.fn.max<number | null>('position').as('last'))

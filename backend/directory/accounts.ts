@@ -9,6 +9,7 @@ import { activeAdministrators, recordAction } from '../admin/record';
 import { flag, type Db, type Flag } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { requestWipe } from '../devices/records';
+import { unlinkProvider } from '../sign-in/provider/accounts';
 import { identityColumns, requireFreeEmail, userColumns } from './users';
 
 const accounts = (db: Db, orgId: string) =>
@@ -79,6 +80,17 @@ async function recordChanges(change: Write, actor: User, before: Account, after:
   }
 }
 
+async function followAddress(change: Write, before: Account, email: string) {
+  await change.db
+    .updateTable('mdmReports')
+    .set({ email })
+    .where('orgId', '=', change.orgId)
+    .where('email', '=', before.email)
+    .execute();
+  // Otherwise an administrator could lend the account an address of their own, and keep the link.
+  await unlinkProvider(change, before.id);
+}
+
 export async function changeAccount(change: Write, actor: User, id: string, patch: AccountPatch) {
   const { db, orgId } = change;
   const before = await requireAccount(change, id);
@@ -96,6 +108,7 @@ export async function changeAccount(change: Write, actor: User, id: string, patc
   if (!(await activeAdministrators(db, orgId).limit(1).executeTakeFirst())) {
     throw new SatchelError('last_administrator', 'The organisation needs an active administrator.');
   }
+  if (after.email !== before.email) await followAddress(change, before, after.email);
   if (after.disabled && !before.disabled) await cutOff(change, id);
   await change.log({ kind: 'views', subjectId: id });
   return after;

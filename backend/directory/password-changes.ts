@@ -2,31 +2,24 @@ import type { PasswordChange } from '../../contract/admin';
 import { SatchelError } from '../../contract/errors';
 import { recordAction } from '../admin/record';
 import type { Context } from '../context';
+import type { UserRow } from '../db/schema';
 import { write, type Write } from '../db/transactions';
 import { writeAs, type Caller } from '../http/api';
 import { checkCredentials } from '../sign-in/credentials';
 import { generatePassword, hashPassword } from '../sign-in/passwords';
+import { endSessionsOf } from '../sign-in/sessions';
 import { requireAccount } from './accounts';
 import { findUser } from './users';
 
 /** Ends all that the old password began, except on the device that asks. */
-async function replaceHash(change: Write, caller: Caller, userId: string, passwordHash: string) {
-  const { db } = change;
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
-  const otherDevices = db
-    .selectFrom('devices')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('id', '<>', caller.device.id);
-  await db
-    .updateTable('sessions')
-    .set({ state: 'ended' })
-    .where('state', '=', 'live')
-    .where('deviceId', 'in', otherDevices)
-    .execute();
-  // The push makes those devices sync, which is how they find out.
-  await change.log({ kind: 'views', subjectId: userId });
+async function replaceHash(
+  change: Write,
+  caller: Caller,
+  userId: string,
+  password: Pick<UserRow, 'passwordHash' | 'passwordTemporary'>,
+) {
+  await change.db.updateTable('users').set(password).where('id', '=', userId).execute();
+  await endSessionsOf(change, userId, caller.device.id);
 }
 
 export async function changeOwnPassword(
@@ -48,7 +41,7 @@ export async function changeOwnPassword(
     // A reset that came in meanwhile must stand.
     const stored = await findUser(change.db, orgId, email);
     if (stored?.passwordHash !== checked.passwordHash) throw wrong;
-    await replaceHash(change, caller, id, passwordHash);
+    await replaceHash(change, caller, id, { passwordHash, passwordTemporary: 0 });
   });
 }
 
@@ -57,7 +50,7 @@ export async function resetPassword(context: Context, caller: Caller, userId: st
   const passwordHash = await hashPassword(password);
   await write(context, caller.user.orgId, async (change) => {
     const { email: subject } = await requireAccount(change, userId);
-    await replaceHash(change, caller, userId, passwordHash);
+    await replaceHash(change, caller, userId, { passwordHash, passwordTemporary: 1 });
     await recordAction(change, caller.user, { topic: 'password', verb: 'renewed', subject });
   });
   return { password };

@@ -52,7 +52,7 @@ export function userRoutes(api: Api, context: Context) {
     {
       config,
       schema: {
-        summary: 'Add a user, with a generated password',
+        summary: 'Add a user, with a temporary password',
         body: newAccount,
         response: { 201: account.extend(madePassword.shape) },
       },
@@ -60,7 +60,7 @@ export function userRoutes(api: Api, context: Context) {
     async ({ caller, body }, reply) => {
       const { user, password } = await createUser(
         context,
-        { ...body, orgId: caller.user.orgId },
+        { ...body, orgId: caller.user.orgId, passwordTemporary: true },
         (change, { email, displayName, role }) =>
           recordAction(change, caller.user, {
             topic: 'user',
@@ -93,7 +93,7 @@ export function userRoutes(api: Api, context: Context) {
     {
       config,
       schema: {
-        summary: "Replace a user's password with a generated one, and end their sessions",
+        summary: "Replace a user's password with a temporary one, and end their sessions",
         params: idParams,
         response: { 200: madePassword },
       },

@@ -4,7 +4,7 @@ import { SatchelError } from '../../contract/errors';
 import type { User } from '../../contract/model';
 import { searchText } from '../../contract/text-keys';
 import type { Context } from '../context';
-import type { Db } from '../db/schema';
+import { flag, type Db } from '../db/schema';
 import { write, type Write } from '../db/transactions';
 import { addRootFolder } from '../folders/members';
 import { generatePassword, hashPassword } from '../sign-in/passwords';
@@ -49,7 +49,10 @@ export async function requireFreeEmail({ db, orgId }: Write, email: string): Pro
 }
 
 export type NewUser = Pick<User, 'orgId' | 'email'> &
-  Partial<Pick<User, 'displayName' | 'role' | 'locale'>> & { password?: string };
+  Partial<Pick<User, 'displayName' | 'role' | 'locale'>> & {
+    password?: string;
+    passwordTemporary?: boolean;
+  };
 
 /**
  * Adds a user with an empty home folder. A password is generated unless one is given. `alongside`
@@ -66,13 +69,21 @@ export async function createUser(
   const ids = { id: randomUUID(), homeFolderId: randomUUID() };
   const user: User = { ...ids, orgId, email, displayName, role, locale };
   const passwordHash = await hashPassword(password);
+  const passwordTemporary = flag(details.passwordTemporary ?? false);
 
   await write(context, orgId, async (change) => {
     const { db } = change;
     await requireFreeEmail(change, email);
     await db
       .insertInto('users')
-      .values({ ...user, ...identity, passwordHash, accessRevision: 0, disabled: 0 })
+      .values({
+        ...user,
+        ...identity,
+        passwordHash,
+        passwordTemporary,
+        accessRevision: 0,
+        disabled: 0,
+      })
       .execute();
     const { id: repositoryId, name } = await db
       .selectFrom('repositories')
@@ -88,5 +99,9 @@ export async function createUser(
 
 export async function setPassword({ db }: Context, userId: string, password: string) {
   const passwordHash = await hashPassword(password);
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({ passwordHash, passwordTemporary: 0 })
+    .where('id', '=', userId)
+    .execute();
 }

@@ -6,11 +6,14 @@ import { write } from '../db/transactions';
 import { startSession } from './sessions';
 import { digestOf, lifetimes, newSecret } from './tokens';
 
+const wrongCode = () =>
+  new SatchelError('sign_in_failed', 'The sign-in code is wrong, used or expired.');
+
 /** Sends the browser back to the app, with a code that the app exchanges for a session. */
 export async function redirectWithCode(
   { db, now }: Context,
   reply: FastifyReply,
-  userId: string,
+  user: { id: string; passwordHash?: string },
   query: AuthorizeQuery,
 ) {
   const code = newSecret();
@@ -18,7 +21,8 @@ export async function redirectWithCode(
     .insertInto('signInCodes')
     .values({
       hash: digestOf(code),
-      userId,
+      userId: user.id,
+      passwordDigest: user.passwordHash ? digestOf(user.passwordHash) : null,
       challenge: query.code_challenge,
       redirectUri: query.redirect_uri,
       expiresAt: now() + lifetimes.code,
@@ -41,7 +45,7 @@ export async function redeemCode(context: Context, exchange: CodeExchange) {
     issued.redirectUri !== exchange.redirectUri ||
     issued.expiresAt <= now()
   ) {
-    throw new SatchelError('sign_in_failed', 'The sign-in code is wrong, used or expired.');
+    throw wrongCode();
   }
   const { userId } = issued;
   const { orgId } = await db
@@ -50,5 +54,11 @@ export async function redeemCode(context: Context, exchange: CodeExchange) {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const { deviceUid, platform } = exchange;
-  return write(context, orgId, (change) => startSession(change, { userId, deviceUid, platform }));
+  return write(context, orgId, async (change) => {
+    // The password may have been replaced since it was checked, even while it was being checked.
+    const user = change.db.selectFrom('users').select('passwordHash').where('id', '=', userId);
+    const current = digestOf((await user.executeTakeFirstOrThrow()).passwordHash);
+    if ((issued.passwordDigest ?? current) !== current) throw wrongCode();
+    return startSession(change, { userId, deviceUid, platform });
+  });
 }

@@ -6,12 +6,19 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { redirectWithCode } from './codes';
 import { checkCredentials } from './credentials';
+import { replaceTemporaryPassword } from './first-password';
 import { loadPage } from './page/load';
 import { sendSignInPage } from './page/render';
 import { providerAdminRoutes } from './provider/admin-routes';
 import { providerRoutes } from './provider/routes';
 
-const form = z.object({ email: z.string().max(320), password: z.string().max(passwordLength.max) });
+const password = z.string().max(passwordLength.max);
+const form = z.object({
+  email: z.string().max(320),
+  password,
+  newPassword: password.optional(),
+  repeated: password.optional(),
+});
 
 export async function signInPageRoutes(api: Api, context: Context, publicUrl?: URL) {
   api.register(async (scope: Api) => providerAdminRoutes(scope, context, publicUrl));
@@ -45,12 +52,21 @@ export async function signInPageRoutes(api: Api, context: Context, publicUrl?: U
       const checked = await checkCredentials(context, { ...body, orgId: page.orgId, address });
       // Administrators keep their passwords, so that a broken provider cannot shut them all out.
       const isMember = typeof checked !== 'string' && checked.role !== 'admin';
-      const outcome = isMember && page.provider?.allowPasswords === 0 ? 'wrong' : checked;
+      const known = isMember && page.provider?.allowPasswords === 0 ? 'wrong' : checked;
+      const outcome =
+        typeof known !== 'string' && known.passwordTemporary
+          ? await replaceTemporaryPassword(context, known, body)
+          : known;
+      if (outcome === 'choose' || outcome === 'unfit') {
+        const choosing = { password: body.password, unfit: outcome === 'unfit' };
+        reply.code(choosing.unfit ? 400 : 200);
+        return sendSignInPage(reply, { ...page, email: body.email, choosing });
+      }
       if (typeof outcome === 'string') {
         reply.code(outcome === 'throttled' ? 429 : 400);
         return sendSignInPage(reply, { ...page, email: body.email, problem: outcome });
       }
-      return redirectWithCode(context, reply, outcome.id, query);
+      return redirectWithCode(context, reply, outcome, query);
     },
   );
 }

@@ -27,5 +27,5 @@ let decoy: Promise<string> | undefined;
 /** Takes as long for an unknown user, so that timing does not tell who has an account. */
 export async function passwordMatches(stored: string | undefined, password: string) {
   decoy ??= hashPassword(generatePassword());
-  return verify(stored ?? (await decoy), password.normalize('NFKC'));
+  return verify(stored || (await decoy), password.normalize('NFKC'));
 }

@@ -22,6 +22,20 @@ const rememberedGenerations = 50;
 const endLiveSessions = (db: Db) =>
   db.updateTable('sessions').set({ state: 'ended' }).where('state', '=', 'live');
 
+/** Ends a user's sessions and pending sign-ins. The devices keep their files. */
+export async function endSessionsOf(change: Write, userId: string, exceptDeviceId = '') {
+  const { db } = change;
+  await db.deleteFrom('signInCodes').where('userId', '=', userId).execute();
+  const devices = db
+    .selectFrom('devices')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('id', '<>', exceptDeviceId);
+  await endLiveSessions(db).where('deviceId', 'in', devices).execute();
+  // The push makes those devices sync, which is how they find out.
+  await change.log({ kind: 'views', subjectId: userId });
+}
+
 async function openSession(change: Write, claim: DeviceClaim) {
   const { db, now } = change;
   const account = db.selectFrom('users').select('disabled').where('id', '=', claim.userId);

@@ -1,5 +1,12 @@
 import { dialog, text } from '../browsing/support';
-import { button, enterCredentials, heading, row, signIn } from '../support/app';
+import {
+  button,
+  enterCredentials,
+  enterOrganisation,
+  heading,
+  row,
+  setPasscode,
+} from '../support/app';
 import { expect, openSection, test } from './support';
 
 test('an administrator brings a colleague in, blocks their browser and shuts them out', async ({
@@ -43,8 +50,14 @@ test('an administrator brings a colleague in, blocks their browser and shuts the
   await button(admin, 'Members of Company').click();
   await addMember('Buyers');
 
-  const member = { email, password, token: '' };
-  await signIn(page, { ...backend, accounts: { ...backend.accounts, member } });
+  await page.goto('/');
+  await enterOrganisation(page, backend.organisation);
+  await button(page, 'Sign in').click();
+  await enterCredentials(page, { email, password });
+  await page.getByLabel('New password').fill('a password of her own');
+  await page.getByLabel('Repeat password').fill('a password of her own');
+  await button(page, 'Sign in').click();
+  await setPasscode(page);
   await expect(row(page, 'Company')).toBeVisible();
   await expect(button(page, 'Admin policy')).toHaveCount(0);
 

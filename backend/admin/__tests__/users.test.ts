@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused, listenTo, shareWith, startCompany } from '../../__tests__/support';
+import { choosePassword } from '../../sign-in/__tests__/support';
 import { issueScriptToken } from '../../sign-in/sessions';
 import { authorizeUrl, clientOf, obtainCode, signIn, submitSignIn } from '../../testing';
 
@@ -14,12 +15,13 @@ async function signsIn(app, credentials) {
 const refresh = (app, { refreshToken, refreshProof }) =>
   clientOf(app).send('POST', '/auth/refresh', { refreshToken, refreshProof });
 
-test('an added user signs in with the password shown, and can be renamed and promoted', async (t) => {
+test('an added user replaces the password shown, and can be renamed and promoted', async (t) => {
   const { app, admin, member } = await startCompany(t);
   const typed = { email: ' Zoe@Acme.example ', displayName: ' Zoe\u0301\n Kay ' };
   const zoe = await admin.call('POST', '/admin/users', typed);
   assert.deepEqual([zoe.email, zoe.displayName], ['zoe@acme.example', 'Zoé Kay']);
-  const device = await signIn(app, { ...zoe, org: 'acme' });
+  const password = await choosePassword(app, zoe);
+  const device = await signIn(app, { ...zoe, password, org: 'acme' });
   assert.equal((await device.get(`/folders/${zoe.homeFolderId}`)).folder.grant, 'owner');
   await assertRefused(device.send('GET', '/admin/users'), 403, 'forbidden');
 
@@ -149,5 +151,6 @@ test("a reset gives a new password and ends the user's sessions", async (t) => {
   const { password } = await admin.call('POST', `/admin/users/${member.id}/password`);
   await assertRefused(refresh(app, phone), 401, 'session_ended');
   assert.equal(await signsIn(app, member), false);
-  assert.equal(await signsIn(app, { ...member, password }), true);
+  const chosen = await choosePassword(app, { ...member, password });
+  assert.equal(await signsIn(app, { ...member, password: chosen }), true);
 });

@@ -10,6 +10,7 @@ import { authorizeUrl, clientOf, obtainCode, submitSignIn } from '../../testing'
 import { texts } from '../page/texts';
 import { issueScriptToken } from '../sessions';
 import { startProvider } from './provider';
+import { postForm } from './support';
 
 const { providerFailed, noAccount } = texts.en;
 
@@ -97,6 +98,23 @@ test('an account is linked by a verified address, and then by its subject alone'
   assert.equal(await enter('heir'), noAccount);
   await admin.call('DELETE', `/admin/users/${member.id}/provider-account`);
   assert.equal(await enter('heir'), member.id);
+});
+
+test("a link is recorded, voids a member's temporary password, and ends with the address", async (t) => {
+  const { app, context, admin, provider, configure, enter } = await companyWithProvider(t);
+  await configure({ allowPasswords: true });
+  const zoe = await admin.call('POST', '/admin/users', { email: 'borrowed@acme.example' });
+  provider.people.borrower = { email: zoe.email, email_verified: true };
+  assert.equal(await enter('borrower'), zoe.id);
+  const [{ topic, verb, subject }] = (await admin.get('/admin/actions')).actions;
+  assert.deepEqual([topic, verb, subject], ['provider', 'added', zoe.email]);
+  assert.match((await postForm(app, zoe)).body, /is not correct/);
+
+  await admin.call('PATCH', `/admin/users/${zoe.id}`, { email: 'zoe@acme.example' });
+  assert.equal(await enter('borrower'), noAccount);
+  const { devices, sessions } = await dumpDatabase(context);
+  const { id } = devices.find(({ userId }) => userId === zoe.id);
+  assert.equal(sessions.find(({ deviceId }) => deviceId === id).state, 'ended');
 });
 
 test('a disabled user stays out, whichever way they come', async (t) => {

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { createHash } from 'node:crypto';
 import { stringify } from 'node:querystring';
+import { passwordLength } from '../../../contract/admin-rules';
 import type { Language } from '../../../contract/protocol';
 import type { AuthorizeQuery } from '../../../contract/sign-in';
 import type { ProviderRow } from '../../db/identity-rows';
@@ -12,6 +13,8 @@ export interface SignInPage {
   organisationName: string;
   provider?: Pick<ProviderRow, 'allowPasswords'>;
   email?: string;
+  /** The temporary password was right, and a new one is due. */
+  choosing?: { password: string; unfit: boolean };
   problem?: 'wrong' | 'throttled' | 'providerFailed' | 'noAccount';
 }
 
@@ -42,9 +45,27 @@ function passwordForm(page: SignInPage, text: Text): string {
   </form>`;
 }
 
+// The temporary password goes round with the form, so no node has to remember it.
+function choiceForm({ query, email = '', choosing }: SignInPage, text: Text): string {
+  const field = (name: string, label: string, extra = '') => `<label for="${name}">${label}</label>
+    <input id="${name}" name="${name}" type="password" autocomplete="new-password" required
+      minlength="${passwordLength.min}" maxlength="${passwordLength.max}" ${extra}>`;
+  const marks = choosing?.unfit ? 'aria-invalid="true" aria-describedby="problem"' : '';
+  return `<form method="post" action="${addressOf('/auth/authorize', query)}">
+    <p class="intro">${text.choose}</p>
+    <input type="hidden" name="email" value="${asText(email)}" autocomplete="username">
+    <input type="hidden" name="password" value="${asText(choosing?.password ?? '')}">
+    ${field('newPassword', text.newPassword, `autofocus ${marks}`)}
+    ${field('repeated', text.repeated)}
+    ${choosing?.unfit ? alert(text.unfit) : ''}
+    <button>${text.signIn}</button>
+  </form>`;
+}
+
 // A link, because `form-action` would have to name every host that the provider redirects through.
 function choices(page: SignInPage, text: Text): string {
   const { provider, problem } = page;
+  if (page.choosing) return choiceForm(page, text);
   if (!provider) return passwordForm(page, text);
   return `<div class="card">
     ${problem && !isAboutPassword(page) ? alert(text[problem]) : ''}

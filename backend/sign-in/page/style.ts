@@ -39,6 +39,7 @@ button, a {
 button { margin-top: 4px; }
 a { display: grid; place-items: center; padding: 8px 12px; text-align: center; text-decoration: none; }
 summary { margin-top: 8px; padding: 12px 4px; color: var(--secondary); cursor: pointer; }
+form .intro { margin-bottom: 10px; }
 details form { margin-top: 0; }
 button:active, a:active, summary:active { opacity: 0.8; }
 :focus-visible { outline: 2px solid var(--accent-text); outline-offset: 2px; }

@@ -7,6 +7,7 @@ import { write } from '../../db/transactions';
 import { requireAccount } from '../../directory/accounts';
 import { idParams, noContent, type Api } from '../../http/api';
 import { originOf } from '../../http/origin';
+import { unlinkProvider } from './accounts';
 import { cleanIssuer, discover } from './discovery';
 import { callbackUriOf } from './hand-off';
 import { findProvider, removeProvider, saveProvider } from './records';
@@ -80,7 +81,7 @@ export function providerAdminRoutes(api: Api, context: Context, publicUrl?: URL)
     async ({ caller, params }, reply) => {
       await write(context, caller.user.orgId, async (change) => {
         const { email: subject } = await requireAccount(change, params.id);
-        await change.db.deleteFrom('providerAccounts').where('userId', '=', params.id).execute();
+        await unlinkProvider(change, params.id);
         await recordAction(change, caller.user, { topic: 'provider', verb: 'removed', subject });
       });
       return reply.code(204).send();

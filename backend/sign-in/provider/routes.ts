@@ -74,7 +74,7 @@ export function providerRoutes(api: Api, context: Context, publicUrl?: URL) {
       if (typeof vouched === 'string') return refuse(reply, page, 'providerFailed', vouched);
       const account = await write(context, page.orgId, (change) => accountFor(change, vouched));
       if ('refusal' in account) return refuse(reply, page, 'noAccount', account.refusal);
-      return redirectWithCode(context, reply, account.userId, query);
+      return redirectWithCode(context, reply, { id: account.userId }, query);
     },
   );
 }
