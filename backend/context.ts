@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from './db/schema';
 import { openSqlite } from './db/sqlite';
+import { requireSecretKey } from './key-mark';
 import { loadSecretKey } from './secrets';
 import type { BlobStore, StoredBlob } from './storage/blob-store';
 import { createDiskStore } from './storage/disk-store';
@@ -42,6 +43,8 @@ export interface ContextOptions {
   inMemory?: boolean;
   /** Without it, a key is kept in `dataDir`. */
   secretKey?: string;
+  /** For the commands that decide which key the data has. */
+  anyKey?: boolean;
   now?: () => number;
 }
 
@@ -73,6 +76,12 @@ async function openShared({ dataDir, databaseUrl, storeUrl, secretKey }: Context
 export async function openContext(options: ContextOptions): Promise<Context> {
   const { dataDir, databaseUrl, storeUrl, now = Date.now } = options;
   const storage = await (databaseUrl || storeUrl ? openShared : openLocal)(options);
-  const secretKey = await loadSecretKey(dataDir, options.secretKey);
+  const loading = options.anyKey
+    ? loadSecretKey(dataDir, options.secretKey)
+    : requireSecretKey(storage.db, dataDir, options.secretKey);
+  const secretKey = await loading.catch(async (error) => {
+    await storage.db.destroy();
+    throw error;
+  });
   return { ...storage, dataDir, secretKey, now, events: new EventEmitter() };
 }

@@ -4,11 +4,12 @@ import { gzip } from 'node:zlib';
 import type { Context } from '../context';
 import { isoTime, type Db } from '../db/schema';
 import { snapshot } from '../db/transactions';
+import { markOf } from '../key-mark';
 import { isLost, type StoredBlob } from '../storage/blob-store';
 import { holdingBlobs } from '../storage/discard';
 import { windows } from '../storage/streams';
 import { writeArchive, type AddEntry } from './archive';
-import { entryNames, keyMarkOf, smallBlobs, type Manifest } from './manifest';
+import { entryNames, smallBlobs, type Manifest } from './manifest';
 import { carriedTables, migrationsApplied, readTable } from './tables';
 
 const addWhole = (add: AddEntry, name: string, bytes: Buffer) => add(name, bytes.length, [bytes]);
@@ -33,17 +34,17 @@ async function addTables(db: Db, add: AddEntry): Promise<StoredBlob[]> {
   );
 }
 
-/** Null if the store has lost the blob, which must be known before its entry is begun. */
+const nullIfLost = (error: unknown) => (isLost(error) ? null : Promise.reject(error));
+
+/** Null if a small blob is lost. A large one's entry has begun by then, so gaps become zeros. */
 async function contentOf({ blobs }: Context, { storageKey, sizeBytes }: StoredBlob) {
   const source = blobs.source(storageKey);
-  try {
-    if (sizeBytes <= smallBlobs.bytes) return [await source.read(0, sizeBytes)];
-    await source.read(sizeBytes - 1, 1);
-    return windows(source, 0, sizeBytes);
-  } catch (error) {
-    if (isLost(error)) return null;
-    throw error;
+  if (sizeBytes <= smallBlobs.bytes) {
+    return source.read(0, sizeBytes).then((bytes) => [bytes], nullIfLost);
   }
+  const read = async (start: number, length: number) =>
+    (await source.read(start, length).catch(nullIfLost)) ?? Buffer.alloc(length);
+  return windows({ read }, 0, sizeBytes);
 }
 
 /** Gives the keys of those that the store has lost or altered. They must not stop the rest. */
@@ -68,7 +69,7 @@ export function backUp(context: Context, file: string, keyFile?: string) {
       const manifest: Manifest = {
         createdAt: isoTime(context.now()),
         migrations: await migrationsApplied(context.db),
-        keyMark: keyMarkOf(context),
+        keyMark: markOf(context.secretKey),
       };
       await addWhole(add, entryNames.manifest, Buffer.from(JSON.stringify(manifest)));
       if (keyFile) await addWhole(add, entryNames.secretKey, await readFile(keyFile));

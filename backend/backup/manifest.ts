@@ -1,6 +1,4 @@
-import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import type { Context } from '../context';
 
 /** The entries come in this order: these two, then `tables/NAME/N.json.gz`, then `blobs/KEY`. */
 export const entryNames = { manifest: 'satchel-backup.json', secretKey: 'secret.key' };
@@ -12,9 +10,6 @@ export const manifestFields = z.object({
   keyMark: z.string(),
 });
 export type Manifest = z.infer<typeof manifestFields>;
-
-export const keyMarkOf = ({ secretKey }: Context) =>
-  createHmac('sha256', secretKey).update('backup').digest('hex');
 
 /** Blobs up to this size are moved several at a time, since waiting is most of their cost. */
 export const smallBlobs = { bytes: 1024 * 1024, atOnce: 16 };

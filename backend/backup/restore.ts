@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { writeAlone } from '../db/transactions';
+import { replaceMark } from '../key-mark';
 import { readArchive } from './archive';
 import { entryNames, manifestFields, smallBlobs, type Manifest } from './manifest';
 import { restartLogs } from './restart-logs';
@@ -73,6 +74,7 @@ export async function restore(context: Context, backup: Backup): Promise<void> {
     await checkingReferencesLast(db, () => restoreRows(db, backup.file));
     // Their bytes are not in a backup, so their devices must begin again.
     await db.deleteFrom('uploads').where('fileId', 'is', null).execute();
+    await replaceMark(db, backup.keyMark);
     await restartLogs(db, context.now());
   });
 }

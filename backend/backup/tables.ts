@@ -13,6 +13,7 @@ const notCarried = new Set([
   'backupHolds',
   'blobPieces',
   'discardedBlobs',
+  'keyMark',
   'searchPlaces',
   'sharedParts',
 ]);

@@ -4,11 +4,12 @@ import { SatchelError } from '../../contract/errors';
 import { databaseFile, type Context } from '../context';
 import { requireOrganisation } from '../directory/organisations';
 import { cleanEmail } from '../directory/users';
+import { markOf, replaceMark } from '../key-mark';
 import { createOrganisation, createRepository, createUser } from '../provision';
 import { issueScriptToken } from '../sign-in/sessions';
-import { openData, type DataSettings } from './settings';
+import { openData, type DataSettings, type Opening } from './settings';
 
-export async function inData(settings: DataSettings, work: (context: Context) => Promise<void>) {
+export async function inData(settings: Opening, work: (context: Context) => Promise<void>) {
   const context = await openData(settings);
   await work(context).finally(() => context.db.destroy());
 }
@@ -70,5 +71,12 @@ export function printToken(email: string, { org, ...settings }: DataSettings & {
       throw new SatchelError('invalid_request', `${email} is in several organisations: add --org.`);
     }
     console.log(await issueScriptToken(context, user));
+  });
+}
+
+export function resetKey(settings: DataSettings) {
+  return inData({ ...existing(settings), anyKey: true }, async ({ db, secretKey }) => {
+    await replaceMark(db, markOf(secretKey));
+    console.log('The data now has this key. Enter the stored credentials again.');
   });
 }

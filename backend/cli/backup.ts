@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { backUp } from '../backup/back-up';
-import { keyMarkOf } from '../backup/manifest';
 import { checkBackup, checkTarget, restore } from '../backup/restore';
 import type { Context } from '../context';
+import { markOf } from '../key-mark';
 import { secretKeyFile } from '../secrets';
 import { existing, inData } from './accounts';
 import type { DataSettings } from './settings';
@@ -53,16 +53,17 @@ export async function restoreBackup(file: string, settings: DataSettings) {
   const keyFile = secretKeyFile(settings.data);
   // Several nodes take their key from the settings alone.
   const carried = settings.databaseUrl || settings.secretKey ? undefined : backup.secretKey;
-  await inData({ ...settings, secretKey: settings.secretKey ?? carried }, async (context) => {
+  const secretKey = settings.secretKey ?? carried;
+  await inData({ ...settings, secretKey, anyKey: true }, async (context) => {
     await checkTarget(context, backup);
     if (settings.storeUrl) await refuseUsedBucket(context, settings.storeUrl);
     // A key that is already there has sealed nothing, since there is no data.
     if (carried) await writeFile(keyFile, carried, { mode: 0o600, flush: true });
     await restore(context, backup);
     console.log(`Restored the backup of ${backup.createdAt}.`);
-    if (keyMarkOf(context) === backup.keyMark) return;
+    if (markOf(context.secretKey) === backup.keyMark) return;
     console.error(
-      'warning: The backup was made under another secret key. Start the server with that one, or enter the stored credentials again.',
+      'warning: The backup was made under another secret key. Start the server with that one, or run `satchel key reset`.',
     );
   });
 }

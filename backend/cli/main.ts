@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { withSettings } from '../operations/settings';
-import { addOrganisation, addUser, printToken } from './accounts';
+import { addOrganisation, addUser, printToken, resetKey } from './accounts';
 import { addGatewayCommand } from './gateway';
 import { dataSettings, serveSettings } from './settings';
 
@@ -25,6 +25,9 @@ command(program, 'backup <file>', 'Write all data to a new file. Servers may be 
 command(program, 'restore <file>', 'Fill an empty folder or database from a backup.').action(
   async (file, options) => (await import('./backup')).restoreBackup(file, options),
 );
+
+const key = program.command('key').description('Manage the secret key.');
+command(key, 'reset', 'Give up a lost secret key for the present one.').action(resetKey);
 
 const organisations = program.command('org').description('Manage organisations.');
 command(organisations, 'create <code> <name>', 'Create an organisation.').action(addOrganisation);

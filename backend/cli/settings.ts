@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { limits } from '../../contract/protocol';
-import { openContext } from '../context';
+import { openContext, type ContextOptions } from '../context';
 import { setting, toggle, wholeNumber, type SettingsOf } from '../operations/settings';
 import { isSafeAddress } from '../sign-in/redirects';
 import { isStoreUrl } from '../storage/store-url';
@@ -28,8 +28,10 @@ export const dataSettings = {
 };
 export type DataSettings = SettingsOf<typeof dataSettings>;
 
-export const openData = ({ data: dataDir, databaseUrl, storeUrl, secretKey }: DataSettings) =>
-  openContext({ dataDir, databaseUrl, storeUrl, secretKey });
+export type Opening = DataSettings & Pick<ContextOptions, 'anyKey'>;
+
+export const openData = ({ data: dataDir, databaseUrl, storeUrl, secretKey, anyKey }: Opening) =>
+  openContext({ dataDir, databaseUrl, storeUrl, secretKey, anyKey });
 
 const origin = z
   .string()

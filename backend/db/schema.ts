@@ -39,7 +39,10 @@ export interface OrganisationRow {
 }
 
 export interface UserRow extends User {
+  /** Empty once it has been voided. */
   passwordHash: string;
+  /** An administrator has seen the password. */
+  passwordTemporary: Flag;
   firstSignInAt: number | null;
   /** The log position at which this user's access last may have changed. */
   accessRevision: number;
@@ -278,6 +281,8 @@ export interface Tables extends IdentityTables {
   signInCodes: {
     hash: string;
     userId: string;
+    /** Of the password's hash that was checked. Null after a sign-in by provider. */
+    passwordDigest: string | null;
     challenge: string;
     redirectUri: string;
     expiresAt: number;
@@ -315,6 +320,7 @@ export interface Tables extends IdentityTables {
   favouriteFolders: { userId: string; folderId: string };
   /** Blobs whose rows are gone, until the store has confirmed their removal. */
   discardedBlobs: { storageKey: string; sparedUntil: Generated<number> };
+  keyMark: { id: 1; mark: string };
   backupHolds: { id: string; heldUntil: number };
   /** The objects that make up each blob in an object store. */
   blobPieces: { storageKey: string; start: number; length: number; objectId: string };

@@ -7,6 +7,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import pLimit from 'p-limit';
+import { shorterThanRecorded } from './blob-store';
 import { parseStoreUrl } from './store-url';
 
 /** No object is large, so a request that takes longer has met a store that hangs. */
@@ -49,7 +50,7 @@ export async function openBucket(url: string) {
       const Range = `bytes=${start}-${start + length - 1}`;
       const get = new GetObjectCommand({ Bucket, Key: prefix + name, Range });
       const bytes = await (await client.send(get, inTime())).Body?.transformToByteArray();
-      if (bytes?.length !== length) throw new Error(`The object ${name} has the wrong length.`);
+      if (bytes?.length !== length) throw shorterThanRecorded();
       return bytes;
     },
 

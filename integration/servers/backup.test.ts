@@ -10,6 +10,7 @@ import { checkBackup, restore } from '../../backend/backup/restore';
 import { carriedTables } from '../../backend/backup/tables';
 import { contentOf, historyOf, versionsOf } from '../../backend/editing/__tests__/support';
 import { tidy } from '../../backend/housekeeping';
+import { openBucket } from '../../backend/storage/bucket';
 import { addBareFiles, creationHeaders, tusHeaders } from '../../backend/testing';
 import { startSharedStorage } from '../../scripts/partners/shared-storage';
 import { createDevice } from '../support/device';
@@ -44,8 +45,12 @@ async function startCompany(t, storage) {
 
 /** Restores into new storage, which then answers at the old server's address. */
 async function replace(t, source, storage) {
-  const target = await install(t, storage);
+  const target = await install(t, storage, await source.secretKey());
   await target.satchel(['restore', source.file]);
+  // What a backup from several nodes leaves to the operator.
+  if (source.shared && !storage) {
+    await writeFile(join(target.dataDir, 'secret.key'), source.shared.secretKey);
+  }
   await source.node.kill();
   const node = await target.addNode(source.node.port);
   await node.start();
@@ -181,7 +186,8 @@ for (const [kind, storage] of Object.entries(kinds)) {
         return sourceOf(key).read(start, length);
       },
     }));
-    assert.deepEqual(await backUp(context, file), { blobs: 1, damaged: [] });
+    const keyFile = source.shared ? undefined : join(source.dataDir, 'secret.key');
+    assert.deepEqual(await backUp(context, file, keyFile), { blobs: 1, damaged: [] });
     await tidy(context);
     const due = context.db.selectFrom('discardedBlobs').where('sparedUntil', '=', 0);
     assert.deepEqual(await due.selectAll().execute(), []);
@@ -192,7 +198,7 @@ for (const [kind, storage] of Object.entries(kinds)) {
     assert.deepEqual(await rowsOf(source), rows);
 
     // A restore that is cut leaves no rows, and can be run again.
-    const target = await install(t, storage());
+    const target = await install(t, storage(), await source.secretKey());
     const cut = await target.open();
     t.mock.method(cut, 'now', () => assert.fail('cut'));
     await assert.rejects(restore(cut, await checkBackup(file)), /cut/);
@@ -239,10 +245,34 @@ test('the secret key comes along, and a restore under another one says so', asyn
   assert.equal(await readFile(join(same.dataDir, 'secret.key'), 'utf8'), key);
   assert.match((await other.satchel(['restore', file])).stderr, /another secret key/);
 
-  await (await other.open()).blobs.append(randomUUID(), 0, [noise(1)]);
+  await assert.rejects(other.open(), /another secret key/);
+  await (await openBucket(other.shared.storeUrl)).put('taken', noise(1));
   const settings = { SATCHEL_STORE_URL: other.shared.storeUrl };
   assert.match(await refusal(used.satchel(['restore', file], settings)), /bucket holds objects/);
   assert.equal((await used.satchel(['restore', file], { SATCHEL_SECRET_KEY: key })).stderr, '');
+});
+
+test('no command goes on without the secret key, or makes a new one, until it is reset', async (t) => {
+  const { satchel, dataDir, folder } = await install(t);
+  const file = join(folder, 'backup.tar');
+  const [key, another] = [randomUUID(), randomUUID()].map((text) => ({ SATCHEL_SECRET_KEY: text }));
+  await satchel(['org', 'create', 'acme', 'Acme'], key);
+  assert.match(await refusal(satchel(['backup', file])), /another secret key/);
+  assert.match(await refusal(satchel(['serve', '--port', '0'], another)), /another secret key/);
+  assert.deepEqual([existsSync(file), existsSync(join(dataDir, 'secret.key'))], [false, false]);
+  await satchel(['key', 'reset'], another);
+  await satchel(['backup', file], another);
+});
+
+test('a large file with a lost piece is named, and the rest is backed up', async (t) => {
+  const { admin, folder, file, satchel, open, shared } = await startCompany(t, partners);
+  await admin.upload(folder.id, 'holed.bin', noise(9 * mib));
+  await admin.upload(folder.id, 'sound.bin', noise(2 * mib));
+  const pieces = (await open()).db.selectFrom('blobPieces').selectAll().where('start', '>', 0);
+  const { storageKey, objectId } = await pieces.orderBy('start').executeTakeFirstOrThrow();
+  await (await openBucket(shared.storeUrl)).remove([`${storageKey}/${objectId}`]);
+  assert.deepEqual((await refusal(satchel(['backup', file]))).match(/\w+\.bin/g), ['holed.bin']);
+  await checkBackup(file);
 });
 
 test('files that the store has lost or altered are named, and the rest is backed up', async (t) => {

@@ -1,6 +1,6 @@
 // The built `satchel` command in processes of its own, on either kind of storage.
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { request, type IncomingMessage, type OutgoingHttpHeaders } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +9,7 @@ import type { TestContext } from 'node:test';
 import { promisify } from 'node:util';
 import { openContext } from '../../backend/context';
 import type { Api } from '../../backend/http/api';
+import { secretKeyFile } from '../../backend/secrets';
 import { clientOf } from '../../backend/testing';
 import { provisioner } from '../../backend/testing/organisations';
 import { reserveStorage } from '../../backend/testing/shared-storage';
@@ -46,9 +47,10 @@ export type Installation = Awaited<ReturnType<typeof install>>;
 export type Node = Awaited<ReturnType<Installation['addNode']>>;
 
 /** Empty storage: a folder, or with `partners` a database and a part of the bucket. */
-export async function install(t: TestContext, partners?: SharedStorage) {
+export async function install(t: TestContext, partners?: SharedStorage, secretKey?: string) {
   const [command, folder] = [await satchelCommand(), await mkdtemp(join(tmpdir(), 'satchel-'))];
-  const shared = partners && (await reserveStorage(partners.postgres.url, partners.store.url));
+  const reserved = partners && (await reserveStorage(partners.postgres.url, partners.store.url));
+  const shared = reserved && { ...reserved, secretKey: secretKey ?? reserved.secretKey };
   const dataDir = join(folder, 'data');
   const env = {
     ...process.env,
@@ -101,6 +103,7 @@ export async function install(t: TestContext, partners?: SharedStorage) {
     folder,
     dataDir,
     shared,
+    secretKey: async () => shared?.secretKey ?? readFile(secretKeyFile(dataDir), 'utf8'),
     addNode,
     open,
     async addOrganisation({ app }: { app: Api }, code?: string) {

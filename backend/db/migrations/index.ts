@@ -11,6 +11,8 @@ import { identity } from './007-identity';
 import { repositories } from './008-repositories';
 import { gateways } from './009-gateways';
 import { severalServers } from './010-several-servers';
+import { keyMark } from './011-key-mark';
+import { firstPasswords } from './012-first-passwords';
 import { script } from './script';
 
 const migrations = {
@@ -24,6 +26,8 @@ const migrations = {
   '008-repositories': script(repositories),
   '009-gateways': script(gateways),
   '010-several-servers': script(severalServers),
+  '011-key-mark': script(keyMark),
+  '012-first-passwords': script(firstPasswords),
 };
 
 /** Refuses a database that a newer Satchel has migrated further. */
