@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { dialectOf } from './dialect';
@@ -19,6 +20,17 @@ export interface Write {
 /** Each statement must see what the last holder of the lock committed, whatever the default is. */
 const writing = (db: Db) => db.transaction().setIsolationLevel('read committed');
 
+const queues = new WeakMap<Db, Map<string, Mutex>>();
+
+/** Writes wait here, so that a lock that is stuck ties up one pooled connection and not all. */
+function inTurn<Result>(db: Db, orgId: string, task: () => Promise<Result>): Promise<Result> {
+  if (dialectOf(db) === 'sqlite') return task();
+  const byOrganisation = queues.get(db) ?? new Map<string, Mutex>();
+  const queue = byOrganisation.get(orgId) ?? new Mutex();
+  queues.set(db, byOrganisation.set(orgId, queue));
+  return queue.runExclusive(task);
+}
+
 /**
  * Runs `work` as the organisation's only writer, so that its checks still hold at the commit and
  * log positions become visible in order. Resolves once the commit is durable.
@@ -29,7 +41,7 @@ export async function write<Result>(
   work: (change: Write) => Promise<Result>,
 ): Promise<Result> {
   let logged = false;
-  const result = await writing(context.db).execute(async (db) => {
+  async function asOnlyWriter(db: Trx) {
     const advance = (by: number) =>
       db
         .updateTable('organisations')
@@ -50,7 +62,8 @@ export async function write<Result>(
       return position;
     }
     return work({ db, orgId, now, log });
-  });
+  }
+  const result = await inTurn(context.db, orgId, () => writing(context.db).execute(asOnlyWriter));
   if (logged) context.events.emit('logged');
   return result;
 }

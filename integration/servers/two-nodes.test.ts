@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { assertRefused, listenTo, namesOf } from '../../backend/__tests__/support';
 import { sampleDocx, sampleZip } from '../../backend/demo/samples';
 import { edit, historyOf } from '../../backend/editing/__tests__/support';
@@ -241,6 +242,31 @@ test('two nodes', async (t) => {
     }
   });
 
+  await t.test(
+    "a stuck lock holds up its own organisation's writes, and nothing else",
+    async () => {
+      const other = await installation.addOrganisation(first, 'other');
+      const waiters = async () =>
+        (await sql`select pid from pg_locks where not granted`.execute(db)).rows.length;
+      const stuck = await db.startTransaction().execute();
+      await stuck
+        .updateTable('organisations')
+        .set({ name: 'x' })
+        .where('code', '=', 'acme')
+        .execute();
+      const writes = Promise.all(Array.from({ length: 30 }, newFolder));
+      try {
+        await eventually(waiters);
+        for (let turn = 0; turn < 5; turn++) await here.get(`/folders/${admin.homeFolderId}`);
+        await other.admin.upload(other.admin.homeFolderId, 'free.txt');
+        assert.equal(await waiters(), 1);
+      } finally {
+        await stuck.rollback().execute();
+        await writes;
+      }
+    },
+  );
+
   await t.test('a setting that is wrong is named at the start, without its secret', async () => {
     const { storeUrl, databaseUrl } = installation.shared;
     const secret = randomUUID();
@@ -248,6 +274,7 @@ test('two nodes', async (t) => {
     for (const [settings, message] of [
       [{ SATCHEL_STORE_URL: '' }, /--database-url and --store-url together/],
       [{ SATCHEL_SECRET_KEY: '' }, /--secret-key/],
+      [{ SATCHEL_SECRET_KEY: secret }, /another secret key/],
       [{ SATCHEL_STORE_URL: `s3://${secret}` }, /--store-url .* Give https/],
       [
         { SATCHEL_STORE_URL: withSecret(storeUrl) },
