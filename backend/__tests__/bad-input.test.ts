@@ -58,6 +58,13 @@ test('bad input gets a clear error and changes nothing', async (t) => {
     }
   });
 
+  await harmless('text with U+0000, which PostgreSQL cannot hold', async () => {
+    const comment = editor.send('POST', `/files/${file.id}/comments`, { body: 'a\0b' });
+    await assertRefused(comment, 400, 'invalid_request');
+    const tags = editor.send('PATCH', `/files/${file.id}`, { tags: ['a\0b'] });
+    await assertRefused(tags, 400, 'invalid_request');
+  });
+
   await harmless('an oversize file', async () => {
     const headers = creationHeaders({ folderId: projects.id, name: 'a' }, 500 * bytesPerMb + 1);
     const reply = await editor.send('POST', '/files', 'x', headers);

@@ -1,8 +1,21 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { migrate } from './migrations';
 import type { Db, Tables } from './schema';
+
+/** PostgreSQL cannot store U+0000, and whatever is stored here may be restored there. */
+function checked(values: readonly unknown[]): readonly unknown[] {
+  if (!values.some((value) => typeof value === 'string' && value.includes('\0'))) return values;
+  throw Object.assign(new Error('Text must not contain U+0000.'), { code: '22021' });
+}
+
+const guarded = (statement: Sqlite.Statement): SqliteStatement => ({
+  reader: statement.reader,
+  all: (values) => statement.all(checked(values)),
+  run: (values) => statement.run(checked(values)),
+  iterate: (values) => statement.iterate(checked(values)),
+});
 
 /** Opens and migrates the database in `file`, which may be `:memory:`. */
 export async function openSqlite(file: string): Promise<Db> {
@@ -13,9 +26,9 @@ export async function openSqlite(file: string): Promise<Db> {
   sqlite.pragma('cache_size = -32000');
   sqlite.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => sqlite.prepare(text),
+    memoMethod: (text) => guarded(sqlite.prepare(text)),
   });
   const database = {
     prepare: (text: string) => statements.memo(text),
