@@ -111,6 +111,30 @@ test('a replacement queued offline waits for a choice if someone else saved firs
   assert.deepEqual(await historyOf(admin, file.id), ['theirs', 'base']);
 });
 
+test('a replacement whose base a restore has undone waits for a choice', async (t) => {
+  const { device, admin, file, uploadsAre } = await withFile(t);
+  const { uploads } = device.workspace;
+  await uploads.replace({ ...file, version: 3 }, chosenFile('any.txt', Buffer.from('mine')));
+  await uploadsAre('it is in conflict', ({ inConflict }) => inConflict);
+  assert.equal(uploads.list()[0].attempts, 1);
+  await uploads.retry(uploads.list()[0].id, 'overwrite');
+  await uploadsAre('it has arrived', ({ state }) => state === 'done');
+  assert.deepEqual(await historyOf(admin, file.id), ['mine', 'base']);
+});
+
+test('a replacement whose file is gone can be placed as a new file', async (t) => {
+  const { device, admin, member, file, replace, uploadsAre } = await withFile(t);
+  device.setConnection('none');
+  await replace('mine');
+  await admin.call('DELETE', `/files/${file.id}`);
+  device.setConnection('unmetered');
+  await uploadsAre('it needs a folder', ({ needsFolder }) => needsFolder);
+  await device.workspace.uploads.place(device.workspace.uploads.list()[0].id, member.homeFolderId);
+  await uploadsAre('it has arrived', ({ state }) => state === 'done');
+  const [placed] = (await member.get(`/folders/${member.homeFolderId}`)).files;
+  assert.deepEqual([placed.name, await historyOf(member, placed.id)], ['notes.txt', ['mine']]);
+});
+
 test('an earlier version is read without being stored, and closes with the access', async (t) => {
   const { device, admin, folder, file, setGrant } = await withFile(t);
   await admin.uploadVersion(file, 'a newer text');

@@ -12,7 +12,8 @@ export interface Base {
 }
 
 export function refuseConflict({ row }: HeldFile, { baseVersion, onConflict }: Base): void {
-  if (baseVersion === row.version || (baseVersion < row.version && onConflict)) return;
+  // After a restore from a backup, a base can be later than the file.
+  if (baseVersion === row.version || onConflict) return;
   throw new SatchelError('version_conflict', `The file is now at version ${row.version}.`);
 }
 

@@ -180,7 +180,7 @@ export interface Uploads {
   replace(old: FileView, file: ChosenFile): Promise<void>;
   /** The same, for a capture, which waits in the queue until `place` gives it a folder. */
   hold(file: ChosenFile): Promise<string>;
-  /** For an upload that `needsFolder`. */
+  /** For an upload that `needsFolder`. A replacement whose file is gone becomes a new file. */
   place(id: string, folderId: string): Promise<void>;
   /** A finished upload stays listed as `done` until it is removed or the container closes. */
   list(): PendingUpload[];

@@ -98,7 +98,8 @@ export async function openUploads(needs: Needs) {
     code === 'version_conflict' &&
     replaces !== undefined &&
     !replaces.onConflict &&
-    (await needs.versionOf(replaces.fileId).catch(() => 0)) > replaces.baseVersion;
+    (await needs.versionOf(replaces.fileId).catch(() => replaces.baseVersion)) !==
+      replaces.baseVersion;
 
   async function attempt(upload: Sendable) {
     const { id, blob, folderId, name, sizeBytes, url, replaces } = upload;
@@ -229,7 +230,7 @@ export async function openUploads(needs: Needs) {
   const uploads: Uploads = {
     add: async (folderId, file) => void (await enqueue({ folderId, name: file.name }, file)),
     hold: (file) => enqueue({ folderId: null, name: file.name }, file),
-    place: (id, folderId) => restart(id, { folderId, url: null }),
+    place: (id, folderId) => restart(id, { folderId, url: null, replaces: undefined }),
     replace: async ({ id: fileId, folderId, name, version: baseVersion }, file) =>
       void (await enqueue({ folderId, name, replaces: { fileId, baseVersion } }, file)),
     list: () =>
@@ -244,7 +245,7 @@ export async function openUploads(needs: Needs) {
           inConflict: failed && error === 'version_conflict' && replaces !== undefined,
           needsFolder:
             folderId === null ||
-            (failed && !replaces && (error === 'forbidden' || error === 'not_found')),
+            (failed && (error === 'not_found' || (error === 'forbidden' && !replaces))),
           error: finished.has(id) ? null : error,
           sentBytes: finished.has(id) ? sizeBytes : (sentBytes.get(id) ?? 0),
           state: stateOf({ id, folderId, failed }),
