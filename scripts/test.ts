@@ -4,7 +4,7 @@ import path from 'node:path';
 import { Argument, program } from 'commander';
 import { buildBackend } from './build/backend';
 import { buildWeb } from './build/web';
-import { main, run, runPackage, runSteps } from './lib/commands';
+import { main, run, runPackage, runSteps, sharedStorage } from './lib/commands';
 import { filesUnder } from './lib/files';
 import { projectFolder } from './lib/paths';
 import { peersFolder } from './lib/programs';
@@ -13,8 +13,9 @@ import { withSharedStorage } from './partners/shared-storage';
 
 const workers = Math.min(4, availableParallelism());
 
-/** These use no backend, or start the storage that they need themselves. */
-const sameOnAnyStorage = /^integration\/(hermes|malformed|servers)\//;
+const usesNoStorage = /^integration\/(hermes|malformed)\//;
+/** These start PostgreSQL and the object store themselves. */
+const ofSeveralServers = /^integration\/servers\//;
 
 async function backendTests(): Promise<string[]> {
   const folders = ['backend', 'integration'].map((name) => path.join(projectFolder, name));
@@ -30,10 +31,14 @@ function runOnNode(files: string[], env = process.env) {
 }
 
 const suites = {
-  backend: async () => runOnNode(await backendTests()),
-  /** The backend suite again, on PostgreSQL and an object store. */
+  async backend() {
+    await installMissing(partners);
+    return runOnNode((await backendTests()).filter((file) => !ofSeveralServers.test(file)));
+  },
+  /** The backend suite again, on PostgreSQL and an object store, with the tests that need them. */
   async postgres() {
-    const files = (await backendTests()).filter((file) => !sameOnAnyStorage.test(file));
+    await installMissing([...partners, ...sharedStorage]);
+    const files = (await backendTests()).filter((file) => !usesNoStorage.test(file));
     return withSharedStorage((env) => runOnNode(files, env));
   },
   app: () => runPackage('jest', [`--maxWorkers=${workers}`]),
@@ -48,8 +53,7 @@ main(async () => {
   program.addArgument(new Argument('[suites...]').choices(all).default(all)).parse();
   const chosen = program.processedArgs[0] as (keyof typeof suites)[];
 
-  const needsPartners = chosen.some((name) => name !== 'app');
-  await installMissing([...previewTools, browser, ps, ...(needsPartners ? partners : [])]);
+  await installMissing([...previewTools, browser, ps]);
   process.env.PATH += path.delimiter + path.join(peersFolder, 'bin');
   process.env.SATCHEL_BACKEND_BUILD = await buildBackend();
   await runSteps(Object.fromEntries(chosen.map((name) => [`${name} tests`, suites[name]])));

@@ -28,7 +28,10 @@ export async function runSteps(steps: Record<string, () => Promise<number>>) {
   const failed: string[] = [];
   for (const [name, step] of Object.entries(steps)) {
     announce(name);
-    if ((await step()) !== 0) failed.push(name);
+    await step().then(
+      (status) => status === 0 || failed.push(name),
+      (error: Error) => failed.push(`${name} (${error.message})`),
+    );
   }
   if (failed.length) throw new Error(`Failed: ${failed.join(', ')}.`);
 }

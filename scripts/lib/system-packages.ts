@@ -130,8 +130,9 @@ const openssl: Need = {
   brew: ['openssl'],
 };
 
-/** The servers that the backend's tests start on loopback, and what makes their certificates. */
-export const partners = [openssl, rclone, samba, postgres, seaweedfs];
+/** What the backend's tests start on loopback. */
+export const partners = [openssl, rclone, samba];
+export const sharedStorage = [postgres, seaweedfs];
 
 function installCommands(needs: Need[]): string[][] {
   const packages = needs.flatMap((need) => need.apt);
