@@ -54,8 +54,9 @@ test('an administrator brings a colleague in, blocks their browser and shuts the
   await enterOrganisation(page, backend.organisation);
   await button(page, 'Sign in').click();
   await enterCredentials(page, { email, password });
-  await page.getByLabel('New password').fill('a password of her own');
-  await page.getByLabel('Repeat password').fill('a password of her own');
+  const member = { email, password: 'a password of her own' };
+  await page.getByLabel('New password').fill(member.password);
+  await page.getByLabel('Repeat password').fill(member.password);
   await button(page, 'Sign in').click();
   await setPasscode(page);
   await expect(row(page, 'Company')).toBeVisible();
