@@ -4,11 +4,18 @@ import path from 'node:path';
 import { Argument, program } from 'commander';
 import { buildBackend } from './build/backend';
 import { buildWeb } from './build/web';
-import { main, run, runPackage, runSteps, sharedStorage } from './lib/commands';
+import { main, run, runPackage, runSteps } from './lib/commands';
 import { filesUnder } from './lib/files';
 import { projectFolder } from './lib/paths';
 import { peersFolder } from './lib/programs';
-import { browser, installMissing, partners, previewTools, ps } from './lib/system-packages';
+import {
+  browser,
+  installMissing,
+  partners,
+  previewTools,
+  ps,
+  sharedStorage,
+} from './lib/system-packages';
 import { withSharedStorage } from './partners/shared-storage';
 
 const workers = Math.min(4, availableParallelism());
