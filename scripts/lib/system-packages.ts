@@ -100,8 +100,8 @@ export const rclone: Need = {
 
 const samba: Need = {
   name: 'Samba',
-  present: () => Boolean(findProgram('smbpasswd') && findProgram('samba-dot-org-smbd', 'smbd')),
-  apt: ['samba'],
+  present: () => Boolean(findProgram('smbclient') && findProgram('samba-dot-org-smbd', 'smbd')),
+  apt: ['samba', 'smbclient'],
   brew: ['samba'],
   services: ['smbd', 'nmbd', 'samba-ad-dc'],
 };

@@ -20,6 +20,8 @@ interface Setup {
   password: string;
   /** rclone then misses outside changes, but without it a listing costs the square of its length. */
   cached: boolean;
+  /** Samba sends interim answers when it is busy, as it does by default. */
+  interim: boolean;
 }
 
 function requireProgram(...names: string[]): string {
@@ -46,7 +48,7 @@ async function webdav({ folder, port, password, cached }: Setup) {
   };
 }
 
-async function smb({ home, folder, port, password }: Setup) {
+async function smb({ home, folder, port, password, interim }: Setup) {
   const { username } = userInfo();
   const config = join(home, 'smb.conf');
   const folders = ['private dir', 'ncalrpc dir', 'lock directory', 'state directory'];
@@ -66,9 +68,7 @@ load printers = no
 [files]
 path = ${folder}
 read only = no
-# Or a busy server sends interim answers, on which rclone fails: see docs/repositories.md.
-aio read size = 0
-aio write size = 0
+${interim ? '' : 'aio read size = 0\naio write size = 0'}
 `,
   );
   execFileSync(requireProgram('pdbedit'), ['-s', config, '-a', '-t', '-u', username], {
@@ -95,7 +95,10 @@ async function accepts(port: number): Promise<boolean> {
 }
 
 /** Serves a new, empty `folder`. `connection` is what an administrator would type. */
-export async function startFileServer(protocol: Protocol, { cached = false } = {}) {
+export async function startFileServer(
+  protocol: Protocol,
+  { cached = false, interim = false } = {},
+) {
   process.env.SATCHEL_RCLONE = rclone();
   const home = await mkdtemp(join(tmpdir(), 'satchel-source-'));
   const folder = join(home, 'served');
@@ -108,6 +111,7 @@ export async function startFileServer(protocol: Protocol, { cached = false } = {
     port,
     password,
     cached,
+    interim,
   });
   let child: ChildProcess | undefined;
 

@@ -124,6 +124,6 @@ test("rclone's fault with signed SMB is named, and the file is not", async () =>
     'Update ReadFrom failed: write secret.txt: invalid response error: signing required';
   const { code, message } = await failureOf(Readable.from([JSON.stringify({ error })]));
   assert.equal(code, 'repository_refused');
-  assert.match(message, /requires signing\. Update rclone/);
+  assert.match(message, /requires signing\. Install smbclient/);
   assert.doesNotMatch(message, /secret/);
 });

@@ -19,7 +19,7 @@ class SigningFault extends SatchelError {
   constructor() {
     super(
       'repository_refused',
-      'This rclone fails on slow answers from an SMB server that requires signing. Update rclone, or turn on SMB encryption at the server.',
+      'This rclone fails on slow answers from an SMB server that requires signing. Install smbclient, update rclone, or turn on SMB encryption at the server.',
     );
   }
 }

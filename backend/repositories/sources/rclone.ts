@@ -36,7 +36,7 @@ async function obscured(program: string, password: string): Promise<string> {
   return output.trim();
 }
 
-function accountOf(username: string) {
+export function accountOf(username: string) {
   const [, domain = 'WORKGROUP', user] = /^(?:([^\\]*)\\)?([^]*)$/.exec(username)!;
   return { domain, user: user || 'guest' };
 }

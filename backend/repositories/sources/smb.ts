@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { json } from 'node:stream/consumers';
 import { hasCode } from '../../../contract/errors';
+import { findProgram } from '../../previews/processes/find-program';
 import { rootOf } from './address';
 import { changedAtSource, nameTaken, refused, unreachable } from './failures';
 import { bodyOf, rangeHeader, type Call } from './http';
 import { nameAtSource, sourceNameOf } from './names';
 import { remote, startRclone, type Rclone } from './rclone';
 import { failureOf, isAFolder, isSigningFault } from './rclone-failures';
+import { putWithSmbclient } from './smbclient';
 import type { Entry, Route, Source, SourcePath, Span } from './source';
 
 interface Item {
@@ -34,12 +36,13 @@ export function openSmb(route: Route): Source {
   const root = rootOf(route.address);
   const pathOf = (path: SourcePath) => [...root, ...path].map(nameAtSource).join('/');
   let current: Promise<Rclone> | undefined;
-  let closed = false;
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
 
   async function rclone(): Promise<Rclone> {
     const before = current;
     const running = await before?.catch(() => null);
-    if (closed) throw unreachable('the connection was closed');
+    if (signal.aborted) throw unreachable('the connection was closed');
     if (running?.isAlive()) return running;
     return current === before ? (current = startRclone(route)) : current!;
   }
@@ -153,7 +156,17 @@ export function openSmb(route: Route): Source {
           sink.write(`\r\n--${boundary}--\r\n`);
         },
       };
-      (await trying(() => send(call))).resume();
+      const smbclient = findProgram('smbclient');
+      await trying(async () => {
+        try {
+          (await send(call)).resume();
+        } catch (error) {
+          if (!smbclient || !isSigningFault(error)) throw error;
+          await dropConnections();
+          const names = [...root, ...path].map(nameAtSource);
+          await putWithSmbclient(smbclient, route, names, { bytes, sizeBytes, signal });
+        }
+      });
     },
 
     async makeFolder(path) {
@@ -174,7 +187,7 @@ export function openSmb(route: Route): Source {
     remove: (path, isFolder) => operation(isFolder ? 'purge' : 'deletefile', path),
 
     async close() {
-      closed = true;
+      lifetime.abort();
       await (await current?.catch(() => null))?.stop();
     },
   };
