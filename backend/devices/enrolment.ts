@@ -2,7 +2,7 @@ import type { DeviceReport } from '../../contract/devices';
 import type { EnrolmentColumns } from '../db/identity-rows';
 import type { DeviceRow } from '../db/schema';
 import type { Write } from '../db/transactions';
-import { digestOf } from '../sign-in/tokens';
+import { digestOf } from '../random-secrets';
 import { loadManagement } from './management';
 
 /** Consoles differ in how they write one serial number. */

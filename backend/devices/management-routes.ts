@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { flag, isoTimeOrNull, type Db } from '../db/schema';
 import { write, type Write } from '../db/transactions';
 import { noContent, type Api, type Caller } from '../http/api';
-import { digestOf, newSecret } from '../sign-in/tokens';
+import { digestOf, newSecret } from '../random-secrets';
 import { loadManagement, storeManagement } from './management';
 import { devicesOf, requireDevice, reviseDevice, reviseDevices } from './records';
 

@@ -9,8 +9,8 @@ import { flag, type Db } from '../db/schema';
 import { write } from '../db/transactions';
 import { cleanEmail } from '../directory/users';
 import type { Api } from '../http/api';
+import { digestOf } from '../random-secrets';
 import { bearerOf } from '../sign-in/admission';
-import { digestOf } from '../sign-in/tokens';
 import { cleanSerial } from './enrolment';
 import { devicesOf, reviseDevices } from './records';
 

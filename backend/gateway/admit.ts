@@ -3,7 +3,7 @@ import type { Socket } from 'node:net';
 import { Server, type ServerConfig } from 'ssh2';
 import type { WebSocket } from 'ws';
 import type { GatewayRow } from '../db/gateway-rows';
-import { digestOf } from '../sign-in/tokens';
+import { digestOf } from '../random-secrets';
 import { carry, limitsMs } from './carrier';
 import type { Role } from './dial';
 import type { Peer } from './link';

@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Channel, Connection } from 'ssh2';
 import type { Context } from '../context';
 import type { GatewayRow } from '../db/gateway-rows';
+import { perNode } from '../per-node';
 import { limitsMs } from './carrier';
 import { addRoute, findGateway, removeRoutes, renewRoutes, renewedEveryMs } from './records';
 import { hostUnreachable, linkLost, tunnelDown } from './refusals';
@@ -27,13 +28,8 @@ const mostTargets = 1000;
 /** How soon a removal on another node is noticed. */
 const checkedEveryMs = 1000;
 
-const linksByNode = new WeakMap<Context, Map<string, Link>>();
-
 /** The links that this node holds, by id, oldest first. */
-export function linksOf(context: Context): Map<string, Link> {
-  if (!linksByNode.has(context)) linksByNode.set(context, new Map());
-  return linksByNode.get(context)!;
-}
+export const linksOf = perNode(() => new Map<string, Link>());
 
 /** SSH's reason for a channel that the other end could not connect (RFC 4254, 5.1). */
 const connectFailed = 2;

@@ -8,8 +8,8 @@ import type { Context } from '../context';
 import type { GatewayRouteRow, GatewayRow } from '../db/gateway-rows';
 import { isoTime, isoTimeOrNull, type Db } from '../db/schema';
 import type { Write } from '../db/transactions';
+import { digestOf, newSecret } from '../random-secrets';
 import { seal, unseal } from '../secrets';
-import { digestOf, newSecret } from '../sign-in/tokens';
 import { fingerprintOf, writeToken, type GatewayToken } from './token';
 
 export const renewedEveryMs = 10_000;

@@ -7,10 +7,10 @@ import type { Context } from '../context';
 import type { Demand } from '../previews/fair-queue';
 import type { Original } from '../previews/maker';
 import { madeOrThrow } from '../previews/part-cache';
-import { within } from '../previews/processes/deadline';
 import type { Product } from '../previews/recipes';
 import { entriesIn, type Previews } from '../previews/service';
 import { fileSource } from '../storage/file-source';
+import { within } from '../within';
 import type { KeptVersion } from './kept-versions';
 
 const filesOpenAtOnce = 32;

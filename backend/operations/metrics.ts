@@ -1,8 +1,8 @@
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { SatchelError } from '../../contract/errors';
 import type { Api } from '../http/api';
+import { digestOf } from '../random-secrets';
 import { bearerOf } from '../sign-in/admission';
-import { digestOf } from '../sign-in/tokens';
 
 /** This node's own figures. No label holds a name or an id. */
 export function metricsRoute(api: Api, token: string) {

@@ -17,11 +17,11 @@ import { idParams, readAs, type Api, type Caller } from '../http/api';
 import { sendBlob } from '../http/send-blob';
 import { isStored } from '../repositories/content';
 import { fileSource } from '../storage/file-source';
+import { within } from '../within';
 import { detectType } from './detect-type';
 import type { Demand } from './fair-queue';
 import type { Original } from './maker';
 import { madeOrThrow, type MadePart, type Outcome } from './part-cache';
-import { within } from './processes/deadline';
 import { entriesIn, type Previews } from './service';
 
 /** Most parts are ready sooner, and so reach the client with no second request. */

@@ -1,6 +1,6 @@
 import { dirname, join } from 'node:path';
 import { limits } from '../../contract/protocol';
-import { findProgram } from './processes/find-program';
+import { findProgram } from '../programs/find-program';
 
 export interface PreviewSettings {
   soffice: string | null;

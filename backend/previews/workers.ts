@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { SatchelError } from '../../contract/errors';
-import { confine } from './processes/confine';
+import { confine } from '../programs/confine';
 import { Crash, createWarmPool } from './processes/warm-pool';
 import type { Answer, JobOf, TaskName } from './worker/main';
 

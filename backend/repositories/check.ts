@@ -6,7 +6,7 @@ import { heldFiles } from '../access/held-files';
 import type { Context } from '../context';
 import { loadFolders } from '../folders/present';
 import { readAs } from '../http/api';
-import { within } from '../previews/processes/deadline';
+import { within } from '../within';
 import { isCurrent, refreshWithin } from './mirror/refresh';
 import { inBackground } from './node-state';
 

@@ -11,15 +11,16 @@ import { write, type Write } from '../db/transactions';
 import { loadPolicy } from '../directory/policy';
 import { recordRevision } from '../files/records';
 import type { Download } from '../http/send-blob';
+import { perNode } from '../per-node';
 import { detectTypeOf } from '../previews/detect-type';
-import { within } from '../previews/processes/deadline';
 import type { BlobSource } from '../storage/blob-store';
 import { withNewBlob } from '../storage/new-blob';
 import { randomAccess } from '../storage/random-access';
 import { gathered, handOver } from '../storage/streams';
+import { within } from '../within';
 import { locateFile } from './mirror/locate';
 import { isCurrent } from './mirror/refresh';
-import { inBackground, perNode } from './node-state';
+import { inBackground } from './node-state';
 import { asSourceFailure, changedAtSource, unreachable } from './sources/failures';
 import type { Span } from './sources/source';
 

@@ -18,7 +18,7 @@ import { markDeleted } from '../folders/deletion';
 import { addRootFolder } from '../folders/members';
 import { nameColumns, storedName } from '../folders/naming';
 import { childPath, within } from '../folders/paths';
-import { connectionOf, passwordPurpose, sealPassword } from './node-state';
+import { connectionOf, passwordPurpose, sealPassword } from './credentials';
 import { cleanAddress } from './sources/address';
 import { connect } from './sources/connect';
 import { nothingThere } from './sources/failures';
@@ -48,7 +48,7 @@ export function presentRepository(row: Managed): ManagedRepository {
   };
 }
 
-export async function requireRepository(db: Db, orgId: string, id: string): Promise<Managed> {
+async function requireRepository(db: Db, orgId: string, id: string): Promise<Managed> {
   const row = await managedRepositories(db, orgId)
     .where('repositories.id', '=', id)
     .executeTakeFirst();

@@ -1,20 +1,12 @@
 // What one node holds for internal repositories. All of it can be lost without harm.
 import type { Context } from '../context';
 import type { RepositoryRow } from '../db/schema';
-import { within } from '../previews/processes/deadline';
-import { seal, unseal } from '../secrets';
-import { connect, type Connection } from './sources/connect';
+import { perNode } from '../per-node';
+import { within } from '../within';
+import { connectionOf, passwordPurpose } from './credentials';
+import { connect } from './sources/connect';
 import { unreachable } from './sources/failures';
 import type { Source } from './sources/source';
-
-/** Gives each backend in this process a value of its own. */
-export function perNode<Value>(make: () => Value): (context: Context) => Value {
-  const values = new WeakMap<Context, Value>();
-  return (context) => {
-    if (!values.has(context)) values.set(context, make());
-    return values.get(context)!;
-  };
-}
 
 const writesEndWithinMs = 10_000;
 
@@ -24,24 +16,6 @@ const stateOf = perNode(() => ({
   writes: new Set<Promise<unknown>>(),
   stopped: false,
 }));
-
-type Addressed = Pick<RepositoryRow, 'id' | 'baseUrl' | 'needsVpn' | 'username'>;
-
-/** A password opens only for the server and the account that it was typed for. */
-export const passwordPurpose = ({ id, baseUrl, needsVpn, username }: Addressed) =>
-  JSON.stringify(['repository', id, baseUrl, needsVpn, username]);
-
-export const sealPassword = (context: Context, repository: Addressed, password: string) =>
-  password === '' ? null : seal(context, passwordPurpose(repository), password);
-
-export function connectionOf(
-  context: Context,
-  repository: Addressed & Pick<RepositoryRow, 'orgId' | 'sealedPassword'>,
-): Connection {
-  const { orgId, baseUrl, needsVpn, username, sealedPassword: sealed } = repository;
-  const password = sealed ? unseal(context, passwordPurpose(repository), sealed) : '';
-  return { orgId, baseUrl: baseUrl!, needsVpn: needsVpn === 1, username: username ?? '', password };
-}
 
 function follow<Result>(running: Set<Promise<unknown>>, work: Promise<Result>): Promise<Result> {
   const settled: Promise<unknown> = Promise.allSettled([work]).then(() => running.delete(settled));

@@ -3,9 +3,10 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { codeOf, type ServerErrorCode } from '../../contract/errors';
 import type { FilePlan } from '../../contract/sync';
 import type { Context } from '../context';
+import { perNode } from '../per-node';
 import { isStored, withBytes, type FileAndVersion } from './content';
 import { isCurrent } from './mirror/refresh';
-import { inBackground, perNode } from './node-state';
+import { inBackground } from './node-state';
 
 const filesAtOnce = 6;
 /** Longer than a device waits between two requests for a plan. */

@@ -10,9 +10,9 @@ import { days } from '../durations';
 import { idParams, writeAs, type Api } from '../http/api';
 import { originOf } from '../http/origin';
 import { sendBlob } from '../http/send-blob';
+import { digestOf, newSecret } from '../random-secrets';
 import { downloadOf } from '../repositories/content';
 import { isCurrent } from '../repositories/mirror/refresh';
-import { digestOf, newSecret } from '../sign-in/tokens';
 import { linkPrefix } from './end-links';
 import { addShare, sharesInForce } from './shares';
 

@@ -3,8 +3,9 @@ import { SatchelError } from '../../contract/errors';
 import type { AuthorizeQuery, CodeExchange } from '../../contract/sign-in';
 import type { Context } from '../context';
 import { write } from '../db/transactions';
+import { digestOf, newSecret } from '../random-secrets';
 import { startSession } from './sessions';
-import { digestOf, lifetimes, newSecret } from './tokens';
+import { lifetimes } from './tokens';
 
 const wrongCode = () =>
   new SatchelError('sign_in_failed', 'The sign-in code is wrong, used or expired.');

@@ -2,8 +2,8 @@ import type { Context } from '../context';
 import { write } from '../db/transactions';
 import { cleanEmail, findUser } from '../directory/users';
 import { minutes } from '../durations';
+import { digestOf } from '../random-secrets';
 import { passwordMatches } from './passwords';
-import { digestOf } from './tokens';
 
 export const throttle = { failures: 10, window: minutes(15) };
 

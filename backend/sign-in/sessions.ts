@@ -5,13 +5,12 @@ import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { write, type Write } from '../db/transactions';
 import { findOrAddDevice, requireDevice, type DeviceClaim } from '../devices/records';
+import { digestOf, newSecret } from '../random-secrets';
 import {
-  digestOf,
   findToken,
   issueToken,
   isUsable,
   lifetimes,
-  newSecret,
   refuseIfWiped,
   type FoundToken,
 } from './tokens';

@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { SatchelError } from '../../contract/errors';
 import type { Db, TokenRow } from '../db/schema';
 import { days, minutes } from '../durations';
+import { digestOf, newSecret } from '../random-secrets';
 
 export const lifetimes = {
   code: minutes(5),
@@ -10,11 +10,6 @@ export const lifetimes = {
   refreshToken: days(60),
   scriptToken: days(365),
 };
-
-export const newSecret = () => randomBytes(32).toString('base64url');
-
-/** Only this is stored, so a copy of the database signs nobody in. It is also PKCE's S256. */
-export const digestOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
 
 export async function issueToken(db: Db, token: Omit<TokenRow, 'hash'>): Promise<string> {
   const secret = newSecret();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { phoneRedirectUri } from '../../contract/protocol';
 import type { CodeExchange, SignedIn } from '../../contract/sign-in';
 import type { Api } from '../http/api';
-import { digestOf, newSecret } from '../sign-in/tokens';
+import { digestOf, newSecret } from '../random-secrets';
 import { clientOf } from './client';
 
 export interface Credentials {

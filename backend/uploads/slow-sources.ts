@@ -2,9 +2,9 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { Db, UploadRow } from '../db/schema';
 import type { Caller } from '../http/api';
-import { within } from '../previews/processes/deadline';
+import { perNode } from '../per-node';
 import { busy } from '../repositories/mirror/turns';
-import { perNode } from '../repositories/node-state';
+import { within } from '../within';
 import type { Destination } from './destination';
 import { settleUpload } from './lifecycle';
 

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { createHash, hash, randomUUID } from 'node:crypto';
 import { allPages } from '../../backend/__tests__/support';
 import { versionsOf } from '../../backend/editing/__tests__/support';
-import { eventually } from '../../backend/previews/__tests__/harness';
 import { creationHeaders, tusHeaders, type Client } from '../../backend/testing';
+import { eventually } from '../../backend/testing/eventually';
 import { chanceFrom } from '../simulation/chance';
 
 interface KnownFile {

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { phoneRedirectUri } from '../../../contract/protocol';
 import { sampleDocx, samplePdf, sampleXlsx, sampleZip } from '../../demo/samples';
 import { createFolder } from '../../provision';
-import { digestOf } from '../../sign-in/tokens';
+import { digestOf } from '../../random-secrets';
 import { creationHeaders, obtainCode, signIn } from '../../testing';
 
 let organisations = 0;

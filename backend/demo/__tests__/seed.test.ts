@@ -5,8 +5,8 @@ import { fileKinds, kindOf } from '../../../contract/file-kinds';
 import type { FileItem, Policy } from '../../../contract/model';
 import { defaultPolicy } from '../../../contract/protocol';
 import type { Plans } from '../../../contract/sync';
-import { eventually } from '../../previews/__tests__/harness';
 import { signIn, startBackend, type Backend, type Client } from '../../testing';
+import { eventually } from '../../testing/eventually';
 import { seedDemo } from '../seed';
 
 let backend: Backend;

@@ -6,9 +6,10 @@ import { pictureBytes } from '../../../contract/parts';
 import { limits } from '../../../contract/protocol';
 import type { FilePlan, Plans } from '../../../contract/sync';
 import { sampleDocx, samplePdf, samplePicture, sampleWav, sampleZip } from '../../demo/samples';
-import { eventually, previewBackend } from '../../previews/__tests__/harness';
+import { previewBackend } from '../../previews/__tests__/harness';
 import { sampleHeic } from '../../previews/__tests__/made-files';
 import { signIn, type Client } from '../../testing';
+import { eventually } from '../../testing/eventually';
 
 const server = previewBackend();
 const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');

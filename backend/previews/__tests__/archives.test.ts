@@ -6,7 +6,8 @@ import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { bytesPerMb } from '../../../contract/protocol';
 import { sampleDocx, samplePicture, sampleZip } from '../../demo/samples';
-import { eventually, fetchPart, previewBackend } from './harness';
+import { eventually } from '../../testing/eventually';
+import { fetchPart, previewBackend } from './harness';
 
 const server = previewBackend();
 const { upload, part, refusal, pages } = server;

@@ -1,17 +1,9 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { after, before } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
 import type { PageTexts } from '../../../contract/parts';
 import { startBackend, type Backend, type BackendOptions, type Client } from '../../testing';
-
-export async function eventually<Value>(check: () => Value | Promise<Value>) {
-  for (const giveUp = Date.now() + 120_000; Date.now() < giveUp; await pause(25)) {
-    const value = await check();
-    if (value) return value;
-  }
-  throw new Error(`Never true: ${check}`);
-}
+import { eventually } from '../../testing/eventually';
 
 /** The processes whose command line holds all of these. */
 export function processesWith(...texts: string[]): number[] {

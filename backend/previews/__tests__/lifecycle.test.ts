@@ -8,12 +8,13 @@ import { describe, test } from 'node:test';
 import { SatchelError } from '../../../contract/errors';
 import type { Plans } from '../../../contract/sync';
 import { sampleDocx, samplePicture, sampleWav } from '../../demo/samples';
+import { confine } from '../../programs/confine';
+import { eventually } from '../../testing/eventually';
 import { createFairQueue } from '../fair-queue';
 import { tidy } from '../../housekeeping';
 import { createMaker, type Original } from '../maker';
-import { confine } from '../processes/confine';
 import { previewSettings, previewWarnings } from '../settings';
-import { eventually, fetchPart, previewBackend, processesWith } from './harness';
+import { fetchPart, previewBackend, processesWith } from './harness';
 import { folder } from './made-files';
 
 describe('a listening server', () => {

@@ -8,7 +8,7 @@ import { after, before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { samplePicture } from '../../demo/samples';
-import { canCutNetwork } from '../processes/confine';
+import { canCutNetwork } from '../../programs/confine';
 import { previewBackend } from './harness';
 import { documentWithMacro, linkingDocuments } from './linking-documents';
 import { encode, folder, onDisk, picture } from './made-files';

@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
-import { confine } from '../processes/confine';
+import { confine } from '../../programs/confine';
 import type { Member } from '../processes/warm-pool';
 import { writeProfile } from './profile';
 import { service } from './uno';

@@ -1,4 +1,5 @@
 import { SatchelError } from '../../../contract/errors';
+import { within } from '../../within';
 
 /** Rejects after so many seconds. Stopping the work is up to the caller. */
 export async function withDeadline<Result>(
@@ -11,15 +12,4 @@ export async function withDeadline<Result>(
   );
   if (finished) return finished.result;
   throw new SatchelError('preview_timed_out', `The preview was not ready within ${seconds} s.`);
-}
-
-/** Null if the work is not done in time. It carries on regardless. */
-export function within<Result>(
-  milliseconds: number,
-  work: Promise<Result>,
-): Promise<Result | null> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, milliseconds, null);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }

@@ -1,7 +1,8 @@
 import { clearTimeout, setTimeout } from 'node:timers';
 import { SatchelError, hasCode } from '../../../contract/errors';
-import type { Confined } from './confine';
-import { withDeadline, within } from './deadline';
+import type { Confined } from '../../programs/confine';
+import { within } from '../../within';
+import { withDeadline } from './deadline';
 
 export interface Member extends Confined {
   /** Settles once it can take work. */

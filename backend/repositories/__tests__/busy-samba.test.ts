@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { findProgram } from '../../previews/processes/find-program';
+import { findProgram } from '../../programs/find-program';
 import { handOver } from '../../storage/streams';
 import { putWithSmbclient } from '../sources/smbclient';
 import { startWithSource } from './support';

@@ -6,9 +6,10 @@ import { test } from 'node:test';
 import { assertRefused, namesOf } from '../../__tests__/support';
 import { days } from '../../durations';
 import { tidy } from '../../housekeeping';
+import { eventually } from '../../testing/eventually';
 import { stopSources } from '../node-state';
 import { failureOf } from '../sources/rclone-failures';
-import { startWithSource, until } from './support';
+import { startWithSource } from './support';
 
 /** A real WebDAV server behind a relay. `link.meddle(request, reply, pass)` may take a request over. */
 async function behindRelay(t, files, meddle = null) {
@@ -95,7 +96,7 @@ test('the server fetches no file over the limit, and purges what a source has re
   );
   await admin.call('PATCH', '/policy', { maxUploadMb: 1 });
   const [file, large] = [await world.find(root, 'a.txt'), await world.find(root, 'large')];
-  const refusal = await until(async () => {
+  const refusal = await eventually(async () => {
     const [plan] = (await editor.call('POST', '/offline/plan', { fileIds: [large.id] })).files;
     return plan.refusals[0];
   });

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { assertRefused, namesOf, startCompany } from '../../__tests__/support';
-import { until } from './support';
+import { eventually } from '../../testing/eventually';
 
 const content = '0123456789';
 const described = (href, properties) =>
@@ -33,7 +33,7 @@ async function start(t) {
   const { admin } = company;
   const body = { kind: 'internal', name: 'Odd', baseUrl, username: 'u', password: 'p' };
   const url = `/folders/${(await admin.call('POST', '/admin/repositories', body)).rootFolderId}`;
-  await until(async () =>
+  await eventually(async () =>
     (await admin.get('/admin/repositories')).repositories.some((r) => r.scannedAt),
   );
   return { admin, fake, url, baseUrl, listed: (await admin.get(url)).files[0] };

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import sharp from 'sharp';
 import { allPages, assertRefused, namesOf } from '../../__tests__/support';
+import { eventually } from '../../testing/eventually';
 import { scanDue } from '../mirror/scan';
-import { protocols, startWithSource, until } from './support';
+import { protocols, startWithSource } from './support';
 
 const picture = () =>
   sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } })
@@ -14,7 +15,7 @@ const picture = () =>
     .toBuffer();
 
 const planOf = (client, file) =>
-  until(async () => {
+  eventually(async () => {
     const [plan] = (await client.call('POST', '/offline/plan', { fileIds: [file.id] })).files;
     return !plan.pending && plan;
   });
@@ -40,7 +41,7 @@ for (const protocol of protocols) {
 
       const scan = await find(root, 'scan');
       assert.equal((await editor.get(`/files/${scan.id}`)).mimeType, 'image/png');
-      const thumbnail = await until(async () => {
+      const thumbnail = await eventually(async () => {
         const reply = await member.send('GET', `/files/${scan.id}/thumbnail`);
         return reply.statusCode !== 202 && reply;
       });
@@ -97,7 +98,7 @@ for (const protocol of protocols) {
       await server.put('Deep/unvisited.txt');
       world.clock.now += 16 * 60_000;
       await scanDue(world.context);
-      await until(async () => (await member.get('/search?q=unvisited')).files.length === 1);
+      await eventually(async () => (await member.get('/search?q=unvisited')).files.length === 1);
     });
 
     test('lists and opens any name', async (t) => {
@@ -151,7 +152,9 @@ for (const protocol of protocols) {
       const [whole, part] = [await get(), await get({ range: 'bytes=4000000-4000099' })];
       assert.ok(whole.rawPayload.equals(bytes));
       assert.ok(part.rawPayload.equals(bytes.subarray(4_000_000, 4_000_100)));
-      await until(async () => (await member.get(`/files/${file.id}`)).mimeType === 'image/png');
+      await eventually(
+        async () => (await member.get(`/files/${file.id}`)).mimeType === 'image/png',
+      );
       assert.equal(await world.countBlobs(), 0);
 
       const [{ checksum }] = (await planOf(member, file)).parts;
@@ -189,7 +192,7 @@ for (const protocol of protocols) {
       assert.deepEqual(report, { checked: [], pending: [], failed: [{ id: root.id, code }] });
       world.clock.now += 16 * 60_000;
       await scanDue(world.context);
-      await until(async () => (await world.entryOf(world.repository)).problem === code);
+      await eventually(async () => (await world.entryOf(world.repository)).problem === code);
       assert.deepEqual(await world.namesIn(root, '&source=skip'), ['Sub/', 'a.txt']);
       assert.equal((await member.get('/changes')).cursor, cursor);
 
@@ -223,7 +226,9 @@ for (const protocol of protocols) {
 
       for (const reply of stuck) await assertRefused(reply, 503, 'repository_unreachable');
       server.thaw();
-      await until(async () => (await editor.send('GET', `/folders/${root.id}`)).statusCode === 200);
+      await eventually(
+        async () => (await editor.send('GET', `/folders/${root.id}`)).statusCode === 200,
+      );
       assert.deepEqual(await world.namesIn(root), ['a.txt']);
     });
   });

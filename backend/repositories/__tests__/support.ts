@@ -1,19 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { startCompany } from '../../__tests__/support';
 import { startFileServer } from '../../../scripts/partners/file-servers';
+import { eventually } from '../../testing/eventually';
 
 export const protocols = ['webdav', 'smb'];
-
-export async function until(condition) {
-  for (const deadline = Date.now() + 120_000; Date.now() < deadline; await sleep(25)) {
-    const found = await condition();
-    if (found) return found;
-  }
-  assert.fail(`Never true: ${condition}`);
-}
 
 /** A company with a repository that starts with `files`. The editor may edit it, the member view it. */
 export async function startWithSource(test, protocol, files = {}, options = {}) {
@@ -32,7 +24,7 @@ export async function startWithSource(test, protocol, files = {}, options = {}) 
     const root = { id: repository.rootFolderId, orgId: repository.orgId };
     await company.allow(root, editor, 'edit');
     await company.allow(root, member, 'view');
-    await until(async () => {
+    await eventually(async () => {
       const { scannedAt, problem } = await entryOf(repository);
       return scannedAt ?? problem;
     });

@@ -7,7 +7,8 @@ import { assertRefused, namesOf, shareWith } from '../../__tests__/support';
 import { days } from '../../durations';
 import { createServer } from '../../server';
 import { clientOf, creationHeaders } from '../../testing';
-import { protocols, startWithSource, until } from './support';
+import { eventually } from '../../testing/eventually';
+import { protocols, startWithSource } from './support';
 
 const visible = (names) => names.filter((name) => !name.startsWith('.satchel-deleted-'));
 
@@ -74,7 +75,7 @@ for (const protocol of protocols) {
       await editor.call('DELETE', `/folders/${made.id}`);
       world.clock.now += days(32);
       await world.list(root);
-      await until(async () => (await namesOnDisk()).length === 0);
+      await eventually(async () => (await namesOnDisk()).length === 0);
     });
 
     test('never overwrites an outside change unasked', async (t) => {
@@ -147,7 +148,7 @@ for (const protocol of protocols) {
       const nodes = [editor, clientOf(peer, editor.token)];
       const contents = ['a', 'bb', 'ccc', 'dddd', 'eeeee'];
       let done = false;
-      const refreshing = until(async () => (await world.list(root)) && done);
+      const refreshing = eventually(async () => (await world.list(root)) && done);
       const files = await Promise.all(
         contents.map((text, at) => nodes[at % 2].upload(root.id, 'x.txt', text)),
       );

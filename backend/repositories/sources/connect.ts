@@ -1,7 +1,7 @@
 import { hasCode, type SatchelError } from '../../../contract/errors';
 import type { Context } from '../../context';
 import { checkTunnel, openTunnelPort, type TunnelPort } from '../../gateway/tunnel';
-import { within } from '../../previews/processes/deadline';
+import { within } from '../../within';
 import { endpointOf } from './address';
 import { asSourceFailure, unreachable } from './failures';
 import { openSmb } from './smb';

@@ -5,8 +5,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { SatchelError } from '../../../contract/errors';
-import { confine } from '../../previews/processes/confine';
-import { findProgram } from '../../previews/processes/find-program';
+import { confine } from '../../programs/confine';
+import { findProgram } from '../../programs/find-program';
 import { createHttpClient } from './http';
 import type { Route } from './source';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { json } from 'node:stream/consumers';
 import { hasCode } from '../../../contract/errors';
-import { findProgram } from '../../previews/processes/find-program';
+import { findProgram } from '../../programs/find-program';
 import { rootOf } from './address';
 import { changedAtSource, nameTaken, refused, unreachable } from './failures';
 import { bodyOf, rangeHeader, type Call } from './http';

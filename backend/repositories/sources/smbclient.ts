@@ -1,7 +1,7 @@
 // Samba's own client takes over the uploads that rclone fails: see `rclone-failures.ts`.
 import type { Duplex } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { confine } from '../../previews/processes/confine';
+import { confine } from '../../programs/confine';
 import type { BlobSource } from '../../storage/blob-store';
 import { refused, sourceFull, unreachable } from './failures';
 import { accountOf } from './rclone';

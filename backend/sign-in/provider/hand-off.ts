@@ -5,9 +5,9 @@ import type { AuthorizeQuery } from '../../../contract/sign-in';
 import type { Context } from '../../context';
 import type { HandOffRow, ProviderRow } from '../../db/identity-rows';
 import { minutes } from '../../durations';
+import { digestOf, newSecret } from '../../random-secrets';
 import { languageFor } from '../page/texts';
 import { isSafeAddress } from '../redirects';
-import { digestOf, newSecret } from '../tokens';
 import { discover } from './discovery';
 import { secretOf } from './records';
 
