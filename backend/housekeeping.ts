@@ -9,7 +9,7 @@ import { throttle } from './sign-in/credentials';
 import { removeDiscardedBlobs } from './storage/discard';
 import { abandonUpload } from './uploads/lifecycle';
 
-export const keptFor = {
+const keptFor = {
   unfinishedUpload: days(7),
   /** So that a device that missed the final reply and was then long offline makes no duplicate. */
   finishedUpload: days(90),

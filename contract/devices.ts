@@ -61,7 +61,6 @@ export type DeviceVerdict = z.infer<typeof deviceVerdict>;
 
 /** `PUT /admin/devices/{id}/enrolment`: enrols a device by hand, or takes that back. */
 export const deviceEnrolment = z.object({ enrolled: z.boolean() });
-export type DeviceEnrolment = z.infer<typeof deviceEnrolment>;
 
 /**
  * The `data` of an event on `GET /devices/me/events`, a server-sent event stream opened with the

@@ -19,7 +19,6 @@ export type GatewayList = z.infer<typeof gatewayList>;
 
 /** `POST /admin/gateways`. The name follows the rule for file names. */
 export const newGateway = gateway.pick({ name: true });
-export type NewGateway = z.infer<typeof newGateway>;
 
 /** Its reply. The token is given only this once. */
 export const addedGateway = gateway.extend({ token: z.string() });

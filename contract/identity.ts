@@ -38,7 +38,6 @@ export type DeviceManagement = z.infer<typeof deviceManagement>;
 
 /** `PATCH /admin/device-management`. Turning it on enrols the device that does so. */
 export const deviceManagementChange = deviceManagement.pick({ requireEnrolment: true });
-export type DeviceManagementChange = z.infer<typeof deviceManagementChange>;
 
 /**
  * The reply to `POST /admin/device-management/enrolment-token` and `.../mdm-key`, which replace
@@ -55,4 +54,3 @@ export const mdmReport = z.object({
   compliance: z.enum(['compliant', 'noncompliant']),
   reason: z.string().trim().max(255).nullish(),
 });
-export type MdmReport = z.infer<typeof mdmReport>;

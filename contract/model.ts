@@ -46,7 +46,6 @@ export const repository = z.object({
   kind: z.enum(['cloud', 'internal']),
   needsVpn: z.boolean(),
 });
-export type Repository = z.infer<typeof repository>;
 
 /** A folder as one user sees it. `parentId` is null where that user can see no parent. */
 export const folder = z.object({

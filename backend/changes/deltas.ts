@@ -7,7 +7,7 @@ import { logExtent } from '../db/transactions';
 import { fileItemColumns, presentFile } from '../files/present';
 import { loadFolders, presentFolder } from '../folders/present';
 
-export const entriesPerReply = 10_000;
+const entriesPerReply = 10_000;
 
 type FileChanges = Pick<FolderDelta, 'files' | 'removedFileIds' | 'more' | 'revision'>;
 

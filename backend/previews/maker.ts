@@ -42,8 +42,6 @@ const retryAfterMs = ({ code }: Refusal) =>
   code === 'internal' || code === 'server_storage_full' ? 10_000 : 5 * 60_000;
 const rememberedSetbacks = 50_000;
 
-export type Maker = ReturnType<typeof createMaker>;
-
 /** Makes each part once, however many ask for it. */
 export function createMaker({ recipes, scratch, shared, now, report }: MakerOptions) {
   const jobs = new Map<string, { demand: Demand; outcome: Promise<Outcome> }>();

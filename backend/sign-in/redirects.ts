@@ -3,7 +3,7 @@ import { phoneRedirectUri, webRedirectPath } from '../../contract/protocol';
 
 const loopbackNames = ['localhost', '127.0.0.1', '[::1]'];
 
-export const isLoopback = (url: URL) => loopbackNames.includes(url.hostname);
+const isLoopback = (url: URL) => loopbackNames.includes(url.hostname);
 
 export const isSafeAddress = (url: URL) =>
   url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));

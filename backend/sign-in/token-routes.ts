@@ -10,7 +10,7 @@ import { redeemCode } from './codes';
 import { refreshSession, signOut } from './sessions';
 import { findToken, lifetimes } from './tokens';
 
-export const refreshCookie = 'satchel-refresh';
+const refreshCookie = 'satchel-refresh';
 
 export async function tokenRoutes(api: Api, context: Context, publicUrl?: URL) {
   await api.register(cookies);

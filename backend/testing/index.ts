@@ -20,7 +20,6 @@ export interface BackendOptions extends ServerOptions {
 }
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
-export type Account = Awaited<ReturnType<Backend['addUser']>>;
 
 export async function startBackend({ now, listen, ...options }: BackendOptions = {}) {
   process.env.SATCHEL_PREVIEWS ??= 'on-demand';

@@ -71,7 +71,7 @@ function decode(stored: ZipSource, entry: ZipEntry, { password, unzipAlone }: Re
   return unzipAlone(isolateEntry(entry, stored), entry.encrypted ? password : undefined);
 }
 
-export async function* inPieces(source: ZipSource): Chunks {
+async function* inPieces(source: ZipSource): Chunks {
   for (let offset = 0; offset < source.size; offset += bytesPerMb) {
     yield await source.read(offset, Math.min(bytesPerMb, source.size - offset));
   }

@@ -44,7 +44,6 @@ function remoteApp(origin: string): Api {
 }
 
 export type Installation = Awaited<ReturnType<typeof install>>;
-export type Node = Awaited<ReturnType<Installation['addNode']>>;
 
 /** Empty storage: a folder, or with `partners` a database and a part of the bucket. */
 export async function install(t: TestContext, partners?: SharedStorage, secretKey?: string) {

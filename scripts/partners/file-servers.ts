@@ -11,7 +11,6 @@ import { reservePorts } from './ports';
 import { findProgram } from '../lib/programs';
 
 export type Protocol = 'webdav' | 'smb';
-export type FileServer = Awaited<ReturnType<typeof startFileServer>>;
 
 interface Setup {
   home: string;

@@ -26,8 +26,6 @@ async function answers(url: string): Promise<boolean> {
   );
 }
 
-export type Postgres = Awaited<ReturnType<typeof startPostgres>>;
-
 /** A new, empty server on loopback. */
 export async function startPostgres() {
   const programs = findPostgres();

@@ -21,8 +21,6 @@ async function takesWrites(url: string): Promise<boolean> {
     .finally(() => client.destroy());
 }
 
-export type Seaweedfs = Awaited<ReturnType<typeof startSeaweedfs>>;
-
 /** A new S3 server on loopback, with one bucket. */
 export async function startSeaweedfs() {
   const weed = findProgram('weed');

@@ -10,7 +10,7 @@ import { useOverview, useWorkspace } from './workspace';
 export const useCollaboration = () => useWorkspace().collaboration;
 
 /** Changes whenever the backend may answer differently, an expired share included. */
-export function useRemoteRevision(): string {
+function useRemoteRevision(): string {
   const changes = useSettled(useRevision('index', 'overview', 'policy'), 200);
   return `${changes} ${useStatus().online}`;
 }

@@ -1,8 +1,6 @@
 import { SatchelError } from '../../contract/errors';
 import type { Bytes, KeyValueStore, Shelf } from '../../src/container/ports';
 
-export type MemoryDisk = ReturnType<typeof createMemoryDisk>;
-
 /** A device's storage, which outlives the app's runs, can fill up, and sees every write. */
 export function createMemoryDisk() {
   const disk = {

@@ -16,8 +16,6 @@ function notationOf(formatId: string, code: string | undefined): Notation {
   return isTime ? 'time' : 'number';
 }
 
-export type CellValues = ReturnType<typeof cellValues>;
-
 export function cellValues(workbook: XmlNode, styles: XmlNode | undefined, language: string) {
   const codes = new Map(
     childrenOf(childOf(styles, 'numFmts'), 'numFmt').map(({ attributes }) => [

@@ -16,8 +16,6 @@ export interface Released {
   refreshProof: string;
 }
 
-export type Keys = ReturnType<typeof createKeys>;
-
 /** Wraps and releases the container key. No file is ever sealed under anything else. */
 export function createKeys(
   platform: Pick<Platform, 'name' | 'crypto' | 'biometrics'>,

@@ -3,7 +3,7 @@ import type { Clock } from '../access/clock';
 import type { Head } from '../catalog/catalog';
 import type { Copy } from './copies';
 
-export const dayMs = 24 * 60 * 60_000;
+const dayMs = 24 * 60 * 60_000;
 
 export type Freshness = ReturnType<typeof createFreshness>;
 

@@ -39,8 +39,6 @@ interface Needs {
   onKept(): void;
 }
 
-export type Offline = ReturnType<typeof createOffline>;
-
 /** Keeps a copy of each chosen file, and of no other. */
 export function createOffline(needs: Needs) {
   const { platform, catalog, lookup, choices, sync, freshness, lifetime } = needs;
