@@ -81,6 +81,9 @@ export async function until(what, condition) {
   }
 }
 
+export const namesIn = async (device, folder) =>
+  (await device.workspace.folder(folder.id, byName)).files.map(({ name }) => name);
+
 export const reaches = (device, item, state) =>
   until(`${item.kind} is ${state}`, () => device.workspace.offline.stateOf(item).state === state);
 export const becomes = (device, state) =>
