@@ -106,10 +106,9 @@ test('editing sessions', async (t) => {
     const kept = await session.save(saying('second', { onConflict: 'keepBoth' }));
     assert.deepEqual(kept, { fileId: file.id, name: 'lent.txt', version: 3 });
     assert.deepEqual(await session.save(saying('second')), kept);
-    const replace = (baseVersion) =>
-      guest.sendFile({ fileId: file.id, baseVersion, onConflict: 'keepBoth' }, 'third');
-    await assertRefused(replace(9), 409, 'version_conflict');
-    await replace(1);
+    const replace = (base) => guest.sendFile({ fileId: file.id, ...base }, 'third');
+    await assertRefused(replace({ baseVersion: 9 }), 409, 'version_conflict');
+    await replace({ baseVersion: 1, onConflict: 'keepBoth' });
     const history = ['first', 'third', 'first', 'second', 'first', 'base'];
     assert.deepEqual(await historyOf(guest, file.id), history);
     assert.deepEqual(await file.names(), ['lent.txt']);
