@@ -43,8 +43,6 @@ const shardCountFor = (files: number) =>
   files === 0 ? 0 : 2 ** Math.max(0, Math.ceil(Math.log2(files / filesPerShard)));
 const shardOf = (id: string, count: number) => parseInt(id.slice(-4), 16) % count;
 
-export type Shards = ReturnType<typeof createShards>;
-
 /**
  * A folder's files, in one sealed shard or, for a large folder, several. A shard is never
  * changed in place: a change writes a new one, and the journal switches to it.

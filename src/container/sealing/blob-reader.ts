@@ -35,7 +35,7 @@ export function blobSegments(
 
 const segmentsKept = 8;
 const tailSegments = 3;
-const pieceEnd = (offset: number) => segmentStart(segmentAt(offset) + 1);
+const segmentEnd = (offset: number) => segmentStart(segmentAt(offset) + 1);
 
 /** Random access over segments. It keeps the last few in memory, and reads ahead of a scan. */
 export function sourceOver(size: number, read: SegmentReader, lifetime: AbortSignal): ByteSource {
@@ -50,23 +50,24 @@ export function sourceOver(size: number, read: SegmentReader, lifetime: AbortSig
     return bytes;
   }
 
+  // A video's, a zip's and a PDF's index lies at the end, and is read to the last byte.
+  const inTail = (segment: number) => segment > 0 && lastSegment(size) - segment <= tailSegments;
+
   function readAhead(segment: number, readGoesOn: boolean) {
     const left = lastSegment(size) - segment;
-    // A video's, a zip's and a PDF's index lies at the end, and is read to the last byte.
-    const inTail = segment > 0 && left <= tailSegments;
     const scanning = readGoesOn || (kept.has(segment - 1) && kept.has(segment - 2));
-    const count = inTail ? left : Number(scanning && left > 0);
+    const count = inTail(segment) ? left : Number(scanning && left > 0);
     for (let next = 1; next <= count; next++) segmentBytes(segment + next).catch(ignoreFailure);
   }
 
   return {
     size,
-    pieceEnd,
+    pieceEnd: (offset) => (inTail(segmentAt(offset)) ? size : segmentEnd(offset)),
     async read(offset, length) {
       assertOpen(lifetime);
       const end = Math.min(size, offset + length);
       const pieces: Bytes[] = [];
-      for (let at = Math.max(0, offset); at < end; at = pieceEnd(at)) {
+      for (let at = Math.max(0, offset); at < end; at = segmentEnd(at)) {
         const segment = segmentAt(at);
         const bytes = segmentBytes(segment);
         readAhead(segment, segmentAt(end - 1) > segment);
