@@ -98,6 +98,23 @@ test('a kept tree follows the server, and all of it opens after a cold start', a
   await expectToRead(offline, 'Pipes.pdf', 'Copper throughout.');
 });
 
+test('a folder that was never opened keeps its name offline', async ({
+  page,
+  backend,
+  api,
+  homeFolderId,
+}) => {
+  await api.createFolder(homeFolderId, 'Site');
+  await signIn(page, backend);
+  await openPath(page, 'My files');
+  await expect(row(page, 'Site')).toBeVisible();
+  await goOffline(page, backend);
+
+  await row(page, 'Site').click();
+  await expect(page.getByText(notOffline)).toBeVisible();
+  await expect(app.heading(page, 'Site')).toBeVisible();
+});
+
 test('a view-only file does not open offline after it was viewed', async ({
   page,
   backend,

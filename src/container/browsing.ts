@@ -54,12 +54,14 @@ export function createBrowsing({
     });
   }
 
+  const knownFolder = (id: string) => lookup.knownFolders().get(id) ?? null;
   const entryOf = async ({ kind, id }: Item) =>
-    kind === 'file' ? file(id).catch(() => null) : (lookup.knownFolders().get(id) ?? null);
+    kind === 'file' ? file(id).catch(() => null) : knownFolder(id);
 
   return {
     file,
     folder: listings.folder,
+    folderName: (id) => knownFolder(id)?.name,
     deleted: calls.deleted,
     createFolder: (parentId, name) =>
       change(parentId, 'upload', calls.createFolder(parentId, name)),

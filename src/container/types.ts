@@ -235,6 +235,8 @@ export interface Workspace {
   sync(): Promise<void>;
   /** What the index holds, with no network wait; null if it does not hold the folder. */
   folder(id: string, sorting: Sorting): Promise<FolderContents | null>;
+  /** Also of a folder that the index has only seen listed in another. */
+  folderName(id: string): string | undefined;
   /** Fetches a folder that the index lacks, or else syncs. Results arrive as `index` events. */
   refreshFolder(id: string, sorting: Sorting): Promise<void>;
   /** Compares an item of an internal repository with its source, and syncs. Throws if it cannot. */

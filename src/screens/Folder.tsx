@@ -39,7 +39,7 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
   const { online } = useStatus();
   const folderName = useFolderName();
   const sorting = useSelector(selectSorting);
-  const { contents, error, source, refresh } = useFolder(id, sorting, inFront);
+  const { contents, name: knownName, error, source, refresh } = useFolder(id, sorting, inFront);
   const folder = contents?.folder;
   const may = useActions({ id, grant: folder?.grant ?? null });
   const uploads = useUnsentUploads(id);
@@ -48,7 +48,7 @@ export function Folder({ route }: NativeStackScreenProps<Routes, 'Folder'>) {
   const [filters, setFilters] = useState<Filters>({});
   const [task, setTask] = useState<Task | null>(null);
   const search = useSearch(typed, filters, id);
-  const name = folder ? folderName(id, folder.name) : t('folder.title');
+  const name = knownName === undefined ? t('folder.title') : folderName(id, knownName);
   const { kind } = filters;
 
   const entries = useMemo(() => {

@@ -78,7 +78,8 @@ export function useFolder(id: string, sorting: Sorting, active = true) {
     async () => void (await Promise.all([refreshNow.current(), check()])),
     [check],
   );
-  return { contents, error, source, refresh };
+  const name = error === 'not_available_offline' ? workspace.folderName(id) : contents?.folder.name;
+  return { contents, name, error, source, refresh };
 }
 
 /** The outermost folder above this one, as far as the index knows. */
