@@ -48,6 +48,7 @@ export function AssignedFoldersSheet({ principalId }: { principalId: string }) {
     <MembershipSheet
       title={t('admin.assignedFolders')}
       icon="folder-outline"
+      advice={t('admin.assignAdvice')}
       list={assignments}
       filter={{ principalId }}
       describe={({ folderPath, permission }) => ({

@@ -69,6 +69,7 @@ export function DeviceSheet({ device }: { device: ListedDevice }) {
     <Question
       harmless
       title={title}
+      message={t('admin.device.clearEffect')}
       action={t('admin.device.clear')}
       act={() => judgeDevice(id, { compliance: 'compliant' })}
     />

@@ -129,6 +129,7 @@ export function GroupsSection() {
       <LongList
         list={groups}
         icon="people-outline"
+        advice={t('admin.group.advice')}
         row={(group, first) => (
           <ListRow
             chevron

@@ -17,6 +17,8 @@ interface Props<Row, Query> {
   filter?: Partial<Query>;
   /** For when it is empty. */
   icon: IconName;
+  /** What to do about it being empty. */
+  advice?: string;
   inSheet?: boolean;
   row(row: Row, first: boolean): ReactElement;
   /** Goes between the search field and the rows. */
@@ -27,13 +29,14 @@ interface Props<Row, Query> {
 export function LongList<Row extends { id: string }, Query extends ListQuery>(
   props: Props<Row, Query>,
 ) {
-  const { list, filter, icon, inSheet, row, children } = props;
+  const { list, filter, icon, advice, inSheet, row, children } = props;
   const { t } = useTranslation();
   const clearance = useBottomClearance();
   const [typed, setTyped] = useState('');
   const { rows, error, more, reload } = useAdminList(list, filter, typed, useLayers().revision);
   const unloaded = <Unloaded {...{ error, reload }} />;
-  const nothing = typed === '' ? t('admin.nothing') : t('search.noResults', { query: typed });
+  const nothing =
+    typed === '' ? (advice ?? t('admin.nothing')) : t('search.noResults', { query: typed });
   return (
     <>
       <View style={styles.search}>

@@ -19,6 +19,7 @@ interface Props<Row, Query> {
   list: Listing<Row, Query>;
   filter: Partial<Query>;
   icon: IconName;
+  advice?: string;
   describe(row: Row): { name: string; detail?: string; icon?: IconName; onPress?(): void };
   remove(row: Row): Promise<unknown>;
   /** The form that adds people. */

@@ -5,6 +5,7 @@ import { useAdministration } from '../../state/administration';
 import { useOverview } from '../../state/workspace';
 import { Sheet } from '../../ui/Sheet';
 import { SheetRow } from '../../ui/SheetRow';
+import { Text } from '../../ui/Text';
 import { FormDialog } from '../forms/FormDialog';
 import { AssignedFoldersSheet } from './AssignmentSheets';
 import { Question, SecretDialog } from './dialogs';
@@ -13,7 +14,13 @@ import { MembershipSheet } from './MembershipSheet';
 
 function PasswordShown({ email, password }: { email: string; password: string }) {
   const { t } = useTranslation();
-  return <SecretDialog title={email} label={t('password.label')} secret={password} />;
+  return (
+    <SecretDialog title={email} label={t('password.label')} secret={password}>
+      <Text variant="caption" tone="secondary">
+        {t('admin.user.passwordAdvice')}
+      </Text>
+    </SecretDialog>
+  );
 }
 
 function withRole<Values extends { administrator?: boolean }>({ administrator, ...named }: Values) {
