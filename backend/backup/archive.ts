@@ -2,6 +2,7 @@
 import { createHash, randomUUID, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { finished, pipeline } from 'node:stream/promises';
 import { extract, pack } from 'tar-stream';
@@ -22,6 +23,8 @@ export type AddEntry = (name: string, size: number, content: Chunks) => Promise<
 /** The file appears only once it is whole and flushed. */
 export async function writeArchive<Result>(file: string, fill: (add: AddEntry) => Promise<Result>) {
   if (existsSync(file)) throw new Error(`${file} exists already. Give a new name.`);
+  const folder = dirname(file);
+  if (!existsSync(folder)) throw new Error(`The folder ${folder} does not exist.`);
   const draft = `${file}.${randomUUID()}.partial`;
   const [tar, digest] = [pack(), createHash('sha256')];
   const output = createWriteStream(draft, { mode: 0o600, flush: true, highWaterMark: 1 << 20 });

@@ -195,6 +195,8 @@ for (const [kind, storage] of Object.entries(kinds)) {
     const rows = await rowsOf(source);
     assert.match(await refusal(source.satchel(['restore', file])), /Satchel data here already/);
     assert.match(await refusal(source.satchel(['backup', file])), /exists already/);
+    const astray = join(`${file}.d`, 'backup.tar');
+    assert.match(await refusal(source.satchel(['backup', astray])), /folder .* does not exist/);
     assert.deepEqual(await rowsOf(source), rows);
 
     // A restore that is cut leaves no rows, and can be run again.
