@@ -14,6 +14,7 @@ import {
   partners,
   previewTools,
   ps,
+  rclone,
   sharedStorage,
 } from './lib/system-packages';
 import { withSharedStorage } from './partners/shared-storage';
@@ -50,6 +51,7 @@ const suites = {
   },
   app: () => runPackage('jest', [`--maxWorkers=${workers}`]),
   async browser() {
+    await installMissing([rclone]);
     process.env.SATCHEL_WEB_BUILD = await buildWeb();
     return runPackage('playwright', ['test', `--workers=${workers}`]);
   },
