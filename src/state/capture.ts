@@ -18,7 +18,7 @@ export function useCapture(onSealed: (uploadId: string) => void) {
   const workspace = useWorkspace();
   const shutter = useRef<Shutter>(null);
   const [recordingSince, setRecordingSince] = useState<number | null>(null);
-  const { busy, error, submit } = useSubmission();
+  const { submit, ...submission } = useSubmission();
 
   function record(camera: Shutter) {
     setRecordingSince(Date.now());
@@ -41,5 +41,5 @@ export function useCapture(onSealed: (uploadId: string) => void) {
     if (camera) void submit(() => container.whileAway(() => takeAndSeal(camera, mode)));
   }
 
-  return { shutter, capture, stop: () => shutter.current?.stop(), recordingSince, busy, error };
+  return { shutter, capture, stop: () => shutter.current?.stop(), recordingSince, ...submission };
 }

@@ -101,5 +101,5 @@ export function useSubmission() {
       setBusy(false);
     }
   }, []);
-  return { busy, error, submit };
+  return { busy, error, submit, isRunning: () => running.current };
 }

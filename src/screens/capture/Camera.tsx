@@ -41,7 +41,7 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
   const [facing, setFacing] = useState<ViewfinderProps['facing']>('back');
   const [attempt, setAttempt] = useState(0);
   const [ready, setReady] = useState(false);
-  const { shutter, capture, stop, recordingSince, busy, error } = useCapture(onSealed);
+  const { shutter, capture, stop, recordingSince, busy, isRunning, error } = useCapture(onSealed);
   const { whileAway } = useContainer();
   const recording = recordingSince !== null;
 
@@ -69,7 +69,7 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
   );
 
   // Leaving in mid-recording ends the recording and keeps it.
-  const leave = busy ? stop : onClose;
+  const leave = () => (isRunning() ? stop() : onClose());
   const shutterLabel = t(`capture.shutter.${recording ? 'stop' : mode}`);
   return (
     <Layer label={t('capture.title')} onClose={leave}>
