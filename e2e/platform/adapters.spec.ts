@@ -138,7 +138,9 @@ test('sign-in comes back to the page it left, once, with no dead page behind it'
   await page.goto('/app/folder/1');
   await page.evaluate(() => void platform.signInWindow.open('/sign-in'));
   await page.getByRole('button').click();
-  await page.waitForURL('/app/folder/1');
+  // The page that takes the redirect has this address too, until it has gone back.
+  await page.waitForFunction(() => navigation.canGoForward && 'platform' in window);
+  await expect(page).toHaveURL('/app/folder/1');
   const take = () => page.evaluate(() => platform.signInWindow.takeRedirect());
   expect([await take(), await take()]).toEqual([expect.stringMatching(/signed-in\?code=1$/), null]);
   await page.goBack();
