@@ -56,16 +56,24 @@ export function createLocalSearch(
       cutOff = hits[wanted - 1]?.file;
     };
 
+    // Hermes is several times slower with `for…of`, or a closure, in this loop.
+    function matchesIn(shard: IndexedFile[]) {
+      const matches: IndexedFile[] = [];
+      for (let at = 0; at < shard.length; at++) {
+        const file = shard[at]!;
+        if (!file.searchText.includes(first) || !matchesRest(file)) continue;
+        // A shard is in name order, so nothing after this can reach the page.
+        if (cutOff && byName(file, cutOff) > 0) break;
+        if (!looseIds.has(file.item.id)) matches.push(file);
+      }
+      return matches;
+    }
+
     for (const { folder, shards } of catalog.folders.values()) {
       if (!inScope(folder.id, folder.repositoryId)) continue;
       for (const name of shards) {
-        for (const file of catalog.shards.shard(name)) {
-          if (!file.searchText.includes(first) || !matchesRest(file)) continue;
-          // A shard is in name order, so nothing after this can reach the page.
-          if (cutOff && byName(file, cutOff) > 0) break;
-          if (!looseIds.has(file.item.id))
-            hits.push({ file, view: () => lookup.view(folder, file.item) });
-        }
+        for (const file of matchesIn(catalog.shards.shard(name)))
+          hits.push({ file, view: () => lookup.view(folder, file.item) });
         if (hits.length >= 2 * wanted) trim();
       }
     }
