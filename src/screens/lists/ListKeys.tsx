@@ -32,7 +32,10 @@ function tabInScreenOrder(event: KeyboardEvent<HTMLElement>) {
   (next ?? stops.at(event.shiftKey ? 0 : -1))?.focus({ preventScroll: !next });
 }
 
+let latestKey: KeyboardEvent<HTMLElement> | undefined;
+
 function onListKey(event: KeyboardEvent<HTMLElement>, list: KeyTarget): void {
+  latestKey = event;
   const page = event.currentTarget;
   const focused = event.target as HTMLElement;
   // React also brings events here from sheets, which lie elsewhere in the document.
@@ -45,9 +48,14 @@ function onListKey(event: KeyboardEvent<HTMLElement>, list: KeyTarget): void {
   async function focusRow(wanted: number) {
     const target = Math.max(0, Math.min(wanted, list.count - 1));
     const find = () => page.querySelector<HTMLElement>(`[data-row="${target}"]`);
-    if (!find()) await list.reveal(target);
-    for (let frame = 0; !find() && frame < 120; frame++) await new Promise(requestAnimationFrame);
-    find()?.focus();
+    if (find()) return find()?.focus();
+    await list.reveal(target);
+    // Rows are recycled for some frames after a jump, which takes the focus away again.
+    for (let frame = 0, steady = 0; frame < 120 && steady < 10 && latestKey === event; frame++) {
+      steady = find() === document.activeElement ? steady + 1 : 0;
+      find()?.focus();
+      await new Promise(requestAnimationFrame);
+    }
   }
 
   const steps: Record<string, number> = {
