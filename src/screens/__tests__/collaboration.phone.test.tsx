@@ -120,6 +120,20 @@ test('a refused permission is explained, and a video is kept when the app is lef
   ]);
 });
 
+test('the shutter waits for its own camera, whatever the one before reports', async () => {
+  const app = await launchSignedIn(backend);
+  await app.press('Capture');
+  await app.screen.findByRole('button', { name: 'Take photo', disabled: false });
+  const { onCameraReady } = app.screen.UNSAFE_getByType(require('expo-camera').CameraView).props;
+  const shutter = (disabled) => ({ name: 'Start recording', disabled });
+
+  app.fireEvent.press(app.screen.getByRole('radio', { name: 'Video' }));
+  require('@testing-library/react-native/pure').act(onCameraReady);
+  expect(app.screen.queryByTestId('camera')).toBeNull();
+  expect(app.screen.queryByRole('button', shutter(true))).not.toBeNull();
+  await app.screen.findByRole('button', shutter(false));
+});
+
 test('a permission prompt does not lock an app that locks at once', async () => {
   await addFile('member', 'Notes.txt');
   const app = await launchSignedIn(backend);

@@ -40,14 +40,15 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
   const [mode, setMode] = useState<ViewfinderProps['mode']>('photo');
   const [facing, setFacing] = useState<ViewfinderProps['facing']>('back');
   const [attempt, setAttempt] = useState(0);
-  const [ready, setReady] = useState(false);
+  // A camera that has been replaced may still report that it is ready.
+  const [lastReady, setLastReady] = useState(-1);
+  const ready = lastReady === attempt;
   const { shutter, capture, stop, recordingSince, busy, isRunning, error } = useCapture(onSealed);
   const { whileAway } = useContainer();
   const recording = recordingSince !== null;
 
   function restart(change?: () => void) {
     change?.();
-    setReady(false);
     setAttempt(attempt + 1);
   }
 
@@ -95,7 +96,7 @@ export function Camera({ onSealed, onClose }: { onSealed(id: string): void; onCl
           <Viewfinder
             key={attempt}
             ref={shutter}
-            onReady={() => setReady(true)}
+            onReady={() => setLastReady((last) => Math.max(last, attempt))}
             {...{ mode, facing, whileAway, renderObstacle }}
           />
         </View>
