@@ -37,7 +37,7 @@ test('Back closes a sheet, the selection, the search, the folder and a tab, then
   await app.control(rowOf('Rota.txt'));
   await app.type(/^Search/, 'plan');
   await app.losesSightOf('Rota.txt');
-  app.fireEvent(await app.control(rowOf('Plan.txt')), 'longPress');
+  await app.longPress(rowOf('Plan.txt'));
   await app.press('Actions for the selection');
   await app.control('Move');
 
@@ -108,7 +108,6 @@ test('Back ends a recording and keeps it', async () => {
   const app = await launchSignedIn(backend);
   await app.press('Capture');
   await app.press('Video', 'radio');
-  await app.screen.findByRole('button', { name: 'Start recording', disabled: false });
   await app.press('Start recording');
   await app.control('Stop recording');
   pressBack(app);

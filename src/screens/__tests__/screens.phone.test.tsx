@@ -51,7 +51,7 @@ test('files are uploaded, renamed, tagged, moved, deleted and restored', async (
   await app.press('New folder');
   await app.type('Name', 'Archive');
   await app.press('Create');
-  app.fireEvent(await app.control(rowOf('final.txt')), 'longPress');
+  await app.longPress(rowOf('final.txt'));
   await app.sees('1 selected');
   await app.losesSightOf('Create');
   await app.press('Actions for the selection');
