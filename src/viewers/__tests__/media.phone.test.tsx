@@ -13,8 +13,6 @@ import { phone } from '../../../testing/phone';
 
 const marker = 'mark5f0c1e9a77d3';
 let backend;
-// The first launch compiles the whole app.
-jest.setTimeout(300_000);
 // The gesture helpers load the testing library, which would add hooks in the middle of a test.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
@@ -43,6 +41,8 @@ afterAll(() => backend.dispose());
 
 async function inMyFiles() {
   const app = await launchSignedIn(backend);
+  // Without a screen reader the controls fade after three seconds of play, and take no press.
+  require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
   await app.open('My files');
   // The launch loaded the fakes afresh.
   const { players } = require('../../../testing/phone/modules/players');
