@@ -3,7 +3,8 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { endProcess, freePort, until, untilListening } from '../../scripts/lib/processes';
+import { endProcess, until, untilListening } from '../../scripts/lib/processes';
+import { reservePorts } from '../../scripts/partners/ports';
 import { connectApi } from './api';
 import { built } from './builds';
 import {
@@ -30,7 +31,7 @@ export async function startBackend({ web = false, demo = false, env }: BackendOp
   const webFolder = web ? await built('web') : undefined;
   const data = await mkdtemp(path.join(tmpdir(), 'satchel-data-'));
   const copied = demo ? undefined : await copyOrganisation(data);
-  const port = await freePort();
+  const port = (await reservePorts())[0]!;
   const origin = `http://127.0.0.1:${port}`;
   let child: ChildProcess;
   let output = '';
