@@ -1,8 +1,8 @@
-import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { dialectOf } from './dialect';
 import type { ChangeRow, Db, Trx } from './schema';
+import { inSharedCommit, writing } from './shared-commits';
 
 // SQLite has one connection, so work inside either transaction awaits queries and nothing else.
 
@@ -15,20 +15,6 @@ export interface Write {
   now: number;
   /** Appends to the change log and gives the entry's position. */
   log(change: Change): Promise<number>;
-}
-
-/** Each statement must see what the last holder of the lock committed, whatever the default is. */
-const writing = (db: Db) => db.transaction().setIsolationLevel('read committed');
-
-const queues = new WeakMap<Db, Map<string, Mutex>>();
-
-/** Writes wait here, so that a lock that is stuck ties up one pooled connection and not all. */
-function inTurn<Result>(db: Db, orgId: string, task: () => Promise<Result>): Promise<Result> {
-  if (dialectOf(db) === 'sqlite') return task();
-  const byOrganisation = queues.get(db) ?? new Map<string, Mutex>();
-  const queue = byOrganisation.get(orgId) ?? new Mutex();
-  queues.set(db, byOrganisation.set(orgId, queue));
-  return queue.runExclusive(task);
 }
 
 /**
@@ -63,7 +49,7 @@ export async function write<Result>(
     }
     return work({ db, orgId, now, log });
   }
-  const result = await inTurn(context.db, orgId, () => writing(context.db).execute(asOnlyWriter));
+  const result = await inSharedCommit(context.db, orgId, asOnlyWriter);
   if (logged) context.events.emit('logged');
   return result;
 }

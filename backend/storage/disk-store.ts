@@ -14,6 +14,7 @@ async function syncDirectory(path: string): Promise<void> {
   await directory.sync().finally(() => directory.close());
 }
 
+const appending = constants.O_WRONLY | constants.O_APPEND;
 const batchBytes = 1024 * 1024;
 const flushBytes = 32 * batchBytes;
 
@@ -42,6 +43,17 @@ export function createDiskStore(root: string): BlobStore {
   const digests = new LRUCache<string, { hash: Hash; length: number }>({ max: 10_000 });
   const pathOf = (storageKey: string) => join(root, storageKey.slice(0, 2), storageKey);
 
+  async function create(path: string): Promise<FileHandle> {
+    const make = () => open(path, appending | constants.O_CREAT | constants.O_TRUNC, 0o600);
+    // Nearly always the folder is there already.
+    return make().catch(async (error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await syncDirectory(root);
+      return make();
+    });
+  }
+
   return {
     check: () => access(root, constants.R_OK | constants.W_OK),
 
@@ -51,14 +63,7 @@ export function createDiskStore(root: string): BlobStore {
       const before = isNew ? { hash: createHash('sha256'), length: 0 } : digests.get(storageKey);
       const hash = before?.length === offset ? before.hash : undefined;
       digests.delete(storageKey);
-      if (isNew && (await mkdir(dirname(path), { recursive: true, mode: 0o700 }))) {
-        await syncDirectory(root);
-      }
-      const flags =
-        constants.O_WRONLY |
-        constants.O_APPEND |
-        (isNew ? constants.O_CREAT | constants.O_TRUNC : 0);
-      const file = await open(path, flags, 0o600);
+      const file = await (isNew ? create(path) : open(path, appending));
       try {
         // What a crash left beyond the acknowledged length is dropped.
         if (!isNew) await file.truncate(offset);

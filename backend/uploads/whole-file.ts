@@ -9,11 +9,24 @@ import { addFile } from '../files/records';
 import { writeAs } from '../http/api';
 import { detectTypeOf } from '../previews/detect-type';
 import { withNewBlob } from '../storage/new-blob';
+import { perNode } from '../per-node';
+import { within } from '../within';
 import { checkDestination } from './destination';
 import { findUpload, insertUpload, type UploadPlan } from './lifecycle';
 import { goesToSource } from './slow-sources';
 
 const mostBytes = bytesPerMb / 4;
+
+const gatherMs = 10;
+
+const storingOf = perNode(() => new Set<Promise<unknown>>());
+
+/** Waits a moment for the other files that are being stored, so that all share a commit. */
+async function inCompany(context: Context, storing: Promise<unknown>): Promise<void> {
+  const all = storingOf(context).add(storing);
+  await storing.finally(() => all.delete(storing));
+  if (all.size > 0) await within(gatherMs, Promise.allSettled(all));
+}
 
 /** Gives the finished upload, or null, with the body unread, if this one has to go through tus. */
 export async function storeWholeFile(
@@ -36,9 +49,9 @@ export async function storeWholeFile(
   const read = async (offset: number, length: number) =>
     Uint8Array.from(bytes.subarray(offset, offset + length));
   return withNewBlob(context, async (storageKey, keep) => {
-    await context.blobs.append(storageKey, 0, [bytes]);
-    const checksum = await context.blobs.checksum(storageKey);
     const mimeType = await detectTypeOf({ size: sizeBytes, read }, destination.name);
+    await inCompany(context, context.blobs.append(storageKey, 0, [bytes]));
+    const checksum = await context.blobs.checksum(storageKey);
     const content = { storageKey, sizeBytes, checksum, mimeType };
     const upload = await writeAs(context, caller, async (change, access) => {
       // The same creation may have been sent twice at once.
