@@ -230,29 +230,72 @@ test('what is moved into a shared folder does not show its private past', async 
   assert.equal((await feedOf(editor)).length, 10);
 });
 
-test('the feed reaches past long stretches of what the user may not see', async (t) => {
-  const { context, editor, member, file, clock, organisation } = await start(t);
+/** Events about a private file, newer than all others. `among` may replace each thousandth. */
+async function bury({ context, editor, clock, organisation }, among = (_made) => ({})) {
   const hidden = await editor.upload(editor.homeFolderId, 'Private.txt');
   const event = {
     orgId: organisation.id,
     actorId: editor.id,
     kind: 'comment',
-    path: `${file.folderId}/`,
+    path: `${editor.homeFolderId}/`,
+    fileId: hidden.id,
+    summary: '',
   };
-  const expected = [file.name];
   for (let made = 0; made < eventsPerStretch * 2.2; made += 1000) {
     const rows = Array.from({ length: 1000 }, (_, at) => ({
       ...event,
+      ...(at === 0 && among(made)),
       id: randomUUID(),
-      ...(at ? { fileId: hidden.id, summary: '' } : { fileId: file.id, summary: `${made}` }),
       createdAt: clock.now + made + Math.floor(at / 7),
     }));
     await context.db.insertInto('activityEvents').values(rows).execute();
-    expected.unshift(`${made}`);
   }
-  const pages = await allPages(member, '/activity?limit=7');
-  assert.deepEqual(
-    pages.map(({ events }) => events.map(({ summary }) => summary)),
-    [expected.slice(0, 7), expected.slice(7)],
+}
+
+for (const [reach, itemCount] of Object.entries({ little: 1, much: eventsPerStretch })) {
+  test(`the feed of a user who reaches ${reach} passes long stretches of hidden events`, async (t) => {
+    const world = await start(t);
+    const { context, member, file } = world;
+    const folder = context.db.updateTable('folders').where('id', '=', file.folderId);
+    await folder.set({ itemCount }).execute();
+    const expected = [file.name];
+    await bury(world, (made) => {
+      expected.unshift(`${made}`);
+      return { fileId: file.id, path: `${file.folderId}/`, summary: `${made}` };
+    });
+    const pages = await allPages(member, '/activity?limit=7');
+    assert.deepEqual(
+      pages.map(({ events }) => events.map(({ summary }) => summary)),
+      [expected.slice(0, 7), expected.slice(7)],
+    );
+  });
+}
+
+test('a feed is the same when it lies under long stretches of hidden events', async (t) => {
+  const world = await start(t);
+  const { editor, member, outsider, projects, folder, clock } = world;
+  const [shared, mentioned, moved] = await Promise.all(
+    ['Shared.txt', 'Mentioned.txt', 'Moved.txt'].map((name) =>
+      editor.upload(editor.homeFolderId, name),
+    ),
   );
+  clock.now += 1000;
+  await editor.call('PATCH', `/files/${moved.id}`, { folderId: projects.id });
+  await editor.call('PATCH', `/folders/${(await folder(projects, 'New')).id}`, { name: 'Bids' });
+  await shareWith(editor, shared, member);
+  const { id } = await shareWith(editor, mentioned, member);
+  await say(editor, mentioned, 'Please look', { mentions: [member.id] });
+  await editor.call('DELETE', `/shares/${id}`);
+  const before = await feedOf(member);
+  assert.deepEqual(before.map(({ kind, summary }) => `${kind} ${summary}`).sort(), [
+    'comment ',
+    'move Moved.txt',
+    'rename Bids',
+    'share Shared.txt',
+    `upload ${world.file.name}`,
+  ]);
+  clock.now += 1000;
+  await bury(world);
+  assert.deepEqual(await feedOf(member), before);
+  assert.deepEqual(await feedOf(outsider), []);
 });

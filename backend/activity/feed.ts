@@ -12,10 +12,9 @@ import { beyond, cursorAt, readCursor, type Place } from '../http/page-cursor';
 /** A user may see few of the organisation's events, so they are sifted a stretch at a time. */
 export const eventsPerStretch = 5000;
 
-function eventsBefore({ db, user }: Access, place: Place | null) {
+function eventsBefore({ db }: Access, place: Place | null) {
   return db
     .selectFrom('activityEvents')
-    .where('orgId', '=', user.orgId)
     .where(beyond(place, 'createdAt', 'desc'))
     .orderBy('createdAt', 'desc');
 }
@@ -30,8 +29,34 @@ function foldersReached({ db, grants }: Access) {
     .select('folders.id');
 }
 
+const mentionsOf = ({ db, user }: Access) =>
+  db.selectFrom('mentions').select('eventId as id').where('userId', '=', user.id);
+
+/** The ids of the events about what the user reaches, which include all that they may see. */
+function eventsInReach(access: Access) {
+  const { db } = access;
+  const events = db.selectFrom('activityEvents').select('id');
+  const files = db.selectFrom('files').select('id').where('folderId', 'in', foldersReached(access));
+  return events
+    .where('folderId', 'in', foldersReached(access))
+    .unionAll(events.where('fileId', 'in', files))
+    .unionAll(events.where('fileId', 'in', sharesReceived(access).select('fileId')))
+    .unionAll(mentionsOf(access));
+}
+
+/** Whether the events in the user's reach are no more work to find than one stretch. */
+async function reachesLittle(access: Access): Promise<boolean> {
+  const { items } = await access.db
+    .selectFrom('folders')
+    .select(sql<number>`coalesce(sum("itemCount" + 1), 0)`.as('items'))
+    .where('id', 'in', foldersReached(access))
+    .executeTakeFirstOrThrow();
+  if (items > eventsPerStretch) return false;
+  return !(await eventsInReach(access).offset(eventsPerStretch).limit(1).executeTakeFirst());
+}
+
 function visibleEvents(access: Access, place: Place | null) {
-  const { db, user, grants } = access;
+  const { db, grants } = access;
   const event = <Value>(column: string) => sql.ref<Value>(`activityEvents.${column}`);
   const folderOfFile = db
     .selectFrom('files')
@@ -55,8 +80,7 @@ function visibleEvents(access: Access, place: Place | null) {
     .where('shares.createdAt', '<=', event<number>('createdAt'))
     .where('files.deletedAt', 'is', null)
     .where('folders.deletedWith', 'is', null)})`;
-  const mentioned = db.selectFrom('mentions').select('eventId').where('userId', '=', user.id);
-  const mentionsMe = sql<SqlBool>`id in ${mentioned}`;
+  const mentionsMe = sql<SqlBool>`id in ${mentionsOf(access)}`;
   const actor = db
     .selectFrom('users')
     .select('displayName')
@@ -72,13 +96,22 @@ function visibleEvents(access: Access, place: Place | null) {
     .orderBy('id', 'desc');
 }
 
-async function readStretch(access: Access, place: Place | null, limit: number) {
-  const oldest = eventsBefore(access, place).select('createdAt').offset(eventsPerStretch).limit(1);
-  const end = (await oldest.executeTakeFirst())?.createdAt;
-  const rows = await visibleEvents(access, place)
-    .where('createdAt', '>=', end ?? 0)
-    .limit(limit)
-    .execute();
+/** `end` is the time at which the stretch ends, unless it takes in all that is left. */
+async function chooseStretch(access: Access, place: Place | null, sifted: number) {
+  const visible = visibleEvents(access, place);
+  // Most users find a page in the first stretch, and are spared the question.
+  if (sifted === 1 && (await reachesLittle(access))) {
+    return { query: visible.where('id', 'in', eventsInReach(access)) };
+  }
+  const { orgId } = access.user;
+  const oldest = eventsBefore(access, place).where('orgId', '=', orgId).select('createdAt');
+  const end = (await oldest.offset(eventsPerStretch).limit(1).executeTakeFirst())?.createdAt;
+  return { query: visible.where('orgId', '=', orgId).where('createdAt', '>=', end ?? 0), end };
+}
+
+async function readStretch(access: Access, place: Place | null, limit: number, sifted: number) {
+  const { query, end } = await chooseStretch(access, place, sifted);
+  const rows = await query.limit(limit).execute();
   const idsIn = (column: 'fileId' | 'folderId') => rows.flatMap((row) => row[column] ?? []);
   const files = (await heldFiles(access, idsIn('fileId'))).map(({ row }) => row);
   const folders = await loadFolders(access, idsIn('folderId'));
@@ -106,12 +139,16 @@ export async function readFeed(
 ): Promise<ActivityPage> {
   const events: ActivityEvent[] = [];
   let place: Place | null = readCursor(cursor, 'activity');
+  let sifted = 0;
   do {
     const from: Place | null = place;
     const room = limit + 1 - events.length;
-    const stretch = await readAs(context, actor, (access) => readStretch(access, from, room));
+    const stretch = await readAs(context, actor, (access) =>
+      readStretch(access, from, room, sifted),
+    );
     events.push(...stretch.events);
     place = stretch.onward;
+    sifted += 1;
     await yieldToOthers();
   } while (place && events.length <= limit);
   const last = events.length > limit && events[limit - 1];
