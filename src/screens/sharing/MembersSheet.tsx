@@ -6,9 +6,9 @@ import { useSubmission } from '../../state/loading';
 import { useWorkspace } from '../../state/workspace';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
-import { Sheet } from '../../ui/Sheet';
 import { EntryHeading } from '../tasks/EntryHeading';
 import { GrantForm, noGrant, type Grant } from './GrantForm';
+import { ListSheet } from './ListSheet';
 import { ColleagueRow, Submit, Unloaded } from './parts';
 
 export default function MembersSheet({ folder, onClose }: { folder: Folder; onClose(): void }) {
@@ -34,16 +34,12 @@ export default function MembersSheet({ folder, onClose }: { folder: Folder; onCl
     />
   );
   return (
-    <Sheet
+    <ListSheet
       title={t('actions.members')}
       header={<EntryHeading entry={folder} />}
-      {...{ footer, onClose }}
-    >
-      <Banner icon="people-outline" text={t('sharing.membersExplanation')} />
-      {!value && <Unloaded {...{ error, reload }} />}
-      {value?.members.map(({ colleague, permission }) => (
+      rows={value?.members.map((member) => ({ ...member, id: member.colleague.id }))}
+      row={({ colleague, permission }) => (
         <ColleagueRow
-          key={colleague.id}
           colleague={colleague}
           detail={t(`facts.grants.${permission}`)}
           // Owners leave their own grant alone, so that a folder keeps an owner.
@@ -62,7 +58,11 @@ export default function MembersSheet({ folder, onClose }: { folder: Folder; onCl
             ),
           })}
         />
-      ))}
-    </Sheet>
+      )}
+      {...{ footer, onClose }}
+    >
+      <Banner icon="people-outline" text={t('sharing.membersExplanation')} />
+      {!value && <Unloaded {...{ error, reload }} />}
+    </ListSheet>
   );
 }

@@ -9,10 +9,10 @@ import { Button } from '../../ui/Button';
 import { EmptyList } from '../../ui/EmptyList';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import { Tile } from '../../ui/Tile';
 import { EntryHeading } from '../tasks/EntryHeading';
 import { LinkForm } from './LinkForm';
+import { ListSheet } from './ListSheet';
 import { ColleagueRow, Submit, Unloaded } from './parts';
 import { ShareForm } from './ShareForm';
 
@@ -62,37 +62,35 @@ export default function ShareSheet({ file, onClose }: { file: FileView; onClose(
     </>
   );
 
+  const rows = value && [...value.shares, ...value.links];
+  const row = (given: NonNullable<typeof rows>[number]) =>
+    'recipient' in given ? (
+      <ColleagueRow
+        colleague={given.recipient}
+        detail={dotted(
+          t(`facts.grants.${given.permission}`),
+          given.allowDownload && t('sharing.canDownload'),
+          until(given.expiresAt),
+        )}
+        trailing={revokeButton(given.id, given.recipient.name)}
+      />
+    ) : (
+      <ListRow
+        tile={<Tile icon="link-outline" />}
+        name={t('sharing.link')}
+        detail={dotted(given.sharedByName, until(given.expiresAt))}
+        trailing={revokeButton(given.id, t('sharing.link'))}
+      />
+    );
+
   return (
-    <Sheet
+    <ListSheet
       title={t('actions.share')}
       header={<EntryHeading entry={file} />}
-      {...{ footer, onClose }}
+      {...{ rows, row, footer, onClose }}
     >
-      {!value && <Unloaded {...{ error, reload }} />}
-      {value && value.shares.length + value.links.length === 0 && (
-        <EmptyList icon="people-outline" text={t('sharing.none')} />
-      )}
-      {value?.shares.map(({ id, recipient, permission, allowDownload, expiresAt }) => (
-        <ColleagueRow
-          key={id}
-          colleague={recipient}
-          detail={dotted(
-            t(`facts.grants.${permission}`),
-            allowDownload && t('sharing.canDownload'),
-            until(expiresAt),
-          )}
-          trailing={revokeButton(id, recipient.name)}
-        />
-      ))}
-      {value?.links.map(({ id, sharedByName, expiresAt }) => (
-        <ListRow
-          key={id}
-          tile={<Tile icon="link-outline" />}
-          name={t('sharing.link')}
-          detail={dotted(sharedByName, until(expiresAt))}
-          trailing={revokeButton(id, t('sharing.link'))}
-        />
-      ))}
-    </Sheet>
+      {!rows && <Unloaded {...{ error, reload }} />}
+      {rows?.length === 0 && <EmptyList icon="people-outline" text={t('sharing.none')} />}
+    </ListSheet>
   );
 }
