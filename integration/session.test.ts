@@ -44,6 +44,23 @@ test('the identity is reported at sign-in with nulls, and then daily', async (t)
   assert.equal(count(device, 'POST /devices/report'), 2);
 });
 
+test('losing the enrolment token is reported, even if the report of its arrival got no answer', async (t) => {
+  const { device, admin, deviceRecord } = await signedIn(t);
+  const { secret } = await admin.call('POST', '/admin/device-management/enrolment-token');
+  device.intercept = (path, _request, pass) =>
+    path === 'POST /devices/report' ? faults.lostReply(pass) : pass();
+  device.enrolmentToken = secret;
+  await device.wake();
+  assert.equal((await deviceRecord()).enrolment, 'token');
+
+  device.kill();
+  device.enrolmentToken = undefined;
+  device.intercept = null;
+  await device.launch();
+  await device.wake();
+  assert.equal((await deviceRecord()).enrolment, 'none');
+});
+
 test('a push blocks a locked device, which deletes its content and keeps its unsent uploads', async (t) => {
   const { device, member, flag } = await withCopy(t);
   device.intercept = (path, _request, pass) => (path === 'POST /files' ? faults.refused() : pass());

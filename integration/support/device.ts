@@ -22,6 +22,7 @@ export function createDevice({ backend, time }, firstAccount) {
     /** Added to the monotonic clock, to end a wait without sitting through it. */
     skipped: 0,
     rooted: false,
+    enrolmentToken: undefined,
     /** A promise here holds the biometric prompt open. */
     finger: null,
     credentialsAsked: 0,
@@ -134,6 +135,7 @@ export function createDevice({ backend, time }, firstAccount) {
         macAddress: null,
         ssid: null,
         rooted: device.rooted,
+        enrolmentToken: device.enrolmentToken,
       }),
       sweepPlaintext: async () => {},
     };

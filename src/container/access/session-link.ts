@@ -55,10 +55,13 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
   const tokens = createTokens(calls, record, needs.refreshProof, sessionToken);
 
   async function sendReport(report: DeviceReport) {
+    const reportedAs = enrolmentIn(report);
+    // If the answer never comes, the backend may hold either report.
+    if ((record.value?.reportedAs ?? reportedAs) !== reportedAs) {
+      await record.update({ reportedAs: undefined }).catch(ignoreFailure);
+    }
     const answer = await calls.report(report);
-    await record
-      .update({ reportedAt: clock.now(), reportedAs: enrolmentIn(report) })
-      .catch(ignoreFailure);
+    await record.update({ reportedAt: clock.now(), reportedAs }).catch(ignoreFailure);
     return answer;
   }
 
