@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
 import { carriesContent, cutAfter, faults, isEventStream } from './support/faults';
 import {
@@ -155,8 +156,11 @@ test('a sync with nothing changed is one request', async (t) => {
   const { device, admin, folder } = await signedIn(t);
   await admin.upload(folder.id, 'a');
   await keep(device, folderItem(folder));
-  device.intercept = (path, _request, pass) => (isEventStream(path) ? faults.refused() : pass());
+  // The stream is left waiting: each refusal would be followed by a ping, at a time of its own.
+  device.intercept = (path, { signal }, pass) =>
+    isEventStream(path) ? once(signal, 'abort').then(faults.refused) : pass();
   await device.restart();
+  await device.wake();
   await device.workspace.sync();
   await device.workspace.sync();
   device.requests = [];
