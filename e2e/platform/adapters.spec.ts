@@ -87,8 +87,9 @@ test('a replaced or removed secret does not stay in the profile', async ({ devic
     [replaced, removed, kept],
   );
   // The browser deletes the file of a value that was read once the page has let go of it.
-  await device.page.requestGC();
-  await expect.poll(() => scanDisk(device.profile, [replaced, removed])).toEqual([]);
+  const left = () =>
+    device.page.requestGC().then(() => scanDisk(device.profile, [replaced, removed]));
+  await expect.poll(left).toEqual([]);
   expect(await scanDisk(device.profile, [kept])).not.toEqual([]);
 });
 

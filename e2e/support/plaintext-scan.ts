@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { filesUnder } from '../../scripts/lib/files';
 import type { Device } from './device';
 
 /** A word that occurs nowhere by chance. In lower case, so that a search key made of it matches. */
@@ -19,16 +18,28 @@ function spellings(marker: string): string[] {
   return [marker, inUtf16, ...[0, 1, 2].map(inBase64)];
 }
 
+/** A running browser deletes files and folders as it goes. */
+function unlessGone(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
+async function filesStillUnder(folder: string): Promise<string[]> {
+  const entries = await readdir(folder, { withFileTypes: true });
+  const below = entries.map(async (entry) => {
+    const place = path.join(folder, entry.name);
+    if (entry.isDirectory()) return (await filesStillUnder(place).catch(unlessGone)) ?? [];
+    return entry.isFile() ? [place] : [];
+  });
+  return (await Promise.all(below)).flat();
+}
+
 export async function scanDisk(folder: string, markers: string[]): Promise<string[]> {
   const needles = markers.flatMap(spellings);
   const found: string[] = [];
-  for (const file of await filesUnder(folder)) {
-    // A running browser deletes files as it goes.
-    const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) => {
-      if (error.code === 'ENOENT') return Buffer.alloc(0);
-      throw error;
-    });
-    if (needles.some((needle) => bytes.includes(needle, 0, 'latin1'))) {
+  for (const file of await filesStillUnder(folder)) {
+    const bytes = await readFile(file).catch(unlessGone);
+    if (needles.some((needle) => bytes?.includes(needle, 0, 'latin1'))) {
       found.push(`disk: ${path.relative(folder, file)}`);
     }
   }
