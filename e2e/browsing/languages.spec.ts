@@ -5,7 +5,7 @@ import english from '../../src/locales/en.json';
 import japanese from '../../src/locales/ja.json';
 import { button, heading, signIn, testPasscode } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { wideViewport } from './support';
+import { search, wideViewport } from './support';
 
 const texts = (group: object): string[] =>
   Object.values(group).flatMap((value) => (typeof value === 'string' ? value : texts(value)));
@@ -53,6 +53,22 @@ test('acceptance check 11: German stays after a restart, on every label', async 
   await button(restarted, 'Einstellungen').click();
   await expect(heading(restarted, 'Einstellungen')).toBeVisible();
   await expectNoEnglish(restarted);
+});
+
+test('rows that are already drawn change language', async ({
+  page,
+  backend,
+  api,
+  homeFolderId,
+}) => {
+  await api.upload(homeFolderId, 'Plan.txt', 'text');
+  await signIn(page, backend);
+  await search(page, 'plan');
+  await expect(button(page, 'Actions for Plan.txt')).toBeVisible();
+  await chooseLanguage(page, 'Deutsch');
+  await expect(heading(page, 'Einstellungen')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, german.actions.for.replace('{{name}}', 'Plan.txt'))).toBeVisible();
 });
 
 test('Arabic mirrors the layout', async ({ page, backend }) => {

@@ -39,10 +39,14 @@ export const percentText = (fraction: number) => percent().format(Math.floor(fra
 
 /** "Today", "Yesterday", "2 Jan", or with the year if it is not this one. */
 export function dateText(when: string | number, now = Date.now()): string {
-  const date = moment(new Date(when));
-  if (date.isSame(now, 'day')) return i18n.t('dates.today');
-  if (date.isSame(moment(now).subtract(1, 'day'), 'day')) return i18n.t('dates.yesterday');
-  return (date.isSame(now, 'year') ? dayOnly : dayAndYear)().format(date.toDate());
+  const date = new Date(when);
+  const today = new Date(now);
+  const isDaysAgo = (days: number) =>
+    new Date(date).setHours(0, 0, 0, 0) ===
+    +new Date(today.getFullYear(), today.getMonth(), today.getDate() - days);
+  if (isDaysAgo(0)) return i18n.t('dates.today');
+  if (isDaysAgo(1)) return i18n.t('dates.yesterday');
+  return (date.getFullYear() === today.getFullYear() ? dayOnly : dayAndYear)().format(date);
 }
 
 export const dateTimeText = (when: string | number) => dayAndTime().format(new Date(when));

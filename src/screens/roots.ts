@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Folder } from '../../contract/model';
 import { useOverview } from '../state/workspace';
@@ -7,7 +8,10 @@ import type { IconName } from '../ui/Icon';
 export function useFolderName() {
   const { t } = useTranslation();
   const { homeFolderId } = useOverview().user;
-  return (id: string, name: string) => (id === homeFolderId ? t('home.myFiles') : name);
+  return useCallback(
+    (id: string, name: string) => (id === homeFolderId ? t('home.myFiles') : name),
+    [homeFolderId, t],
+  );
 }
 
 /** The repository that holds the personal folder goes by the same translated name. */

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useRightToLeft } from '../lib/translation';
 import type { Tone } from './palettes';
-import { usePalette } from './theme';
+import { makeStyles } from './theme';
 
 /** Browsers scale `rem` with the user's text size, as phones scale every font size. */
 export function fontSize(points: number): number {
@@ -30,6 +30,16 @@ const alignments = StyleSheet.create({
   center: { textAlign: 'center' },
 });
 
+const useTones = makeStyles((palette) => ({
+  text: { color: palette.text },
+  secondary: { color: palette.secondary },
+  accent: { color: palette.accent },
+  busy: { color: palette.busy },
+  failure: { color: palette.failure },
+  onAccent: { color: palette.onAccent },
+  onStatus: { color: palette.onStatus },
+}));
+
 // Without it a browser lets one long word push a row wider than its parent.
 const styles = StyleSheet.create({ text: { minWidth: 0 } });
 
@@ -45,7 +55,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', centred, style, ...rest }: Props) {
-  const color = usePalette()[tone];
+  const tones = useTones();
   const side = useLeadingSide();
   return (
     <NativeText
@@ -55,7 +65,7 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
         styles.text,
         variants[variant],
         alignments[centred ? 'center' : side],
-        { color },
+        tones[tone],
         style,
       ]}
       {...rest}

@@ -10,6 +10,7 @@ import { usePreparedViewer } from '../../state/viewing/use-prepared-viewer';
 import { useBackDismisses } from '../../ui/android-back';
 import { useToastsAbove } from '../../ui/toasts';
 import { useBottomClearance } from '../Page';
+import { useFolderName } from '../roots';
 import { useGo, usePlace } from '../routes';
 import type { Task } from '../tasks/task';
 import { Tasks } from '../tasks/Tasks';
@@ -54,6 +55,7 @@ interface Props {
 export function EntryList({ listing, header, children, above, task, onTask }: Props) {
   const { entries, uploads, located = false } = listing;
   const go = useGo();
+  const folderName = useFolderName();
   const { shown, viewedId, offerSiblings } = usePlace();
   const clearance = useBottomClearance();
   const [cardHeight, setCardHeight] = useState(0);
@@ -109,10 +111,11 @@ export function EntryList({ listing, header, children, above, task, onTask }: Pr
           selected={selecting ? ids.has(item.id) : undefined}
           viewed={item.id === markedId}
           located={located}
+          folderName={folderName}
           events={events}
         />
       ),
-    [selecting, ids, markedId, located, events, onTask, uploads?.length],
+    [selecting, ids, markedId, located, folderName, events, onTask, uploads?.length],
   );
 
   const at = (index: number) => entries.slice(index, index + 1);

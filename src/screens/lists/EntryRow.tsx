@@ -1,14 +1,13 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import { dateText, dotted, sizeText } from '../../lib/format';
+import { i18n } from '../../lib/translation';
 import { isFile, type Entry } from '../../state/entries';
 import { useFavouriteIds, useLocalState } from '../../state/marks';
 import { browserOnly } from '../../ui/browser-only';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
-import { useFolderName } from '../roots';
 import { EntryTile } from './EntryTile';
 import { itemCountText } from './item-count';
 import { badges, localStatusText } from './local-status';
@@ -28,13 +27,14 @@ interface Props {
   viewed: boolean;
   /** Also names the file's folder, in lists that mix folders. */
   located: boolean;
+  /** Changes with the language, which spares each row the cost of `useTranslation`. */
+  folderName(id: string, name: string): string;
   events: RowEvents;
 }
 
 export const EntryRow = memo(function EntryRow(props: Props) {
-  const { entry, index, first, selected, viewed, located, events } = props;
-  const { t } = useTranslation();
-  const folderName = useFolderName();
+  const { entry, index, first, selected, viewed, located, folderName, events } = props;
+  const { t } = i18n;
   const local = useLocalState(entry);
   const starred = useFavouriteIds().has(entry.id);
   const name = folderName(entry.id, entry.name);
