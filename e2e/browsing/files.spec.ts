@@ -213,3 +213,20 @@ test('live changes keep the place in a long list', async ({ page, backend, api, 
   await page.goBack();
   await expect.poll(top).toBe(before);
 });
+
+test('search results load page after page as the list is scrolled', async ({
+  page,
+  backend,
+  api,
+  homeFolderId,
+}) => {
+  for (let number = 100; number < 230; number++)
+    await api.upload(homeFolderId, `log ${number}.txt`, 'text');
+  await signIn(page, backend);
+  await search(page, 'log');
+  await page.locator('[data-row="0"]').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.locator('[data-row="129"]').first()).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});

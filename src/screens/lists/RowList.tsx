@@ -14,7 +14,13 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'onRefresh'> {
 
 const keyOf = ({ id }: { id: string }) => id;
 // The browser's own anchoring would move the list a second time, and its pull would reload the app.
-const scrollerStyle = browserOnly({ overflowAnchor: 'none', overscrollBehaviorY: 'contain' });
+const scrollerStyle = browserOnly({
+  overflowAnchor: 'none',
+  overscrollBehaviorY: 'contain',
+  willChange: 'scroll-position',
+});
+// Each step costs a browser a render and a layout while it scrolls on, so it takes few, far ahead.
+const pace = browserOnly({ scrollEventThrottle: 80, drawDistance: 800 });
 
 function Rows<Row extends { id: string }>({ onRefresh, clearance, ...list }: Props<Row>) {
   const [refreshing, setRefreshing] = useState(false);
@@ -36,8 +42,7 @@ function Rows<Row extends { id: string }>({ onRefresh, clearance, ...list }: Pro
       // Rows that arrive above keep the reader's place, but at the top they should come into view.
       maintainVisibleContentPosition={{ disabled: atTop }}
       onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < 1)}
-      // Each event costs a browser a render and a layout, and rows are drawn well ahead.
-      {...browserOnly({ scrollEventThrottle: 40 })}
+      {...pace}
       refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
       contentContainerStyle={{ paddingBottom: clearance }}
       overrideProps={{ style: scrollerStyle }}
