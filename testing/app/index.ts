@@ -20,6 +20,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 export const phonePasscode = '246810';
 
 type Name = string | RegExp;
