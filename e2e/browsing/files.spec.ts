@@ -210,6 +210,7 @@ test('live changes keep the place in a long list', async ({ page, backend, api, 
   await expect.poll(top).toBe(before);
 
   await anchor.click();
+  await expect(page.getByTestId('viewer')).toContainText('text');
   await page.goBack();
   await expect.poll(top).toBe(before);
 });
