@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SatchelError } from '../contract/errors';
 import { carriesContent, cutAfter, faults } from './support/faults';
 import {
   assertReads,
@@ -165,4 +166,51 @@ test('a file that keeps failing shows as failed, and does not hold up the others
   device.intercept = null;
   device.workspace.offline.resume();
   await reaches(device, folderItem(folder), 'available');
+});
+
+for (const diskIsFull of [false, true]) {
+  const disk = diskIsFull ? 'a full disk' : 'a disk with room';
+  test(`a kill while a copy is removed from ${disk} leaves no badge without its bytes`, async (t) => {
+    for (let killAt = 1, killed = true; killed; killAt++) {
+      const { device, admin, folder } = await signedIn(t);
+      const file = await admin.upload(folder.id, 'manual', 'manual');
+      await keep(device, fileItem(file));
+      let writes = 0;
+      device.onWrite = (what) => {
+        if (++writes === killAt) device.kill();
+        else if (diskIsFull && what.startsWith('put')) throw new SatchelError('storage_full');
+      };
+      await device.workspace.offline.release(fileItem(file)).catch(() => {});
+      device.onWrite = null;
+      killed = !device.isAlive();
+      assert.ok(killed || killAt > 2, 'Too few writes were seen.');
+
+      await device.restart();
+      if (device.workspace.offline.stateOf(fileItem(file)).keptBy !== 'itself') continue;
+      await reaches(device, fileItem(file), 'available');
+      await restartOffline(device);
+      await assertReads(device, file, 'manual');
+    }
+  });
+}
+
+test('a file given up and chosen again while its download stalls arrives whole', async (t) => {
+  const { device, admin, folder } = await signedIn(t);
+  const content = noise(17 * mib);
+  const file = await admin.upload(folder.id, 'video', content);
+  let goOn;
+  device.intercept = async (path, _request, pass) => {
+    if (path.endsWith('/content') && rangeStarts(device).length === 2)
+      await new Promise((resolve) => (goOn = resolve));
+    return pass();
+  };
+  await device.workspace.offline.keep(fileItem(file));
+  await until('the second request', () => goOn);
+  await device.workspace.offline.release(fileItem(file));
+  await device.workspace.offline.keep(fileItem(file));
+  goOn();
+  await reaches(device, fileItem(file), 'available');
+  assert.equal(blobsIn(device, 'offline').size, 1);
+  await restartOffline(device);
+  await assertReads(device, file, content);
 });

@@ -55,6 +55,11 @@ export async function openCopies(store: SealedStore) {
   const journal = await openJournal<{ copies: Copy; incoming: Incoming }>(store, 'copies', names);
   const copies = journal.table('copies');
   const incoming = journal.table('incoming');
+  // A kill can leave a record whose bytes are gone, which must not pass for a copy.
+  const present = new Set(names);
+  for (const [id, { parts }] of copies) {
+    if (parts.some(({ blob }) => !present.has(blob))) journal.set('copies', id, undefined);
+  }
   const blobsFor = (id: string) => [...blobsOf(copies.get(id)), ...blobsOf(incoming.get(id))];
 
   /** The blobs that a change frees are removed only once it is stored. */
@@ -82,6 +87,7 @@ export async function openCopies(store: SealedStore) {
     suspended: new Map() as Suspended,
     copies,
     incoming,
+    blobsFor,
     removeOrphans: () =>
       store.removeOrphans(names, new Set([...copies.keys(), ...incoming.keys()].flatMap(blobsFor))),
     bytes: () =>
@@ -110,13 +116,14 @@ export async function openCopies(store: SealedStore) {
       await journal.save().catch(ignoreFailure);
     },
 
-    /** The bytes go first, since a full disk may refuse the record. */
+    /** The record goes first, unless a full disk refuses it until the bytes are gone. */
     async remove(ids: string[]) {
       const blobs = ids.flatMap(blobsFor);
       for (const id of ids) {
         journal.set('copies', id, undefined);
         journal.set('incoming', id, undefined);
       }
+      await journal.save().catch(ignoreFailure);
       await store.remove(blobs);
       await journal.save().catch(ignoreFailure);
     },

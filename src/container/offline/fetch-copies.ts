@@ -78,10 +78,12 @@ export async function fetchCopies(
     return job;
   }
 
-  const discard = (jobs: Job[]) =>
-    store
-      .remove(jobs.flatMap(({ small }) => small.map(({ stored }) => stored.blob)))
-      .catch(ignoreFailure);
+  const unrecorded = ({ file, parts }: Job) =>
+    parts.map(({ blob }) => blob).filter((blob) => !copies.blobsFor(file.id).includes(blob));
+  const discard = (jobs: Job[]) => store.remove(jobs.flatMap(unrecorded)).catch(ignoreFailure);
+  /** A file that was given up and chosen again meanwhile has lost all but its new small parts. */
+  const isIntact = (job: Job) =>
+    unrecorded(job).every((blob) => job.small.some(({ stored }) => stored.blob === blob));
 
   async function fail(jobs: Job[], error: unknown) {
     await discard(jobs);
@@ -89,7 +91,7 @@ export async function fetchCopies(
   }
 
   async function finish(jobs: Job[]) {
-    const wanted = new Set(jobs.filter(({ file }) => needs.stillWanted(file)));
+    const wanted = new Set(jobs.filter((job) => needs.stillWanted(job.file) && isIntact(job)));
     await Promise.all([
       copies.replace(
         [...wanted].map(
