@@ -207,3 +207,13 @@ test('a 403 fails the upload at once and hides the action', async (t) => {
     ['forbidden', false],
   );
 });
+
+test('an upload removed from a full disk does not come back', async (t) => {
+  const { device, member } = await signedIn(t);
+  device.setConnection('none');
+  await device.workspace.uploads.add(member.homeFolderId, chosenFile('photo', noise(5000)));
+  device.disk.capacity = device.disk.usedBytes();
+  await device.workspace.uploads.remove(device.workspace.uploads.list()[0].id);
+  await restartOffline(device);
+  assert.deepEqual(device.workspace.uploads.list(), []);
+});

@@ -59,6 +59,7 @@ export async function openCatalog(store: SealedStore, now: () => number) {
   const journal = await openJournal<Schema>(store, 'catalog', names, shards.save);
   const folders = journal.table('folders');
   const files = journal.table('files');
+  const shardsAtStart = new Set([...folders.values()].flatMap((held) => held.shards));
   let replacedShards: string[] = [];
   let generation = 0;
 
@@ -154,12 +155,8 @@ export async function openCatalog(store: SealedStore, now: () => number) {
       await shards.remove(replaced).catch(ignoreFailure);
     },
 
-    /** Of the shards that were there at the start, those that no folder points to. */
-    removeOrphans: () =>
-      store.removeOrphans(
-        names,
-        new Set([...replacedShards, ...[...folders.values()].flatMap((held) => held.shards)]),
-      ),
+    /** Of the shards that were there at the start, those that no folder then pointed to. */
+    removeOrphans: () => store.removeOrphans(names, shardsAtStart),
   };
 }
 

@@ -54,6 +54,7 @@ export function createLookup(catalog: Catalog) {
   const views = new WeakMap<HeldFolder, FileView[]>();
   /** The files of a loaded folder, in no order and without their shares. */
   function viewsIn(held: HeldFolder) {
+    if (!catalog.isLoaded(held)) return [];
     if (!views.has(held))
       views.set(
         held,

@@ -72,6 +72,8 @@ export function createOutbox(
         calls.setFavourite(item, favourite),
       );
       if (opened.length > 0) requests.push(calls.reportOpened({ opened }));
+      // A request left under way could overtake the one that later undoes it.
+      await Promise.allSettled(requests);
       const settled = await Promise.all(
         requests.map((request) => request.then(() => true, unlessUnreachable)),
       );

@@ -55,6 +55,7 @@ export async function openCopies(store: SealedStore) {
   const journal = await openJournal<{ copies: Copy; incoming: Incoming }>(store, 'copies', names);
   const copies = journal.table('copies');
   const incoming = journal.table('incoming');
+  const suspended: Suspended = new Map();
   // A kill can leave a record whose bytes are gone, which must not pass for a copy.
   const present = new Set(names);
   for (const [id, { parts }] of copies) {
@@ -84,7 +85,7 @@ export async function openCopies(store: SealedStore) {
 
   return {
     store,
-    suspended: new Map() as Suspended,
+    suspended,
     copies,
     incoming,
     blobsFor,
@@ -119,6 +120,7 @@ export async function openCopies(store: SealedStore) {
     /** The record goes first, unless a full disk refuses it until the bytes are gone. */
     async remove(ids: string[]) {
       const blobs = ids.flatMap(blobsFor);
+      for (const blob of blobs) suspended.delete(blob);
       for (const id of ids) {
         journal.set('copies', id, undefined);
         journal.set('incoming', id, undefined);

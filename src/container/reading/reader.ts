@@ -50,7 +50,7 @@ export function createReader(needs: Needs) {
         await Promise.race([needs.checkSource(file.id), ...(usable ? [tooSlow()] : [])]);
       } catch (error) {
         if (!hasCode(error, 'unreachable', ...sourceFailures)) throw error;
-        if (usable) return [file, copy];
+        if (usable) return [file, await copyOf(file)];
         throw new SatchelError('copy_stale');
       }
     }
@@ -81,7 +81,8 @@ export function createReader(needs: Needs) {
       (await needs.askBackend(id, probeMs).catch((error: unknown) => {
         if (hasCode(error, 'not_found', 'forbidden')) throw error;
       }));
-    return newer ? [newer] : [file, copy];
+    // The copy may have been replaced meanwhile.
+    return newer ? [newer] : [file, await copyOf(file)];
   }
 
   function requireVisible(id: string): FileView {

@@ -91,6 +91,8 @@ export async function openUploads(needs: Needs) {
     announce();
     await journal.save().catch(ignoreFailure);
     await store.remove([blob]);
+    // A full disk takes the record only now.
+    await journal.save().catch(ignoreFailure);
   }
 
   /** tus answers a misplaced chunk with the same code, and that is worth another try. */
