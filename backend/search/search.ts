@@ -117,7 +117,7 @@ export async function searchFiles(
       const scopePath = query.folderId ? (await requireFolder(access, query.folderId)).path : '';
       const search = { access, query, terms, scopePath };
       const stretch = await nextStretch(search, step, reached);
-      hits.push(...(await keepWanted(search, stretch.matches)));
+      for (const hit of await keepWanted(search, stretch.matches)) hits.push(hit);
       return stretch.reached;
     });
     if (!reached) break;
