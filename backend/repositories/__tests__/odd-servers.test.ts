@@ -68,6 +68,18 @@ test('only a whole listing can remove an entry', async (t) => {
   );
 });
 
+test('a listing that breaks off as the folder changes is read again', async (t) => {
+  const { admin, fake, url } = await start(t);
+  const added = described('/other/prefix/new.txt', '<d:getcontentlength>1</d:getcontentlength>');
+  const bodies = [
+    `${multistatus(folder)}Internal Server Error`,
+    multistatus(folder).slice(0, -16),
+    multistatus(folder + file + added),
+  ];
+  fake.listing = (reply) => reply.writeHead(207).end(bodies.shift());
+  assert.deepEqual(namesOf((await admin.get(url)).files), ['café.txt', 'new.txt']);
+});
+
 test('a name that is not UTF-8 opens, through cuts and with ranges ignored', async (t) => {
   const { admin, fake, listed } = await start(t);
   const read = () => admin.send('GET', `/files/${listed.id}/content`);

@@ -3,6 +3,14 @@ import { SatchelError } from '../../../contract/errors';
 export const unreachable = (detail: string) =>
   new SatchelError('repository_unreachable', `The repository does not answer: ${detail}.`);
 
+/** The server began to answer, so asking again at once may help. */
+export class BrokenListing extends SatchelError {
+  constructor(detail: string) {
+    const { code, message } = unreachable(detail);
+    super(code, message);
+  }
+}
+
 export const refused = (detail: string) =>
   new SatchelError('repository_refused', `The repository refused: ${detail}.`);
 

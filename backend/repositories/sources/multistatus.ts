@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { SaxesParser } from 'saxes';
 import { segmentsOf } from './address';
-import { unreachable } from './failures';
+import { BrokenListing } from './failures';
 import { sourceNameInUrl } from './names';
 import type { Entry } from './source';
 
@@ -42,7 +42,7 @@ export async function readMultistatus(body: Readable): Promise<Described[]> {
   parser.on('text', (piece) => (text += piece));
   parser.on('cdata', (piece) => (text += piece));
   parser.on('error', () => {
-    throw unreachable('its listing is cut short or malformed');
+    throw new BrokenListing('its listing is cut short or malformed');
   });
   parser.on('closetag', ({ name }) => {
     const local = name.slice(name.indexOf(':') + 1);
@@ -51,7 +51,8 @@ export async function readMultistatus(body: Readable): Promise<Described[]> {
     else {
       if (statuses.includes(200)) found.push(describe(values));
       // Leaving such an entry out would pass for its deletion.
-      else if (statuses.some((status) => status >= 500)) throw unreachable('it failed to list');
+      else if (statuses.some((status) => status >= 500))
+        throw new BrokenListing('it failed to list');
       [values, statuses] = [{}, []];
     }
     text = '';

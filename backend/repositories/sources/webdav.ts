@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { rootOf } from './address';
 import {
+  BrokenListing,
   nameTaken,
   nothingThere,
   refused,
@@ -10,6 +12,8 @@ import {
 import { bodyOf, createHttpClient, rangeHeader, type Call, type Reply } from './http';
 import { propertyQuery, readMultistatus } from './multistatus';
 import type { Route, Source, SourcePath } from './source';
+
+const pausesBeforeRelistingMs = [0, 20, 50, 150, 400];
 
 const isRedirect = (status: number) => status >= 300 && status < 400;
 
@@ -71,9 +75,22 @@ export function openWebdav(route: Route): Source {
     throw failureOf(reply, 'PROPFIND');
   }
 
+  /** Servers built on Go's WebDAV, such as rclone, break off if an entry goes while they list. */
+  async function describeMembers(path: SourcePath) {
+    for (const pauseMs of pausesBeforeRelistingMs) {
+      try {
+        return await describe(path, 1, true);
+      } catch (error) {
+        if (!(error instanceof BrokenListing)) throw error;
+        await sleep(pauseMs);
+      }
+    }
+    return describe(path, 1, true);
+  }
+
   return {
     async list(path) {
-      const found = await describe(path, 1, true);
+      const found = await describeMembers(path);
       if (!found) return null;
       // By depth, since a proxy in front may have changed how the addresses start.
       const depth = found.reduce((least, entry) => Math.min(least, entry.depth), Infinity);
