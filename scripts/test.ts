@@ -4,8 +4,9 @@ import path from 'node:path';
 import { Argument, program } from 'commander';
 import { buildBackend } from './build/backend';
 import { buildWeb } from './build/web';
-import { main, run, runPackage, runSteps } from './lib/commands';
+import { main, runPackage, runSteps } from './lib/commands';
 import { filesUnder } from './lib/files';
+import { runNodeTests } from './lib/node-tests';
 import { projectFolder } from './lib/paths';
 import { peersFolder } from './lib/programs';
 import {
@@ -33,21 +34,17 @@ async function backendTests(): Promise<string[]> {
     .map((file) => path.relative(projectFolder, file));
 }
 
-function runOnNode(files: string[], env = process.env) {
-  const options = ['--test', '--test-reporter=spec', `--test-concurrency=${workers}`];
-  return run(process.execPath, ['--import', 'tsx', ...options, ...files], { env });
-}
-
 const suites = {
   async backend() {
     await installMissing(partners);
-    return runOnNode((await backendTests()).filter((file) => !ofSeveralServers.test(file)));
+    const files = (await backendTests()).filter((file) => !ofSeveralServers.test(file));
+    return runNodeTests(files, workers);
   },
   /** The backend suite again, on PostgreSQL and an object store, with the tests that need them. */
   async postgres() {
     await installMissing([...partners, ...sharedStorage]);
     const files = (await backendTests()).filter((file) => !usesNoStorage.test(file));
-    return withSharedStorage((env) => runOnNode(files, env));
+    return withSharedStorage((env) => runNodeTests(files, workers, env));
   },
   app: () => runPackage('jest', [`--maxWorkers=${workers}`]),
   async browser() {

@@ -1,0 +1,7 @@
+/**
+ * A reporter for `node:test` that prints the file of each failed test.
+ * @param {AsyncIterable<import('node:test/reporters').TestEvent>} events
+ */
+export default async function* (events) {
+  for await (const { type, data } of events) if (type === 'test:fail') yield `${data.file}\n`;
+}
