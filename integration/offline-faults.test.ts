@@ -171,9 +171,10 @@ test('a file that keeps failing shows as failed, and does not hold up the others
 for (const diskIsFull of [false, true]) {
   const disk = diskIsFull ? 'a full disk' : 'a disk with room';
   test(`a kill while a copy is removed from ${disk} leaves no badge without its bytes`, async (t) => {
+    const content = noise(mib + 1);
     for (let killAt = 1, killed = true; killed; killAt++) {
       const { device, admin, folder } = await signedIn(t);
-      const file = await admin.upload(folder.id, 'manual', 'manual');
+      const file = await admin.upload(folder.id, 'manual', content);
       await keep(device, fileItem(file));
       let writes = 0;
       device.onWrite = (what) => {
@@ -189,7 +190,7 @@ for (const diskIsFull of [false, true]) {
       if (device.workspace.offline.stateOf(fileItem(file)).keptBy !== 'itself') continue;
       await reaches(device, fileItem(file), 'available');
       await restartOffline(device);
-      await assertReads(device, file, 'manual');
+      await assertReads(device, file, content);
     }
   });
 }

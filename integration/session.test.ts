@@ -147,7 +147,7 @@ test('a wipe reaches a device whose session has ended, destroys the key first, a
 });
 
 test('a wipe that is killed at any write is finished by the next start', async (t) => {
-  for (let killAt = 2, killed = true; killed; killAt += 2) {
+  for (let killAt = 2, killed = true; killed; killAt++) {
     const { device, wipe, deviceRecord } = await withCopy(t);
     let writes = 0;
     device.onWrite = (what) =>

@@ -36,8 +36,9 @@ export interface Shelf {
   get(area: Area, name: string, segment: number): Promise<Bytes | null>;
   /** Each record is replaced whole or not at all. A full disk throws `storage_full`. */
   put(area: Area, records: ShelfRecord[]): Promise<void>;
-  /** Removes every segment of each name; an absent name is no error. */
+  /** Each name goes with all its segments or not at all. An absent name is no error. */
   remove(area: Area, names: string[]): Promise<void>;
+  /** Those that have a record. */
   names(area: Area): Promise<string[]>;
   clear(area: Area): Promise<void>;
   /** Asks the system never to evict the shelf, and says whether it agreed. */

@@ -22,23 +22,44 @@ async function keepOutOfBackups(): Promise<void> {
   outsideBackups = true;
 }
 
+/**
+ * Folders are made and deleted here, a file at a time, and enter or leave their area in one move.
+ * A move changes its object's address, so each use takes a new one.
+ */
+const workbench = () => folder('workbench');
+
+/** Whatever a kill or a failure left on the workbench goes first. */
+const inTurn = <Result>(work: () => Result | Promise<Result>) =>
+  changes.runExclusive(() => {
+    removeIfPresent(workbench());
+    return work();
+  });
+
 async function write(area: Area, { name, segment, bytes }: ShelfRecord): Promise<void> {
-  const target = segmentFile(area, name, segment);
-  const draft = segmentFile(area, name, segment, '.draft');
-  try {
-    draft.create({ intermediates: true, overwrite: true });
-    append(draft, bytes);
-  } catch (error) {
-    const failure = writeFailure(error);
-    removeIfPresent(draft);
-    throw failure;
-  }
+  const draft = new File(`${root.uri}workbench/${segment}`);
+  draft.create({ intermediates: true });
+  append(draft, bytes);
   // Moving on another thread also lets the screen draw between records.
+  const home = folder(area, name);
+  if (!home.exists) return workbench().move(home);
+  const target = segmentFile(area, name, segment);
   if (!target.exists) return draft.move(target);
   // Both phones overwrite by deleting and then renaming. After a kill between the two, `get` finds
   // the record under this second name, which only a whole record ever has.
   draft.moveSync(segmentFile(area, name, segment, '.whole'), { overwrite: true });
   draft.moveSync(target, { overwrite: true });
+}
+
+function discard(...parts: string[]): void {
+  const unwanted = folder(...parts);
+  if (!unwanted.exists) return;
+  try {
+    unwanted.moveSync(workbench());
+  } catch {
+    // A disk too full even for a move must still be freed.
+    unwanted.delete();
+  }
+  removeIfPresent(workbench());
 }
 
 export const shelf = {
@@ -51,16 +72,22 @@ export const shelf = {
   },
 
   put: (area, records) =>
-    changes.runExclusive(async () => {
-      if (!outsideBackups) await keepOutOfBackups();
-      for (const record of records) await write(area, record);
+    inTurn(async () => {
+      try {
+        if (!outsideBackups) await keepOutOfBackups();
+        folder(area).create({ intermediates: true, idempotent: true });
+        for (const record of records) await write(area, record);
+      } catch (error) {
+        const failure = writeFailure(error);
+        removeIfPresent(workbench());
+        throw failure;
+      }
     }),
 
-  remove: (area, names) =>
-    changes.runExclusive(() => names.forEach((name) => removeIfPresent(folder(area, name)))),
+  remove: (area, names) => inTurn(() => names.forEach((name) => discard(area, name))),
 
   names: (area) =>
-    changes.runExclusive(() =>
+    inTurn(() =>
       folder(area).exists
         ? folder(area)
             .list()
@@ -68,7 +95,7 @@ export const shelf = {
         : [],
     ),
 
-  clear: (area) => changes.runExclusive(() => removeIfPresent(folder(area))),
+  clear: (area) => inTurn(() => discard(area)),
 
   persist: async () => true,
 } satisfies Shelf;

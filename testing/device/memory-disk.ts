@@ -14,10 +14,9 @@ export function createMemoryDisk() {
     /** `beforeWrite` runs before each single write, and stops it by throwing. */
     mount(beforeWrite: (what: string) => void = () => {}) {
       function removeAll(prefix: string) {
-        for (const key of [...disk.records.keys()].filter((held) => held.startsWith(prefix))) {
-          beforeWrite(`remove ${key}`);
-          disk.records.delete(key);
-        }
+        const keys = [...disk.records.keys()].filter((held) => held.startsWith(prefix));
+        if (keys.length > 0) beforeWrite(`remove ${prefix}`);
+        for (const key of keys) disk.records.delete(key);
       }
       const shelf: Shelf = {
         get: async (area, name, segment) =>

@@ -39,6 +39,8 @@ export const defaults = () => ({
   notificationsAllowed: true,
   /** Goes down as the app writes. */
   freeBytes: 64 * 2 ** 30,
+  /** Some file systems need room even to move a file. */
+  bytesToRename: 0,
   network: 'WIFI' as 'WIFI' | 'CELLULAR' | 'NONE',
   appState: 'active' as 'active' | 'inactive' | 'background',
   clockOffsetMs: 0,

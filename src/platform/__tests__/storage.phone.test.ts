@@ -15,20 +15,28 @@ function launch() {
   return { ...require('..').platform, ...require('../hand-over'), ...require('../pick-files') };
 }
 
+/** Kills the app before the given change to the disk. False if `work` ended sooner. */
+async function killedAt(step, work) {
+  const killed = new Promise((resolve) => {
+    phone.beforeDiskChange = () => step-- === 0 && (phone.kill(), resolve('killed'));
+  });
+  const outcome = await Promise.race([killed, work()]);
+  phone.beforeDiskChange = () => {};
+  return outcome === 'killed';
+}
+
 describe('the shelf', () => {
+  const segments = [0, 1, 2].map((segment) => ({ name: 'a', segment, bytes: filled(segment) }));
+
   test('holds the old or the new record after a kill at any step, twice running', async () => {
     let { shelf } = launch();
     async function putAndKill(value, step) {
-      const killed = new Promise((resolve) => {
-        phone.beforeDiskChange = () => step-- === 0 && (phone.kill(), resolve('killed'));
-      });
-      const outcome = await Promise.race([killed, shelf.put('index', record(filled(value)))]);
-      phone.beforeDiskChange = () => {};
+      const killed = await killedAt(step, () => shelf.put('index', record(filled(value))));
       ({ shelf } = require('../shelf'));
-      return { finished: outcome !== 'killed', held: await shelf.get('index', 'a', 0) };
+      return { finished: !killed, held: await shelf.get('index', 'a', 0) };
     }
 
-    const steps = [1, 2, 3, 4, 5];
+    const steps = [1, 2, 3, 4, 5, 6, 7];
     const survivors = new Set();
     for (const first of steps) {
       for (const second of steps) {
@@ -46,6 +54,49 @@ describe('the shelf', () => {
       }
     }
     expect(survivors).toEqual(new Set([1, 2, 3]));
+  });
+
+  test.each([
+    ['a first write', [], (shelf) => shelf.put('offline', segments.slice(0, 1)), '0'],
+    ['a removal', segments, (shelf) => shelf.remove('offline', ['a']), '0,1,2'],
+    ['a clearing', segments, (shelf) => shelf.clear('offline'), '0,1,2'],
+  ])('holds all of a name or no trace of it after a kill in %s', async (_, held, work, whole) => {
+    const outcomes = new Set();
+    for (let step = 0, killed = true; killed; step++) {
+      phone.reset();
+      let { shelf } = require('../shelf');
+      await shelf.put('offline', held);
+      killed = await killedAt(step, () => work(shelf));
+      ({ shelf } = require('../shelf'));
+      const names = await shelf.names('offline');
+      outcomes.add(
+        `${names}/${phone
+          .files()
+          .map((file) => path.basename(file))
+          .sort()}`,
+      );
+    }
+    expect(outcomes).toEqual(new Set([`a/${whole}`, '/']));
+  });
+
+  test.each([
+    ['write', { freeBytes: 50 }],
+    ['move', { freeBytes: 150, bytesToRename: 100 }],
+  ])('does not list a name that a full disk refused to %s', async (_, disk) => {
+    const { shelf } = launch();
+    Object.assign(phone, disk);
+    await expect(shelf.put('uploads', record(filled(1)))).rejects.toMatchObject({
+      code: 'storage_full',
+    });
+    expect([phone.files(), await shelf.names('uploads')]).toEqual([[], []]);
+  });
+
+  test('frees a disk that is too full to move a folder', async () => {
+    const { shelf } = launch();
+    await shelf.put('offline', segments);
+    Object.assign(phone, { freeBytes: 0, bytesToRename: 100 });
+    await shelf.remove('offline', ['a']);
+    expect([phone.files(), await shelf.names('offline')]).toEqual([[], []]);
   });
 
   test('keeps the old record and says so when the disk is full', async () => {

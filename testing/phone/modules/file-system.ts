@@ -17,6 +17,14 @@ function change(): void {
   if (!alive()) throw new Error('The app has been killed.');
 }
 
+/** A file at a time, as on both phones, so that a kill can leave a part of a folder. */
+function deleteTree(entry: string): void {
+  if (fs.statSync(entry).isDirectory())
+    for (const name of fs.readdirSync(entry)) deleteTree(path.join(entry, name));
+  change();
+  fs.rmSync(entry, { recursive: true });
+}
+
 abstract class Entry {
   protected path: string;
 
@@ -36,18 +44,20 @@ abstract class Entry {
   validatePath() {}
 
   delete() {
-    change();
-    fs.rmSync(this.path, { recursive: true });
+    deleteTree(this.path);
   }
 
   moveSync(destination: Entry, { overwrite }: Options = {}) {
-    if (destination.stats) {
+    const inside = destination.stats?.isDirectory() ? path.basename(this.path) : '';
+    const target = path.join(destination.path, inside);
+    if (fs.existsSync(target)) {
       if (!overwrite) throw new Error('Destination already exists');
-      destination.delete();
+      deleteTree(target);
     }
     change();
-    fs.renameSync(this.path, destination.path);
-    this.path = destination.path;
+    if (hardware.freeBytes < hardware.bytesToRename) throw new Error('No space left on device');
+    fs.renameSync(this.path, target);
+    this.path = target;
   }
 
   move(destination: Entry, options?: Options) {
