@@ -58,6 +58,16 @@ test('a slow save does not overtake one from the editor that was opened after it
   assert.deepEqual(await historyOf(admin, file.id), ['newer', 'base']);
 });
 
+test('a draft that a power cut emptied does not count as unsent work for ever', async (t) => {
+  const { device, file } = await withFile(t);
+  await (await device.workspace.editing.open(file.id, 'en')).keep(saying('mine'));
+  const draft = device.disk.keysIn('uploads').find((key) => key.includes('draft-'));
+  device.disk.records.set(draft, new Uint8Array());
+  await device.restart();
+  assert.deepEqual(await device.workspace.editing.drafts(), []);
+  assert.equal(await device.container.countUnsentUploads(), 0);
+});
+
 test('a draft outlasts a block, and still knows its base', async (t) => {
   const { device, admin, file, deviceRecord } = await withFile(t);
   await (await device.workspace.editing.open(file.id, 'en')).keep(saying('mine'));

@@ -3,7 +3,7 @@ import type { Edits, SessionRequest } from '../../../contract/editing';
 import { hasCode } from '../../../contract/errors';
 import type { Cryptography } from '../ports';
 import type { SealedStore } from '../sealing/store';
-import { coalesced } from '../tasks';
+import { coalesced, ignoreFailure } from '../tasks';
 
 export interface Draft extends Required<SessionRequest> {
   fileId: string;
@@ -36,6 +36,8 @@ export async function openDrafts(store: SealedStore, crypto: Cryptography) {
       if (!hasCode(error, 'copy_damaged')) throw error;
     });
     if (draft) slots.set(draft.fileId, slotNamed(name, draft));
+    // Left in place, one that cannot be read would count as unsent work for ever.
+    else await store.remove([name]).catch(ignoreFailure);
   }
 
   return {
