@@ -1,5 +1,6 @@
 // The real container on a device made of memory, whose network, clock and life a test controls.
 import { EventEmitter } from 'node:events';
+import { Mutex } from 'async-mutex';
 import { submitSignIn } from '../../backend/testing';
 import { phoneRedirectUri } from '../../contract/protocol';
 import { createContainer } from '../../src/container';
@@ -12,6 +13,7 @@ export function createDevice({ backend, time }, firstAccount) {
   let signals = new EventEmitter();
   let run = { alive: false };
   let biometricSecret = null;
+  const favourites = new Mutex();
 
   const device = {
     disk: createMemoryDisk(),
@@ -76,6 +78,18 @@ export function createDevice({ backend, time }, firstAccount) {
     enrolNewFinger: () => (biometricSecret = null),
   };
 
+  /**
+   * Of two requests about a favourite, the later to arrive wins. A person takes seconds to unlock
+   * again, by which time one that a kill or a lock cut off has arrived. A test takes no time.
+   */
+  async function send(url, request) {
+    if (!url.endsWith('/favourite')) return fetch(url, request);
+    request.signal?.throwIfAborted();
+    const reply = await favourites.runExclusive(() => fetch(url, { ...request, signal: null }));
+    request.signal?.throwIfAborted();
+    return reply;
+  }
+
   function platformFor(life, emitter) {
     const assertAlive = () => {
       if (!life.alive) throw new Error('The app was killed.');
@@ -121,7 +135,7 @@ export function createDevice({ backend, time }, firstAccount) {
         if (device.connection === 'none') throw new TypeError('Network request failed');
         const path = `${request.method} ${new URL(url).pathname}`;
         device.requests.push({ path, headers: request.headers });
-        const pass = () => fetch(url.replace(device.movedFrom, backend.origin), request);
+        const pass = () => send(url.replace(device.movedFrom, backend.origin), request);
         return device.intercept ? device.intercept(path, request, pass) : pass();
       },
       presetServer: async () => backend.origin,
