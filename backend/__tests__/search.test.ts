@@ -128,3 +128,15 @@ test('every route through the index gives what a plain scan of visible names giv
     assert.deepEqual(await search(member, q, { limit: 20 }), namesOf(visible), q);
   }
 });
+
+test('matches that stand together, late among names with one start, are all found', async (t) => {
+  const { context, admin, company } = await startCompany(t);
+  const numbered = (start, length) => Array.from({ length }, (_, index) => `${start} ${index}`);
+  const [early, late] = [numbered('scan alpha', 10_100), numbered('scan zulu', 1600)];
+  const names = ['a zulu', 'scan alpha 5 zulu', ...early, ...late, 'scanner zulu', 'zulu'];
+  const files = names.map((name) => ({ name, folderId: company.id }));
+  await addBareFiles(context, admin, files);
+  const holding = names.filter((name) => name.includes('zulu'));
+  assert.deepEqual(await search(admin, 'zulu', { limit: 200 }), holding);
+  assert.deepEqual(await search(admin, 'zulu scan', { limit: 200 }), holding.slice(1, -1));
+});

@@ -10,10 +10,10 @@ import { dialectOf } from '../db/dialect';
 import { within } from '../folders/paths';
 import { readAs } from '../http/api';
 import { cursorAt, readCursor } from '../http/page-cursor';
-import { bucketPrefix } from './buckets';
 import * as postgres from './postgres-matches';
 import type { Match, Stretch } from './quest';
-import { matching, pairQuery, probe, trigramQuery, walk } from './sqlite-matches';
+import { matching } from './sqlite-matches';
+import { sqliteStretches } from './sqlite-stretches';
 
 type Reached = Stretch['reached'];
 
@@ -74,28 +74,18 @@ async function readNarrowScope({ access, query, terms, scopePath }: Search, afte
   return { matches, reached: null };
 }
 
-/** Gives each next stretch of one search, by whichever way gets furthest for least. */
+/** Gives each next stretch of one search. */
 function stretches() {
-  let probedLast = false;
-  let pairs: string | undefined;
-  /** The bucket at which the last probe stopped. Another would stop there too, until it is passed. */
-  let crowded: string | undefined;
-
+  const nextOnSqlite = sqliteStretches();
   return async (search: Search, step: number, after: Reached): Promise<Stretch> => {
     const { access, terms } = search;
     const quest = { db: access.db, orgId: access.user.orgId, terms };
     const rest = step === stepsBeforeScopeCheck && (await readNarrowScope(search, after));
     if (rest) return rest;
-    if (dialectOf(access.db) === 'postgres') return postgres.nextMatches(quest, after);
-    const stuck = probedLast || (after !== null && bucketPrefix(after.value) === crowded);
-    // Most pairs of letters are common, and the first walk finds a page of them.
-    const trigrams =
-      !stuck && (trigramQuery(terms) || (step > 0 && (pairs ??= await pairQuery(quest))));
-    probedLast = Boolean(trigrams);
-    if (!trigrams) return walk(quest, after);
-    const stretch = await probe(quest, trigrams, after);
-    crowded = bucketPrefix(stretch.reached?.value ?? '');
-    return stretch;
+    return (dialectOf(access.db) === 'postgres' ? postgres.nextMatches : nextOnSqlite)(
+      quest,
+      after,
+    );
   };
 }
 

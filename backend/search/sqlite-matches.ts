@@ -5,6 +5,7 @@ import { bucketOf, bucketPrefix } from './buckets';
 import { inNameOrder, stretchMatches, type Quest, type Stretch } from './quest';
 
 const probeRows = 1500;
+const bucketProbeRows = 20_000;
 const walkRows = 10_000;
 const mostAlternatives = 500;
 
@@ -64,15 +65,30 @@ async function stretchOf(
 /**
  * Takes the next candidates from the trigram index, which jumps over names that cannot match. It
  * orders them by bucket only, so the stretch ends where the last candidate's bucket begins.
+ * With `wholeBucket` it takes far more of them, from the first bucket alone.
  */
-export async function probe(quest: Quest, trigrams: string, after: Stretch['reached']) {
+export async function probe(
+  quest: Quest,
+  trigrams: string,
+  after: Stretch['reached'],
+  wholeBucket = false,
+) {
+  const bucket = bucketOf(after?.value ?? '');
+  const placesFrom = (first: number) => sql`
+    select rowid as place from "searchTrigrams"
+    where "searchTrigrams" match ${trigrams} and rowid >= ${first} << 31`;
+  const [most, inBucket, orNextBucket] = wholeBucket
+    ? [
+        bucketProbeRows,
+        sql`and rowid < ${bucket + 1} << 31`,
+        sql`union all select * from (${placesFrom(bucket + 1)} order by rowid limit 1) limit 1`,
+      ]
+    : [probeRows, sql``, sql``];
   const { rows } = await sql<{ value: string; id: string; isCut: number }>`
     with candidates as materialized (
-      select rowid as place from "searchTrigrams"
-      where "searchTrigrams" match ${trigrams} and rowid >= ${bucketOf(after?.value ?? '')} << 31
-      order by rowid limit ${sql.lit(probeRows)}
+      ${placesFrom(bucket)} ${inBucket} order by rowid limit ${sql.lit(most)}
     ), cut as materialized (
-      select max(place) as place from candidates having count(*) = ${probeRows}
+      select max(place) as place from candidates having count(*) = ${most} ${orNextBucket}
     ), found as (
       select "sortKey", id from candidates cross join "searchPlaces" using (place)
       where candidates.place >> 31 is not (select place >> 31 from cut)
