@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { atLeast, highest } from '../../contract/actions';
 import type { Permission, Policy, User } from '../../contract/model';
+import { prepared } from '../db/prepared';
 import type { Db, FolderRow } from '../db/schema';
 import { idsOnPath } from '../folders/paths';
 import { forbidden, notFound } from './refusals';
@@ -20,18 +21,20 @@ export interface Access extends Actor {
   grants: Map<string, Permission>;
 }
 
-export async function loadGrants(db: Db, userId: string) {
-  const groups = await db
-    .selectFrom('groupMembers')
-    .select('groupId')
-    .where('userId', '=', userId)
-    .execute();
-  const groupIds = groups.map(({ groupId }) => groupId);
-  const rows = await db
+const groupsOf = prepared((db, userId: string) =>
+  db.selectFrom('groupMembers').select('groupId').where('userId', '=', userId),
+);
+
+const grantsTo = prepared((db, userId: string, groupIds: string[]) =>
+  db
     .selectFrom('folderMembers')
     .select(['folderId', 'permission'])
-    .where((eb) => eb.or([eb('userId', '=', userId), eb('groupId', 'in', ['', ...groupIds])]))
-    .execute();
+    .where((eb) => eb.or([eb('userId', '=', userId), eb('groupId', 'in', ['', ...groupIds])])),
+);
+
+export async function loadGrants(db: Db, userId: string) {
+  const groupIds = (await groupsOf(db, userId)).map(({ groupId }) => groupId);
+  const rows = await grantsTo(db, userId, groupIds);
   const grants = new Map<string, Permission>();
   for (const { folderId, permission } of rows) {
     if (!atLeast(grants.get(folderId) ?? null, permission)) grants.set(folderId, permission);
@@ -62,13 +65,16 @@ export function heldFolders(access: Access, rows: FolderRow[]): HeldFolder[] {
   });
 }
 
+export const folderRows = prepared((db, ids: string[]) =>
+  db.selectFrom('folders').selectAll().where('id', 'in', ids),
+);
+
 export async function requireFolder(
   access: Access,
   id: string,
   needed: Permission = 'view',
 ): Promise<HeldFolder> {
-  const rows = await access.db.selectFrom('folders').selectAll().where('id', '=', id).execute();
-  const [folder] = heldFolders(access, rows);
+  const [folder] = heldFolders(access, await folderRows(access.db, [id]));
   if (!folder) throw notFound('folder');
   requireGrant(folder.grant, needed);
   return folder;

@@ -1,6 +1,7 @@
 import { allowedActions, type Action } from '../../contract/actions';
 import type { FileView, ShareTerms } from '../../contract/model';
 import { inBatches } from '../db/batches';
+import { prepared } from '../db/prepared';
 import type { Db, FileRow, FileVersionRow } from '../db/schema';
 import { presentFile, presentShareTerms } from '../files/present';
 import { grantAt, type Access } from './grants';
@@ -15,7 +16,11 @@ export interface HeldFile {
 }
 
 /** The shares that are in force for the user now. */
-export function sharesReceived({ db, principalIds, now }: Access) {
+export function sharesReceived({
+  db,
+  principalIds,
+  now,
+}: Pick<Access, 'db' | 'principalIds' | 'now'>) {
   return db
     .selectFrom('shares')
     .where('recipientId', 'in', principalIds)
@@ -23,10 +28,12 @@ export function sharesReceived({ db, principalIds, now }: Access) {
     .where((eb) => eb.or([eb('expiresAt', 'is', null), eb('expiresAt', '>', now)]));
 }
 
-async function loadShareTerms(access: Access, fileIds: readonly string[]) {
-  const rows = await inBatches(fileIds, (batch) =>
-    sharesReceived(access).selectAll().where('fileId', 'in', batch).execute(),
-  );
+const sharesOf = prepared((db, fileIds: string[], principalIds: string[], now: number) =>
+  sharesReceived({ db, principalIds, now }).selectAll().where('fileId', 'in', fileIds),
+);
+
+async function loadShareTerms({ db, principalIds, now }: Access, fileIds: readonly string[]) {
+  const rows = await inBatches(fileIds, (batch) => sharesOf(db, batch, principalIds, now));
   const terms = new Map<string, ShareTerms[]>();
   for (const row of rows) {
     terms.set(row.fileId, [...(terms.get(row.fileId) ?? []), presentShareTerms(row)]);
@@ -34,22 +41,23 @@ async function loadShareTerms(access: Access, fileIds: readonly string[]) {
   return terms;
 }
 
+const filesInLiveFolders = prepared((db, ids: string[]) =>
+  db
+    .selectFrom('files')
+    .innerJoin('folders', 'folders.id', 'files.folderId')
+    .selectAll('files')
+    .select(['folders.path', 'folders.repositoryId', 'folders.name as folderName'])
+    .where('files.id', 'in', ids)
+    .where('folders.deletedWith', 'is', null),
+);
+
 /** Those of the files that the user may view, in the order asked for. */
 export async function heldFiles(
   access: Access,
   ids: readonly string[],
   state: 'live' | 'deleted' = 'live',
 ): Promise<HeldFile[]> {
-  const found = await inBatches(ids, (batch) =>
-    access.db
-      .selectFrom('files')
-      .innerJoin('folders', 'folders.id', 'files.folderId')
-      .selectAll('files')
-      .select(['folders.path', 'folders.repositoryId', 'folders.name as folderName'])
-      .where('files.id', 'in', batch)
-      .where('folders.deletedWith', 'is', null)
-      .execute(),
-  );
+  const found = await inBatches(ids, (batch) => filesInLiveFolders(access.db, batch));
   const terms = await loadShareTerms(access, state === 'live' ? ids : []);
   const byId = new Map<string, HeldFile>();
   for (const { path, repositoryId, folderName, ...row } of found) {
@@ -79,11 +87,13 @@ export async function requireFile(access: Access, id: string, action: Action = '
   return file;
 }
 
+const versionRows = prepared((db, ids: string[]) =>
+  db.selectFrom('fileVersions').selectAll().where('id', 'in', ids),
+);
+
 /** Checks no permission: compare each row's `fileId` with a file that the user holds. */
 export async function loadVersions(db: Db, versionIds: Iterable<string>) {
-  const rows = await inBatches(versionIds, (batch) =>
-    db.selectFrom('fileVersions').selectAll().where('id', 'in', batch).execute(),
-  );
+  const rows = await inBatches(versionIds, (batch) => versionRows(db, batch));
   return new Map(rows.map((row) => [row.id, row]));
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { dialectOf } from './dialect';
+import { preparedOne } from './prepared';
 import type { ChangeRow, Db, Trx } from './schema';
 import { inSharedCommit, writing } from './shared-commits';
 
@@ -17,6 +18,14 @@ export interface Write {
   log(change: Change): Promise<number>;
 }
 
+const advanceLog = preparedOne((db, orgId: string, by: number) =>
+  db
+    .updateTable('organisations')
+    .set((eb) => ({ logPosition: eb('logPosition', '+', by) }))
+    .where('id', '=', orgId)
+    .returning('logPosition'),
+);
+
 /**
  * Runs `work` as the organisation's only writer, so that its checks still hold at the commit and
  * log positions become visible in order. Resolves once the commit is durable.
@@ -28,18 +37,11 @@ export async function write<Result>(
 ): Promise<Result> {
   let logged = false;
   async function asOnlyWriter(db: Trx) {
-    const advance = (by: number) =>
-      db
-        .updateTable('organisations')
-        .set((eb) => ({ logPosition: eb('logPosition', '+', by) }))
-        .where('id', '=', orgId)
-        .returning('logPosition')
-        .executeTakeFirstOrThrow();
     // Takes the organisation's row lock, which is held until the commit is visible.
-    await advance(0);
+    await advanceLog(db, orgId, 0);
     const now = context.now();
     async function log(change: Change) {
-      const { logPosition: position } = await advance(1);
+      const { logPosition: position } = await advanceLog(db, orgId, 1);
       await db
         .insertInto('changes')
         .values({ ...change, orgId, position, createdAt: now })
@@ -67,10 +69,9 @@ export function snapshot<Result>(db: Db, work: (db: Trx) => Promise<Result>): Pr
   return db.transaction().setIsolationLevel('repeatable read').execute(work);
 }
 
-export function logExtent(db: Db, orgId: string) {
-  return db
+export const logExtent = preparedOne((db, orgId: string) =>
+  db
     .selectFrom('organisations')
     .select(['logPosition', 'logFloor', 'logStart'])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
-}
+    .where('id', '=', orgId),
+);

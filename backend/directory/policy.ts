@@ -1,15 +1,19 @@
 import type { Policy } from '../../contract/model';
+import { preparedOne } from '../db/prepared';
 import type { Db, PolicyRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { endLinks } from '../sharing/end-links';
 
-export async function loadPolicy(db: Db, orgId: string): Promise<Policy> {
-  const row = await db
+const policyRow = preparedOne((db, orgId: string) =>
+  db
     .selectFrom('policies')
     .innerJoin('organisations', 'organisations.policyId', 'policies.id')
     .selectAll('policies')
-    .where('organisations.id', '=', orgId)
-    .executeTakeFirstOrThrow();
+    .where('organisations.id', '=', orgId),
+);
+
+export async function loadPolicy(db: Db, orgId: string): Promise<Policy> {
+  const row = await policyRow(db, orgId);
   return {
     ...row,
     allowOffline: row.allowOffline === 1,

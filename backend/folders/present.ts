@@ -1,5 +1,5 @@
 import type { Folder } from '../../contract/model';
-import { grantAt, heldFolders, type Access, type HeldFolder } from '../access/grants';
+import { folderRows, grantAt, heldFolders, type Access, type HeldFolder } from '../access/grants';
 import { inBatches } from '../db/batches';
 import { isoTime } from '../db/schema';
 import { parentPath } from './paths';
@@ -20,9 +20,7 @@ export function presentFolder(access: Access, folder: HeldFolder): Folder {
 
 /** Those of the folders that the user may see, in the order asked for. */
 export async function loadFolders(access: Access, ids: readonly string[]): Promise<HeldFolder[]> {
-  const rows = await inBatches(ids, (batch) =>
-    access.db.selectFrom('folders').selectAll().where('id', 'in', batch).execute(),
-  );
+  const rows = await inBatches(ids, (batch) => folderRows(access.db, batch));
   const byId = new Map(heldFolders(access, rows).map((folder) => [folder.id, folder]));
   return [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
 }

@@ -3,6 +3,7 @@ import { SatchelError } from '../../contract/errors';
 import { headers } from '../../contract/protocol';
 import { forbidden } from '../access/refusals';
 import type { Context } from '../context';
+import { preparedOne } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { loadPolicy } from '../directory/policy';
 import { userColumns } from '../directory/users';
@@ -26,13 +27,13 @@ export function credentialOf(request: FastifyRequest, deviceTokenCounts: boolean
   return { kind: 'session', secret } as const;
 }
 
+const loadUser = preparedOne((db, id: string) =>
+  db.selectFrom('users').select(userColumns).where('id', '=', id),
+);
+
 async function callerOf(db: Db, token: FoundToken): Promise<Caller> {
   const { deviceId: id, platform, compliance, reason } = token;
-  const user = await db
-    .selectFrom('users')
-    .select(userColumns)
-    .where('id', '=', token.userId)
-    .executeTakeFirstOrThrow();
+  const user = await loadUser(db, token.userId);
   return {
     user,
     policy: await loadPolicy(db, user.orgId),

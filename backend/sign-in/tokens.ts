@@ -1,4 +1,5 @@
 import { SatchelError } from '../../contract/errors';
+import { prepared } from '../db/prepared';
 import type { Db, TokenRow } from '../db/schema';
 import { days, minutes } from '../durations';
 import { digestOf, newSecret } from '../random-secrets';
@@ -20,9 +21,8 @@ export async function issueToken(db: Db, token: Omit<TokenRow, 'hash'>): Promise
   return secret;
 }
 
-/** Finds a token whatever has become of its session. */
-export function findToken(db: Db, kind: TokenRow['kind'], secret: string) {
-  return db
+const tokensByHash = prepared((db, kind: TokenRow['kind'], hash: string) =>
+  db
     .selectFrom('tokens')
     .innerJoin('sessions', 'sessions.id', 'tokens.sessionId')
     .innerJoin('devices', 'devices.id', 'sessions.deviceId')
@@ -30,9 +30,13 @@ export function findToken(db: Db, kind: TokenRow['kind'], secret: string) {
     .select(['sessionId', 'expiresAt', 'tokens.generation', 'state', 'proofHash', 'deviceId'])
     .select(['sessions.generation as usedGeneration', 'userId', 'orgId', 'platform'])
     .select(['compliance', 'reason', 'latestSessionId'])
-    .where('hash', '=', digestOf(secret))
-    .where('kind', '=', kind)
-    .executeTakeFirst();
+    .where('hash', '=', hash)
+    .where('kind', '=', kind),
+);
+
+/** Finds a token whatever has become of its session. */
+export async function findToken(db: Db, kind: TokenRow['kind'], secret: string) {
+  return (await tokensByHash(db, kind, digestOf(secret)))[0];
 }
 
 export type FoundToken = NonNullable<Awaited<ReturnType<typeof findToken>>>;
