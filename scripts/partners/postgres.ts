@@ -1,13 +1,13 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { chown, mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { Client } from 'pg';
-import { endProcess, until } from '../lib/processes';
 import { findPostgres } from '../lib/programs';
 import { reservePorts } from './ports';
+import { startRestartable } from './restartable';
 
 const execute = promisify(execFile);
 
@@ -62,27 +62,12 @@ export async function startPostgres() {
     dynamic_shared_memory_type: 'mmap',
   };
   const args = Object.entries(settings).flatMap(([name, value]) => ['-c', `${name}=${value}`]);
-  let child: ChildProcess;
-  let log = '';
-
-  async function start() {
-    child = spawn(path.join(programs!, 'postgres'), ['-D', data, ...args], options);
-    child.stderr?.on('data', (text) => (log = (log + text).slice(-2000)));
-    await until(child, () => answers(url)).catch((error: Error) => {
-      throw new Error(`${error.message}\n${log}`);
-    });
-  }
-  /** As in a crash: connections are cut, and the next start recovers from the log. */
-  const stop = () => endProcess(child, 'SIGQUIT');
-  await start();
-
-  return {
-    url,
-    start,
-    stop,
-    async dispose() {
-      await stop();
-      await rm(folder, { recursive: true, force: true, maxRetries: 5 });
-    },
-  };
+  const server = await startRestartable({
+    folder,
+    launch: () => spawn(path.join(programs, 'postgres'), ['-D', data, ...args], options),
+    isReady: () => answers(url),
+    // As in a crash: connections are cut, and the next start recovers from the log.
+    stopSignal: 'SIGQUIT',
+  });
+  return { url, ...server };
 }

@@ -1,13 +1,13 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3';
 import { connectStore } from '../../backend/storage/bucket';
-import { endProcess, until } from '../lib/processes';
 import { findProgram } from '../lib/programs';
 import { reservePorts } from './ports';
+import { startRestartable } from './restartable';
 
 const services = ['master', 'volume', 'filer', 's3'];
 
@@ -52,27 +52,11 @@ export async function startSeaweedfs() {
   };
   const args = Object.entries(settings).map(([name, value]) => `-${name}=${value}`);
   const url = `http://satchel:${credentials.secretKey}@127.0.0.1:${ports.get('s3.port')}/satchel`;
-  let child: ChildProcess;
-  let log = '';
-
-  async function start() {
-    child = spawn(weed!, ['-logtostderr', 'server', ...args], { cwd: folder });
-    child.stdout?.resume();
-    child.stderr?.on('data', (text) => (log = (log + text).slice(-2000)));
-    await until(child, () => takesWrites(url)).catch((error: Error) => {
-      throw new Error(`${error.message}\n${log}`);
-    });
-  }
-  const stop = () => endProcess(child, 'SIGKILL');
-  await start();
-
-  return {
-    url,
-    start,
-    stop,
-    async dispose() {
-      await stop();
-      await rm(folder, { recursive: true, force: true, maxRetries: 5 });
-    },
-  };
+  const server = await startRestartable({
+    folder,
+    launch: () => spawn(weed, ['-logtostderr', 'server', ...args], { cwd: folder }),
+    isReady: () => takesWrites(url),
+    stopSignal: 'SIGKILL',
+  });
+  return { url, ...server };
 }
