@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { FolderPatch } from '../../contract/browsing';
 import { SatchelError } from '../../contract/errors';
-import { accessChanged, principalsReaching } from '../access/audience';
+import { accessChanged, grantsAlong, principalsReaching } from '../access/audience';
 import { grantAt, requireFolder, requireGrant, type Access } from '../access/grants';
 import { requireMove } from '../access/moves';
 import { forbidden } from '../access/refusals';
@@ -63,7 +63,9 @@ async function moveSubtree(change: Write, access: Access, folder: FolderRow, tar
     })
     .where(within(folder.path))
     .execute();
-  await accessChanged(change, [...before, ...(await principalsReaching(db, path))]);
+  // Grants and shares inside the folder move with it, so only those above it are new.
+  const above = (await grantsAlong(db, [target.path])).map(({ principalId }) => principalId);
+  await accessChanged(change, [...before, ...above]);
 }
 
 export async function updateFolder(change: Write, access: Access, id: string, patch: FolderPatch) {
