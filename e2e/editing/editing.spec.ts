@@ -54,6 +54,16 @@ test('acceptance check 9: the second to save version 3 is offered keep both or o
   });
 });
 
+test('each line of a text has its own direction, without the slow dir=auto', async ({
+  page,
+  backend,
+}) => {
+  await view(page, backend, 'Plan.txt', 'Hello!\nمرحبا!');
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Text')).toHaveCSS('unicode-bidi', 'plaintext');
+  await expect(field(page, 'Text')).not.toHaveAttribute('dir');
+});
+
 test('typed text is sealed, outlasts a failed save and a reload, and goes only when asked', async ({
   page,
   device,

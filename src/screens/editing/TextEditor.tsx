@@ -25,7 +25,8 @@ export function TextEditor({
     <TextInput
       {...unremembered}
       {...useCopyPolicy(mayCopy)}
-      {...browserOnly({ dir: 'auto' })}
+      // With the default, `auto`, Chromium takes longer to fill a long field than to lay it out.
+      {...browserOnly({ dir: null })}
       multiline
       aria-label={t('kinds.text')}
       keyboardAppearance="dark"
@@ -46,5 +47,7 @@ const useStyles = makeStyles((palette) => ({
     fontSize: fontSize(16),
     textAlignVertical: 'top',
     outlineOffset: -1,
+    // Each line takes its own direction.
+    ...browserOnly({ unicodeBidi: 'plaintext' }),
   },
 }));
