@@ -21,6 +21,9 @@ test('a WebDAV folder is tested, added and edited, and its password never comes 
     await field('Password').fill('not this one');
     await button(page, 'Test connection').click();
     await expect(dialog(page).getByRole('alert')).toContainText('password');
+    await expect(dialog(page)).not.toContainText('refused sign-in');
+    await button(dialog(page), 'Details').click();
+    await expect(dialog(page)).toContainText('refused sign-in');
     await field('Password').fill(password);
     await button(page, 'Test connection').click();
     await expect(text(page, 'Connected. Items found: 1')).toBeVisible();

@@ -66,6 +66,7 @@ test('an administrator brings a colleague in, blocks their browser and shuts the
   await admin.getByRole('searchbox').fill('zoe');
   await pick(email);
   await press('Flag and block');
+  await expect(admin.getByRole('dialog').last()).toContainText('new devices are blocked too');
   await admin.getByLabel('Reason').fill('Left on a train');
   await press('Flag and block');
   await expect(page.getByText('Left on a train')).toBeVisible();

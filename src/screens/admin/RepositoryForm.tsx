@@ -14,6 +14,24 @@ import { useLayers } from './layers';
 
 type Outcome = { itemCount: number } | { failure: Error };
 
+/** The backend's own words mostly say the same again, so they wait to be asked for. */
+function Failure({ failure }: { failure: Error }) {
+  const { t } = useTranslation();
+  const [detailed, setDetailed] = useState(false);
+  return (
+    <>
+      <Problem text={errorText(failure)} />
+      <Button
+        kind="plain"
+        label={t('actions.details')}
+        aria-expanded={detailed}
+        onPress={() => setDetailed(!detailed)}
+      />
+      {detailed && <Cause text={failure.message} />}
+    </>
+  );
+}
+
 /** Its outcome is shown only for as long as the form holds what was tested. */
 function ConnectionCheck({ connection }: { connection: ConnectionTest }) {
   const { t } = useTranslation();
@@ -40,12 +58,7 @@ function ConnectionCheck({ connection }: { connection: ConnectionTest }) {
           {t('admin.repository.tested', { total: numberText(outcome.itemCount) })}
         </Text>
       )}
-      {outcome && 'failure' in outcome && (
-        <>
-          <Problem text={errorText(outcome.failure)} />
-          <Cause text={outcome.failure.message} />
-        </>
-      )}
+      {outcome && 'failure' in outcome && <Failure failure={outcome.failure} />}
     </>
   );
 }
