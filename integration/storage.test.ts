@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { getEventListeners } from 'node:events';
 import { test } from 'node:test';
 import { faults } from './support/faults';
 import {
@@ -216,4 +217,20 @@ test('an upload removed from a full disk does not come back', async (t) => {
   await device.workspace.uploads.remove(device.workspace.uploads.list()[0].id);
   await restartOffline(device);
   assert.deepEqual(device.workspace.uploads.list(), []);
+});
+
+test('work that has ended leaves no listener on the signal that closes the container', async (t) => {
+  const listening = t.mock.method(AbortSignal.prototype, 'addEventListener');
+  const { device, admin, member, folder } = await signedIn(t);
+  const rounds = 30;
+  for (let round = 0; round < rounds; round++) {
+    const file = await admin.upload(folder.id, `file ${round}`, 'text');
+    await device.workspace.sync();
+    await assertReads(device, file, 'text');
+    await keep(device, fileItem(file));
+    await device.workspace.uploads.add(member.homeFolderId, chosenFile(`${round}`, noise(10)));
+  }
+  const signals = [...new Set(listening.mock.calls.map((call) => call.this))];
+  const most = () => Math.max(...signals.map((each) => getEventListeners(each, 'abort').length));
+  await until('they are fewer than the rounds', () => most() < rounds);
 });

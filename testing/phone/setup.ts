@@ -1,5 +1,6 @@
 // Each fake follows its library's Swift and Kotlin. Where the path is inside a package, only the
 // native side is faked and the library's own JavaScript runs.
+import { setMaxListeners } from 'node:events';
 import fs from 'node:fs';
 import { runInThisContext } from 'node:vm';
 import 'react-native-gesture-handler/jestSetup';
@@ -54,6 +55,9 @@ jest.mock('react-native-zip-archive', () => require('./modules/zip-archive'));
 globalThis.fetch = runInThisContext('fetch') as typeof fetch;
 // Stops Expo from putting it back each time the app is launched again.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Every call under way listens to the container's one lifetime signal.
+setMaxListeners(100);
 
 const wallClock = Date.now;
 Date.now = () => wallClock() + phone.clockOffsetMs;
