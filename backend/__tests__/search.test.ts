@@ -8,6 +8,7 @@ const search = async (client, q, filters = {}) =>
   (await allPages(client, `/search?${new URLSearchParams({ q, ...filters })}`)).flatMap(
     ({ files }) => namesOf(files),
   );
+const numbered = (start, length) => Array.from({ length }, (_, index) => `${start} ${index}`);
 
 test('search ignores case and accents, looks inside words and tags, and takes signs literally', async (t) => {
   const { editor, projects } = await startCompany(t);
@@ -131,7 +132,6 @@ test('every route through the index gives what a plain scan of visible names giv
 
 test('matches that stand together, late among names with one start, are all found', async (t) => {
   const { context, admin, company } = await startCompany(t);
-  const numbered = (start, length) => Array.from({ length }, (_, index) => `${start} ${index}`);
   const [early, late] = [numbered('scan alpha', 10_100), numbered('scan zulu', 1600)];
   const names = ['a zulu', 'scan alpha 5 zulu', ...early, ...late, 'scanner zulu', 'zulu'];
   const files = names.map((name) => ({ name, folderId: company.id }));
@@ -139,4 +139,12 @@ test('matches that stand together, late among names with one start, are all foun
   const holding = names.filter((name) => name.includes('zulu'));
   assert.deepEqual(await search(admin, 'zulu', { limit: 200 }), holding);
   assert.deepEqual(await search(admin, 'zulu scan', { limit: 200 }), holding.slice(1, -1));
+});
+
+test('names that differ from the middle of their second letter are each found once', async (t) => {
+  const { context, admin, company } = await startCompany(t);
+  const names = [...numbered('見積 zulu', 40), ...numbered('見込み zulu', 1600)];
+  const files = names.map((name) => ({ name, folderId: company.id }));
+  await addBareFiles(context, admin, files);
+  assert.deepEqual(await search(admin, 'zulu', { limit: 50 }), names);
 });

@@ -102,7 +102,9 @@ export async function probe(
   const cut = rows.find(({ isCut }) => isCut);
   if (!cut) return stretchOf(quest, found, null);
   const end = bucketPrefix(cut.value);
-  return stretchOf(quest, found, after && after.value >= end ? after : { value: end, id: '' });
+  // Buckets that differ in mid-letter share their prefix, which may lie behind what was found.
+  const last = found.at(-1) ?? after;
+  return stretchOf(quest, found, last?.value.startsWith(end) ? last : { value: end, id: '' });
 }
 
 /** Reads on through the names in order, which soon finds a page of a common term. */
