@@ -19,11 +19,12 @@ const multistatus = (body) => `<d:multistatus xmlns:d="DAV:">${body}</d:multista
 
 async function start(t) {
   const company = await startCompany(t);
-  const fake = { listing: null, get: null, paths: [] };
+  const fake = { listing: null, failures: 0, get: null, paths: [] };
   const server = createServer((request, reply) => {
     const { method, url, headers } = request;
     fake.paths.push(url);
     if (method === 'GET') return fake.get(request, reply);
+    if (fake.failures-- > 0) return reply.writeHead(500).end();
     if (headers.depth === '1' && fake.listing) return fake.listing(reply);
     reply.writeHead(207).end(multistatus(headers.depth === '1' ? folder + file : file));
   }).listen(0, '127.0.0.1');
@@ -76,8 +77,19 @@ test('a listing that breaks off as the folder changes is read again', async (t) 
     multistatus(folder).slice(0, -16),
     multistatus(folder + file + added),
   ];
-  fake.listing = (reply) => reply.writeHead(207).end(bodies.shift());
+  fake.listing = (cut) => {
+    fake.listing = (reply) => reply.writeHead(207).end(bodies.shift());
+    cut.writeHead(207).write(multistatus(folder).slice(0, -16), () => cut.socket.end());
+  };
   assert.deepEqual(namesOf((await admin.get(url)).files), ['café.txt', 'new.txt']);
+});
+
+test('HTTP 500 is a refusal only if it lasts', async (t) => {
+  const { admin, fake, url } = await start(t);
+  fake.failures = 2;
+  assert.deepEqual(namesOf((await admin.get(url)).files), ['café.txt']);
+  fake.failures = Infinity;
+  await assertRefused(admin.send('GET', url), 424, 'repository_refused');
 });
 
 test('a name that is not UTF-8 opens, through cuts and with ranges ignored', async (t) => {

@@ -3,10 +3,9 @@ import { SatchelError } from '../../../contract/errors';
 export const unreachable = (detail: string) =>
   new SatchelError('repository_unreachable', `The repository does not answer: ${detail}.`);
 
-/** The server began to answer, so asking again at once may help. */
-export class BrokenListing extends SatchelError {
-  constructor(detail: string) {
-    const { code, message } = unreachable(detail);
+/** A failure that a change at the source can cause, so asking again at once may help. */
+export class MayPass extends SatchelError {
+  constructor({ code, message }: SatchelError) {
     super(code, message);
   }
 }

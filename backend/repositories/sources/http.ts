@@ -38,15 +38,12 @@ export function createHttpClient({ address, via, username, password }: Route) {
       const length = typeof body === 'string' && { 'content-length': Buffer.byteLength(body) };
       const headers = { host: address.host, ...length, ...call.headers };
       const outgoing = request({ ...via, agent, auth, method, path, headers, timeout: silenceMs });
-      let answered = false;
-      outgoing.on('timeout', () => outgoing.destroy(unreachable('it fell silent')));
-      outgoing.on('response', (reply) => {
-        answered = true;
-        resolve(reply as Reply);
-      });
+      let answer: Reply | undefined;
+      outgoing.on('timeout', () => (answer ?? outgoing).destroy(unreachable('it fell silent')));
+      outgoing.on('response', (reply) => resolve((answer = reply as Reply)));
       outgoing.on('error', (error: NodeJS.ErrnoException) => {
         // The server closed a kept connection just as it was taken up again.
-        const wasStale = outgoing.reusedSocket && error.code === 'ECONNRESET' && !answered;
+        const wasStale = outgoing.reusedSocket && error.code === 'ECONNRESET' && !answer;
         if (wasStale && /^(GET|PROPFIND|PUT)$/.test(method)) resolve(send(call));
         else reject(asSourceFailure(error));
       });

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { SaxesParser } from 'saxes';
 import { segmentsOf } from './address';
-import { BrokenListing } from './failures';
+import { MayPass, unreachable } from './failures';
 import { sourceNameInUrl } from './names';
 import type { Entry } from './source';
 
@@ -30,6 +30,8 @@ function describe(values: Record<string, string>): Described {
   };
 }
 
+const brokenListing = () => new MayPass(unreachable('its listing is cut short or malformed'));
+
 /** Reads a reply to PROPFIND as it arrives. One that is cut or malformed gives nothing at all. */
 export async function readMultistatus(body: Readable): Promise<Described[]> {
   const found: Described[] = [];
@@ -42,7 +44,7 @@ export async function readMultistatus(body: Readable): Promise<Described[]> {
   parser.on('text', (piece) => (text += piece));
   parser.on('cdata', (piece) => (text += piece));
   parser.on('error', () => {
-    throw new BrokenListing('its listing is cut short or malformed');
+    throw brokenListing();
   });
   parser.on('closetag', ({ name }) => {
     const local = name.slice(name.indexOf(':') + 1);
@@ -52,13 +54,17 @@ export async function readMultistatus(body: Readable): Promise<Described[]> {
       if (statuses.includes(200)) found.push(describe(values));
       // Leaving such an entry out would pass for its deletion.
       else if (statuses.some((status) => status >= 500))
-        throw new BrokenListing('it failed to list');
+        throw new MayPass(unreachable('it failed to list'));
       [values, statuses] = [{}, []];
     }
     text = '';
   });
 
-  for await (const piece of body.setEncoding('utf8')) parser.write(piece);
+  try {
+    for await (const piece of body.setEncoding('utf8')) parser.write(piece);
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'ECONNRESET' ? brokenListing() : error;
+  }
   parser.close();
   return found;
 }

@@ -2,6 +2,7 @@
 import { json } from 'node:stream/consumers';
 import { SatchelError } from '../../../contract/errors';
 import {
+  MayPass,
   nameTaken,
   nothingThere,
   refused,
@@ -53,7 +54,7 @@ const causes: [RegExp, () => SatchelError][] = [
 export async function failureOf(reply: Reply): Promise<SatchelError> {
   // It answers in plain text if it finds a file and then cannot open it.
   const { error } = (await json(reply).catch(() => ({}))) as { error?: string };
-  if (error === undefined) return refused('the file cannot be opened');
+  if (error === undefined) return new MayPass(refused('the file cannot be opened'));
   // The cause comes after the path, in which a file's name could pass for one.
   const cause = error.slice(Math.max(0, error.lastIndexOf(': ')));
   const found = causes.find(([pattern]) => pattern.test(cause));

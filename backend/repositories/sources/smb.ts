@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { hasCode } from '../../../contract/errors';
 import { findProgram } from '../../programs/find-program';
 import { rootOf } from './address';
-import { changedAtSource, nameTaken, refused, unreachable } from './failures';
+import { changedAtSource, MayPass, nameTaken, refused, unreachable } from './failures';
 import { bodyOf, rangeHeader, type Call } from './http';
 import { nameAtSource, sourceNameOf } from './names';
 import { remote, startRclone, type Rclone } from './rclone';
@@ -20,6 +20,7 @@ interface Item {
 
 /** Enough for a small file to get past the fault in `rclone-failures.ts`. */
 const mostTries = 10;
+const mostLooks = 4;
 
 function entryOf({ Name, Size, ModTime, IsDir }: Item): Entry {
   const [sizeBytes, modifiedAt] = [Math.max(0, Size), Date.parse(ModTime) || 0];
@@ -97,7 +98,7 @@ export function openSmb(route: Route): Source {
     });
 
   /** To tell a folder from nothing, rclone's own `stat` would list the whole parent. */
-  async function stat(path: SourcePath): Promise<Entry | null> {
+  async function look(path: SourcePath): Promise<Entry | null> {
     const { item } = await trying(() => operation<{ item: Item | null }>('stat', path, true));
     if (item) return entryOf(item);
     try {
@@ -112,6 +113,18 @@ export function openSmb(route: Route): Source {
         modifiedAt: 0,
         stamp: '',
       };
+    }
+  }
+
+  /** A look takes several requests, between which the file may come or go. */
+  async function stat(path: SourcePath): Promise<Entry | null> {
+    for (let looks = 1; ; looks++) {
+      try {
+        return await look(path);
+      } catch (error) {
+        const mayPass = hasCode(error, 'version_conflict') || error instanceof MayPass;
+        if (!mayPass || looks === mostLooks) throw error;
+      }
     }
   }
 

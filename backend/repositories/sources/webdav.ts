@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { rootOf } from './address';
 import {
-  BrokenListing,
+  MayPass,
   nameTaken,
   nothingThere,
   refused,
@@ -13,7 +13,7 @@ import { bodyOf, createHttpClient, rangeHeader, type Call, type Reply } from './
 import { propertyQuery, readMultistatus } from './multistatus';
 import type { Route, Source, SourcePath } from './source';
 
-const pausesBeforeRelistingMs = [0, 20, 50, 150, 400];
+const pausesBeforeAskingAgainMs = [0, 20, 50, 150, 400];
 
 const isRedirect = (status: number) => status >= 300 && status < 400;
 
@@ -72,25 +72,26 @@ export function openWebdav(route: Route): Source {
     if (reply.statusCode === 404) return null;
     // Apache sends a folder's address on to the same with a slash.
     if (isRedirect(reply.statusCode) && !isFolder) return describe(path, depth, true);
-    throw failureOf(reply, 'PROPFIND');
+    const failure = failureOf(reply, 'PROPFIND');
+    throw reply.statusCode === 500 ? new MayPass(failure) : failure;
   }
 
-  /** Servers built on Go's WebDAV, such as rclone, break off if an entry goes while they list. */
-  async function describeMembers(path: SourcePath) {
-    for (const pauseMs of pausesBeforeRelistingMs) {
+  /** Servers built on Go's WebDAV, such as rclone, fail if an entry goes as they describe it. */
+  async function describePatiently(path: SourcePath, depth: 0 | 1, isFolder: boolean) {
+    for (const pauseMs of pausesBeforeAskingAgainMs) {
       try {
-        return await describe(path, 1, true);
+        return await describe(path, depth, isFolder);
       } catch (error) {
-        if (!(error instanceof BrokenListing)) throw error;
+        if (!(error instanceof MayPass)) throw error;
         await sleep(pauseMs);
       }
     }
-    return describe(path, 1, true);
+    return describe(path, depth, isFolder);
   }
 
   return {
     async list(path) {
-      const found = await describeMembers(path);
+      const found = await describePatiently(path, 1, true);
       if (!found) return null;
       // By depth, since a proxy in front may have changed how the addresses start.
       const depth = found.reduce((least, entry) => Math.min(least, entry.depth), Infinity);
@@ -102,7 +103,7 @@ export function openWebdav(route: Route): Source {
       );
     },
 
-    stat: async (path) => (await describe(path, 0, path.length === 0))?.[0] ?? null,
+    stat: async (path) => (await describePatiently(path, 0, path.length === 0))?.[0] ?? null,
 
     async read(path, span) {
       const headers = rangeHeader(span);
