@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contentOf, historyOf } from '../backend/editing/__tests__/support';
+import { nodeCrypto } from '../testing/device/node-crypto';
 import { faults } from './support/faults';
 import { becomes, chosenFile, until, sharedWorld } from './support/world';
 
@@ -66,6 +67,23 @@ test('a draft that a power cut emptied does not count as unsent work for ever', 
   await device.restart();
   assert.deepEqual(await device.workspace.editing.drafts(), []);
   assert.equal(await device.container.countUnsentUploads(), 0);
+});
+
+test('a draft outlasts a cipher that fails once', async (t) => {
+  const { device, file } = await withFile(t);
+  await (await device.workspace.editing.open(file.id, 'en')).keep(saying('mine'));
+  const { deriveCipher } = nodeCrypto;
+  let failures = 0;
+  t.mock.method(nodeCrypto, 'deriveCipher', async (key, salt, label) => {
+    const cipher = await deriveCipher(key, salt, label);
+    if (!Buffer.from(label).includes('draft-')) return cipher;
+    const decrypt = (...input) =>
+      failures++ === 0 ? Promise.reject(new Error('Out of memory')) : cipher.decrypt(...input);
+    return { ...cipher, decrypt };
+  });
+  await device.restart();
+  assert.equal((await device.workspace.editing.drafts()).length, 1);
+  assert.ok(failures > 0);
 });
 
 test('a draft outlasts a block, and still knows its base', async (t) => {

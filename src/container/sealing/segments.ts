@@ -56,11 +56,11 @@ export function createSealing(crypto: Cryptography, key: Bytes): Sealing {
         return segment === 0 ? joinBytes([header, sealed]) : sealed;
       },
       async open(segment, last, sealed) {
+        const body = segment === 0 ? sealed.subarray(headerBytes) : sealed;
+        const decrypt = () => cipher.decrypt(nonceOf(segment, last), body);
         try {
-          return await cipher.decrypt(
-            nonceOf(segment, last),
-            segment === 0 ? sealed.subarray(headerBytes) : sealed,
-          );
+          // What is damaged gets removed, so a cipher that failed once is not believed.
+          return await decrypt().catch(decrypt);
         } catch (cause) {
           throw damaged(cause);
         }
