@@ -17,7 +17,9 @@ async function runOnce(files: string[], workers: number, env: NodeJS.ProcessEnv)
   const options = ['--import', 'tsx', '--test', `--test-concurrency=${workers}`, ...reporters];
   try {
     const status = await run(process.execPath, [...options, ...files], { env });
-    const failures = new Set((await readFile(list, 'utf8')).split('\n').filter(Boolean));
+    const report = await readFile(list, 'utf8');
+    // A run that was cut short cannot say which files would have failed.
+    const failures = new Set(report.endsWith('\n\n') ? report.trim().split('\n') : []);
     return { status, failed: [...failures].map((file) => path.relative(projectFolder, file)) };
   } finally {
     await rm(folder, { recursive: true });
