@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { promisify } from 'node:util';
-import { constants, crc32, deflateRaw, gzip } from 'node:zlib';
+import { constants, crc32, deflateRaw, deflateRawSync, gzip } from 'node:zlib';
 import { acceptsGzip } from './headers';
 
 /** The first fields of a JSON object, encoded once for many replies that end differently. */
@@ -30,11 +30,14 @@ async function compressOpenEnded(bytes: Buffer) {
 }
 
 async function gzipPieces(start: ReusableStart, end: Buffer): Promise<Buffer[]> {
-  const { stream, crc } = await (start.compressed ??= compressOpenEnded(start.bytes));
+  start.compressed ??= compressOpenEnded(start.bytes);
+  // The end is nearly always short, and handing it to a thread costs more than packing it.
+  const packedEnd = deflateRawSync(end, { level: 1 });
+  const { stream, crc } = await start.compressed;
   const trailer = Buffer.alloc(8);
   trailer.writeUInt32LE(crc32(end, crc), 0);
   trailer.writeUInt32LE(start.bytes.length + end.length, 4);
-  return [stream, await promisify(deflateRaw)(end), trailer];
+  return [stream, packedEnd, trailer];
 }
 
 /** Sends the object made of `start` and then `fields`. */
