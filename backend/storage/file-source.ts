@@ -28,7 +28,8 @@ export function fileSource(path: string): BlobSource {
     copyTo: (sink, start, length) =>
       using(async (file) => {
         const size = Math.min(length, chunkBytes);
-        let [free, busy] = [Buffer.allocUnsafe(size), Buffer.allocUnsafe(size)];
+        let free = Buffer.allocUnsafe(size);
+        let busy = length > size ? Buffer.allocUnsafe(size) : free;
         let sending = Promise.resolve();
         for (let done = 0; done < length; done += size) {
           const reading = readExactly(file, free.subarray(0, length - done), start + done);
