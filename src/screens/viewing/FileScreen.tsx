@@ -23,22 +23,23 @@ interface ToolsProps {
   onChoose(tool: FileTool): void;
 }
 
+function DraftNotice({ fileId, onPress }: { fileId: string; onPress(): void }) {
+  const { t } = useTranslation();
+  if (!useHasDraft(fileId)) return null;
+  return (
+    <ViewerNotice text={t('editing.unsaved')} action={t('setup.continue')} onPress={onPress} />
+  );
+}
+
 function Tools({ file, earlier, onChoose }: ToolsProps) {
   const { t } = useTranslation();
   const allowed = useActions(file);
-  const unsaved = useHasDraft(file.id);
   const offered = fileTools.filter(
     (tool) => tool.offered(file, allowed) && !(earlier && tool.fills),
   );
   return (
     <>
-      {unsaved && (
-        <ViewerNotice
-          text={t('editing.unsaved')}
-          action={t('setup.continue')}
-          onPress={() => onChoose(editTool)}
-        />
-      )}
+      <DraftNotice fileId={file.id} onPress={() => onChoose(editTool)} />
       <Toolbar label={t('viewer.tools')}>
         {offered.map((tool) => (
           <IconButton

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { createNotifier } from '../../lib/notifier';
 import type { Chrome } from '../types';
 
@@ -8,6 +9,7 @@ export function createChromeStore() {
   return {
     get: () => chrome,
     set(next: Chrome) {
+      if (shallowEqual(chrome, next)) return;
       chrome = next;
       notify();
     },

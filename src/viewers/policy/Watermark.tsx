@@ -1,5 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { dateTimeText, dotted } from '../../lib/format';
 import { useWorkspace } from '../../state/workspace';
 import { Text } from '../../ui/Text';
@@ -7,11 +8,17 @@ import { makeStyles } from '../../ui/theme';
 
 const cell = { width: 340, height: 190 };
 
+const gridFor = ({ width, height }: typeof cell) => ({
+  columns: Math.max(1, Math.round(width / cell.width)),
+  rows: Math.max(1, Math.round(height / cell.height)),
+});
+
 /** Ties a screenshot to whoever took it, where it cannot be prevented. */
 export function Watermark() {
   const styles = useStyles();
   const workspace = useWorkspace();
-  const [grid, setGrid] = useState({ columns: 1, rows: 1 });
+  // On a narrow screen the Viewer fills the window, so this needs no second render.
+  const [grid, setGrid] = useState(() => gridFor(Dimensions.get('window')));
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   useEffect(() => {
     const timer = setInterval(tick, 20_000);
@@ -23,12 +30,9 @@ export function Watermark() {
       testID="viewer-watermark"
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.cover]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setGrid({
-          columns: Math.max(1, Math.round(layout.width / cell.width)),
-          rows: Math.max(1, Math.round(layout.height / cell.height)),
-        })
-      }
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (!shallowEqual(grid, gridFor(layout))) setGrid(gridFor(layout));
+      }}
     >
       {Array.from({ length: grid.rows }, (_, row) => (
         <View key={row} style={styles.row}>
