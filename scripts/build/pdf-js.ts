@@ -20,7 +20,8 @@ const unused = /quickjs|nowasm/i;
 /** A page of text for an idle worker to practise on. */
 async function rehearsalPdf() {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.addPage().drawText('Satchel');
+  const line = 'Company files on phone, desktop and web, with or without a signal.\n';
+  pdf.addPage().drawText(line.repeat(50), { x: 60, y: 780, size: 11, lineHeight: 14 });
   return pdf.save();
 }
 

@@ -1,5 +1,5 @@
 import { SatchelError } from '../../contract/errors';
-import { openPdf } from './pdf/pdfjs';
+import { openPdf } from './pdf/browser-document';
 import type { Print, Printable } from './print-types';
 
 export const printsLockedPdfs = true;

@@ -81,3 +81,18 @@ export async function scannedPdf(pages: number, noise: (length: number) => Uint8
   }
   return pdf.save({ useObjectStreams: false });
 }
+
+/** A black page of which a soft mask lets only the lower left quarter through. */
+export async function maskedPdf() {
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const page = pdf.addPage([400, 400]);
+  const mask = context.stream('1 g 0 0 200 200 re f', {
+    ...{ Type: 'XObject', Subtype: 'Form', BBox: [0, 0, 400, 400] },
+    Group: { S: 'Transparency', CS: 'DeviceGray' },
+  });
+  const SMask = { S: 'Luminosity', G: context.register(mask) };
+  page.node.setExtGState(PDFName.of('Masked'), context.obj({ SMask }));
+  page.node.addContentStream(context.register(context.stream('/Masked gs 0 0 400 400 re f')));
+  return pdf.save();
+}

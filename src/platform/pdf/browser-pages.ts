@@ -1,8 +1,9 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { PDFLinkService } from 'pdfjs-dist/web/pdf_viewer.mjs';
-import { drawFirstLook } from './browser-first-look';
+import { openPdf } from './browser-document';
+import { dropFirstLook, showFirstLook } from './browser-first-look';
 import { attachZoom } from './browser-zoom';
-import { loadComponents, loadCore, openPdf, pdfjsAsset } from './pdfjs';
+import { loadComponents, loadCore, pdfjsAsset } from './pdfjs';
 import type { Findings, OutlineEntry, PdfControls, PdfSurfaceProps } from './types';
 
 type Bookmarks = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>;
@@ -25,20 +26,15 @@ export async function showPages(
     loadCore(),
     loadComponents(),
     openPdf({ source, password, signal, onReadError: events.onError }),
+    // Whatever goes wrong here goes wrong again in the viewer, which reports it.
+    showFirstLook(firstLook, container.clientWidth, { source, password, startPage }, signal).catch(
+      () => {},
+    ),
   ]);
   signal.throwIfAborted();
 
-  const firstPage = Math.min(startPage, pdf.numPages);
-  // Whatever goes wrong here goes wrong again in the viewer, which reports it.
-  await drawFirstLook(core, pdf, firstPage, {
-    canvas: firstLook,
-    width: container.clientWidth,
-  }).catch(() => {});
-  signal.throwIfAborted();
-
   const eventBus = new components.EventBus();
-  const dropFirstLook = () => Object.assign(firstLook, { hidden: true, width: 0 });
-  eventBus.on('pagerendered', dropFirstLook, { once: true });
+  eventBus.on('pagerendered', () => dropFirstLook(firstLook), { once: true });
   const linkService = new components.PDFLinkService({
     eventBus,
     externalLinkTarget: components.LinkTarget.BLANK,
@@ -67,7 +63,7 @@ export async function showPages(
   await Promise.race([laidOut, viewer.pagesPromise]);
   signal.throwIfAborted();
   const zoom = attachZoom(core, viewer, signal);
-  viewer.currentPageNumber = firstPage;
+  viewer.currentPageNumber = Math.min(startPage, pdf.numPages);
   // So that the keyboard scrolls, unless the user is busy in a list beside the Viewer.
   if (document.activeElement === document.body) container.focus({ preventScroll: true });
   events.onLoad(pdf.numPages);

@@ -1,17 +1,10 @@
 import type { PDFViewer } from 'pdfjs-dist/web/pdf_viewer.mjs';
+import { fittedScale } from './page-fit';
 import type { PdfCore } from './pdfjs';
 
-const sideMargin = 8;
-/** On a wide screen a page stops growing here, so that lines stay readable. */
-const largestFit = 1.5;
 /** Pages stretch during a gesture, and are drawn sharp this long after it. */
 const drawingDelay = 300;
 const zoomKeys: Record<string, number> = { '+': 1, '=': 1, '-': -1, '0': 0 };
-
-export function fittedScale(viewWidth: number, pageWidth: number): number {
-  const scale = (viewWidth - 2 * sideMargin) / pageWidth;
-  return Math.min(Math.floor(scale * 1000) / 1000, largestFit);
-}
 
 /** Fits pages to the width until the user zooms by pinch, wheel, keys or the returned function. */
 export function attachZoom(core: PdfCore, viewer: PDFViewer, signal: AbortSignal) {

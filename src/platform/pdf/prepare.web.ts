@@ -1,6 +1,9 @@
-import { loadCore, startSpareWorker } from './pdfjs';
+import { parsers } from './browser-document';
+import { painters } from './browser-first-look';
 
 /** Starts pdf.js ahead of the first PDF, provided that this takes no download. */
 export function preparePdf(): void {
-  if (navigator.serviceWorker?.controller) loadCore().then(startSpareWorker, () => {});
+  if (!navigator.serviceWorker?.controller) return;
+  painters.prepare();
+  parsers.prepare();
 }
