@@ -1,7 +1,7 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, Insertable } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { dialectOf } from './dialect';
-import type { Db } from './schema';
+import type { Db, Tables } from './schema';
 
 type Value = string | number | null;
 type Arguments = (Value | readonly Value[])[];
@@ -46,4 +46,29 @@ export function preparedOne<Args extends Arguments, Row>(build: Build<Args, Row>
     if (!row) throw new Error('A row that must exist is missing.');
     return row;
   };
+}
+
+const inserts = new Map<string, (db: Db, values: Value[]) => Promise<unknown>>();
+
+/** An insert of plain values, prepared once for each table and set of columns. */
+export async function insertRow<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  row: Insertable<Tables[Table]>,
+): Promise<void> {
+  const given = Object.entries(row).filter(([, value]) => value !== undefined);
+  const columns = given.map(([column]) => column);
+  const shape = `${table} ${columns}`;
+  let insert = inserts.get(shape);
+  if (!insert) {
+    insert = prepared((into, values: Value[]) => {
+      const slots = Object.fromEntries(columns.map((column, at) => [column, values[at]]));
+      return into.insertInto(table).values(slots as typeof row);
+    });
+    inserts.set(shape, insert);
+  }
+  await insert(
+    db,
+    given.map(([, value]) => value as Value),
+  );
 }

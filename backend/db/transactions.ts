@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { dialectOf } from './dialect';
-import { preparedOne } from './prepared';
+import { insertRow, preparedOne } from './prepared';
 import type { ChangeRow, Db, Trx } from './schema';
 import { inSharedCommit, writing } from './shared-commits';
 
@@ -42,10 +42,7 @@ export async function write<Result>(
     const now = context.now();
     async function log(change: Change) {
       const { logPosition: position } = await advanceLog(db, orgId, 1);
-      await db
-        .insertInto('changes')
-        .values({ ...change, orgId, position, createdAt: now })
-        .execute();
+      await insertRow(db, 'changes', { ...change, orgId, position, createdAt: now });
       logged = true;
       return position;
     }

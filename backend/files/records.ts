@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { searchText } from '../../contract/text-keys';
 import { recordActivity } from '../changes/activity';
+import { insertRow } from '../db/prepared';
 import type { ActivityRow, FileRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { touchFolder } from '../folders/create';
@@ -74,10 +75,8 @@ async function recordVersion(
   const { id: fileId, version: number, updatedBy: actorId } = file;
   const { storageKey, checksum, sizeBytes } = content;
   const version = { id: file.currentVersionId, fileId, number, storageKey, checksum, sizeBytes };
-  await change.db
-    .insertInto('fileVersions')
-    .values({ ...version, createdBy: actorId, createdAt: change.now })
-    .execute();
+  const stamp = { createdBy: actorId, createdAt: change.now };
+  await insertRow(change.db, 'fileVersions', { ...version, ...stamp });
   await recordActivity(change, { kind, actorId, fileId, summary: file.name });
   return file;
 }
@@ -105,7 +104,7 @@ export async function addFile(change: Write, file: NewFile, content: Content): P
     ...contentColumns(change, content, 1, createdBy),
     revision: await logInFolder(change, folderId, id, 1),
   };
-  await change.db.insertInto('files').values(row).execute();
+  await insertRow(change.db, 'files', row);
   return recordVersion(change, row, content, 'upload');
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SatchelError } from '../../contract/errors';
 import { limits } from '../../contract/protocol';
+import { prepared } from '../db/prepared';
 import type { FolderRow } from '../db/schema';
 import type { Write } from '../db/transactions';
 import { placeNewFolder } from '../repositories/writing/steps';
@@ -13,13 +14,21 @@ export function requireDepth(deepestPath: string): void {
   throw new SatchelError('folder_too_deep', `Folders nest at most ${limits.folderDepth} deep.`);
 }
 
+const updateContents = prepared(
+  (db, id: string, added: number, updatedAt: number, revision: number | null) =>
+    db
+      .updateTable('folders')
+      .set((eb) => ({
+        itemCount: eb('itemCount', '+', added),
+        updatedAt,
+        revision: eb.fn.coalesce(eb.val(revision), 'revision'),
+      }))
+      .where('id', '=', id),
+);
+
 /** Records that a folder's contents changed. `revision` is given when its files did. */
 export async function touchFolder(change: Write, id: string, added: number, revision?: number) {
-  await change.db
-    .updateTable('folders')
-    .set((eb) => ({ itemCount: eb('itemCount', '+', added), updatedAt: change.now, revision }))
-    .where('id', '=', id)
-    .execute();
+  await updateContents(change.db, id, added, change.now, revision ?? null);
 }
 
 /** Logs a change to the subfolders of a folder. */

@@ -1,5 +1,6 @@
 import { cleanName, duplicateKey, withSuffix } from '../../contract/names';
 import { sortKey } from '../../contract/text-keys';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 
 // Folding can swell a name eighteenfold, past what an index entry or a page cursor holds.
@@ -19,18 +20,22 @@ interface Claim {
   name: string;
 }
 
+const holdersOf = prepared((db, folderId: string, nameKey: string) => {
+  const among = (table: 'files' | 'folders') =>
+    db
+      .selectFrom(table)
+      .select('id')
+      .where(table === 'files' ? 'folderId' : 'parentId', '=', folderId)
+      .where('nameKey', '=', nameKey)
+      .where('deletedAt', 'is', null);
+  return among('files').unionAll(among('folders'));
+});
+
 /** The claimed name, or the first of `name (2)`, `name (3)` that nothing else in the folder has. */
 export async function freeName(db: Db, folderId: string, claim: Claim): Promise<string> {
   for (let count = 1; ; count += 1) {
     const name = count === 1 ? claim.name : withSuffix(claim.name, count, claim.kind);
-    const holders = (table: 'files' | 'folders') =>
-      db
-        .selectFrom(table)
-        .select('id')
-        .where(table === 'files' ? 'folderId' : 'parentId', '=', folderId)
-        .where('nameKey', '=', duplicateKey(name))
-        .where('deletedAt', 'is', null);
-    const taken = await holders('files').unionAll(holders('folders')).execute();
+    const taken = await holdersOf(db, folderId, duplicateKey(name));
     if (taken.every(({ id }) => id === claim.id)) return name;
   }
 }

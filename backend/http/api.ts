@@ -11,6 +11,7 @@ import { id } from '../../contract/model';
 import { loadAccess, type Access, type Actor } from '../access/grants';
 import { forbidden } from '../access/refusals';
 import type { Context } from '../context';
+import { preparedOne } from '../db/prepared';
 import type { DeviceRow } from '../db/schema';
 import { snapshot, type Write } from '../db/transactions';
 import { writeThrough } from '../repositories/writing/write-through';
@@ -58,6 +59,10 @@ export function readAs<Result>(
   return snapshot(context.db, async (db) => work(await loadAccess(db, actor, context.now())));
 }
 
+const standingOf = preparedOne((db, userId: string) =>
+  db.selectFrom('users').select('disabled').where('id', '=', userId),
+);
+
 /**
  * Writes on behalf of a user, whose access is read inside the same transaction. In an internal
  * repository `work` runs more than once, and all but the last run are rolled back.
@@ -69,8 +74,8 @@ export function writeAs<Result>(
 ): Promise<Result> {
   return writeThrough(context, actor.user.orgId, async (change) => {
     // The user may have been disabled since the request, perhaps a long upload, was admitted.
-    const user = change.db.selectFrom('users').select('disabled').where('id', '=', actor.user.id);
-    if ((await user.executeTakeFirstOrThrow()).disabled) throw forbidden('This user is disabled.');
+    const { disabled } = await standingOf(change.db, actor.user.id);
+    if (disabled) throw forbidden('This user is disabled.');
     return work(change, await loadAccess(change.db, actor, change.now));
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
+import { preparedOne } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { days, minutes } from '../durations';
 import { removeDiscardedBlobs } from './discard';
@@ -21,6 +22,10 @@ async function reserveKey(context: Context): Promise<string> {
   return keys.pop()!;
 }
 
+const unlist = preparedOne((db, storageKey: string) =>
+  db.deleteFrom('discardedBlobs').where('storageKey', '=', storageKey).returning('storageKey'),
+);
+
 /**
  * Lends the key for a blob that is written before its row. The blob stays only if the transaction
  * that calls `keep` commits, so neither a crash nor a commit of unknown outcome leaks or loses one.
@@ -33,8 +38,7 @@ export async function withNewBlob<Result>(
   let kept = false;
 
   async function keep(db: Db) {
-    const listed = db.deleteFrom('discardedBlobs').where('storageKey', '=', storageKey);
-    await listed.returning('storageKey').executeTakeFirstOrThrow();
+    await unlist(db, storageKey);
     kept = true;
   }
 

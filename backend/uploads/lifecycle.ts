@@ -4,6 +4,7 @@ import { sourceFailures } from '../../contract/source-failures';
 import type { Actor } from '../access/grants';
 import { notFound } from '../access/refusals';
 import type { Context } from '../context';
+import { insertRow, prepared } from '../db/prepared';
 import type { Db, UploadRow } from '../db/schema';
 import { write, type Write } from '../db/transactions';
 import { loadPolicy } from '../directory/policy';
@@ -26,12 +27,19 @@ export function planUpload({ user }: Actor, metadata: string, sizeBytes: number)
   return { ...readMetadata(metadata), userId: user.id, sizeBytes };
 }
 
+const uploadsBy = prepared((db, userId: string, clientId: string) =>
+  db
+    .selectFrom('uploads')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('clientId', '=', clientId),
+);
+
 /** The upload that this user already created with the same `uploadId`. */
 export async function findUpload(db: Db, plan: UploadPlan): Promise<UploadRow | undefined> {
   const { userId, clientId, destination, sizeBytes } = plan;
   if (!clientId) return undefined;
-  const earlier = db.selectFrom('uploads').where((eb) => eb.and({ userId, clientId }));
-  const known = await earlier.selectAll().executeTakeFirst();
+  const [known] = await uploadsBy(db, userId, clientId);
   const isSame =
     known?.destination === JSON.stringify(destination) && known.sizeBytes === sizeBytes;
   if (!known || isSame) return known;
@@ -45,7 +53,7 @@ export async function insertUpload(
 ): Promise<UploadRow> {
   const identity = { id: randomUUID(), clientId, destination: JSON.stringify(destination) };
   const upload = { ...plan, ...identity, ...progress, touchedAt: now };
-  await db.insertInto('uploads').values(upload).execute();
+  await insertRow(db, 'uploads', upload);
   return upload;
 }
 

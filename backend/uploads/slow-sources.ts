@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { Db, UploadRow } from '../db/schema';
 import type { Caller } from '../http/api';
 import { perNode } from '../per-node';
@@ -13,16 +14,14 @@ const holdMs = { device: 5000, script: 50_000 };
 
 const settlingOf = perNode(() => new LRUCache<string, Promise<string | null>>({ max: 10_000 }));
 
+const sourceIn = (table: 'files' | 'folders') =>
+  prepared((db, id: string) => db.selectFrom(table).select('sourceName').where('id', '=', id));
+const [sourceOfFile, sourceOfFolder] = [sourceIn('files'), sourceIn('folders')];
+
 export async function goesToSource(db: Db, destination: Destination): Promise<boolean> {
-  const [table, id] =
-    'fileId' in destination
-      ? (['files', destination.fileId] as const)
-      : (['folders', destination.folderId] as const);
-  const row = await db
-    .selectFrom(table)
-    .select('sourceName')
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [row] = await ('fileId' in destination
+    ? sourceOfFile(db, destination.fileId)
+    : sourceOfFolder(db, destination.folderId));
   return typeof row?.sourceName === 'string';
 }
 

@@ -1,6 +1,5 @@
 // A small new file that comes whole with its creation takes one commit, where tus takes three.
 import type { FastifyRequest } from 'fastify';
-import { buffer } from 'node:stream/consumers';
 import { SatchelError } from '../../contract/errors';
 import { bytesPerMb } from '../../contract/protocol';
 import type { Context } from '../context';
@@ -43,7 +42,7 @@ export async function storeWholeFile(
   if ((await findUpload(context.db, plan)) || (await goesToSource(context.db, destination)))
     return null;
 
-  const bytes = await buffer(raw).catch(() => {
+  const bytes = await raw.toArray().then(Buffer.concat, () => {
     throw new SatchelError('invalid_request', 'The body was cut off.');
   });
   const read = async (offset: number, length: number) =>

@@ -1,7 +1,8 @@
 // The code that changes files and folders says here what that means at a source. It is run twice:
 // first to collect the steps, and rolled back; then, once the source has them, to commit.
 import { SatchelError } from '../../../contract/errors';
-import type { Db, FileRow, FolderRow } from '../../db/schema';
+import { preparedOne } from '../../db/prepared';
+import type { FileRow, FolderRow } from '../../db/schema';
 import type { Write } from '../../db/transactions';
 import { storedName } from '../../folders/naming';
 import type { StoredBlob } from '../../storage/blob-store';
@@ -51,12 +52,9 @@ const binIn = ({ now }: Write, folderId: string): Place => ({
   sourceName: leftoverName('deleted', now),
 });
 
-const homeOf = (db: Db, folderId: string) =>
-  db
-    .selectFrom('folders')
-    .select(['repositoryId', 'sourceName'])
-    .where('id', '=', folderId)
-    .executeTakeFirstOrThrow();
+const homeOf = preparedOne((db, folderId: string) =>
+  db.selectFrom('folders').select(['repositoryId', 'sourceName']).where('id', '=', folderId),
+);
 
 const inCloud = { sourceName: null, sourceStamp: null };
 
