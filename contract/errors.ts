@@ -30,6 +30,8 @@ export const serverErrorStatus = {
   file_password_protected: 422,
   preview_unsupported: 422,
   preview_too_large: 422,
+  preview_too_heavy: 422,
+  preview_failed: 422,
   preview_timed_out: 422,
   preview_tool_missing: 422,
   image_too_large: 422,

@@ -26,6 +26,7 @@ export interface Traits {
 
 /** Refusals that may not hold next time, so a device that kept one asks again later. */
 export const passingRefusals: readonly ErrorCode[] = [
+  'preview_failed',
   'preview_timed_out',
   'preview_tool_missing',
   'server_storage_full',

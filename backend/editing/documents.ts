@@ -25,7 +25,9 @@ export function nameOfCopy(name: string, mimeType: string): string {
 /** The same causes, in words about editing. */
 function reworded(error: unknown): never {
   if (hasCode(error, 'file_password_protected')) throw isProtected();
-  if (hasCode(error, 'preview_too_large', 'preview_timed_out')) {
+  if (
+    hasCode(error, 'preview_too_heavy', 'preview_failed', 'preview_timed_out', 'preview_too_large')
+  ) {
     throw tooLarge('it needs too much time or memory');
   }
   throw hasCode(error, 'preview_unsupported')

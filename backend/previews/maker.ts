@@ -36,7 +36,7 @@ export interface MakerOptions {
 }
 
 /** These say nothing certain about the file, so they stay in memory and are tried again. */
-const uncertain: readonly ErrorCode[] = [...passingRefusals, 'preview_too_large'];
+const uncertain: readonly ErrorCode[] = [...passingRefusals, 'preview_too_heavy'];
 /** Storage that was full or out of reach may be back soon, and trying it again costs little. */
 const retryAfterMs = ({ code }: Refusal) =>
   code === 'internal' || code === 'server_storage_full' ? 10_000 : 5 * 60_000;

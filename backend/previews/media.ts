@@ -1,11 +1,10 @@
 import { stat, writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
-import { SatchelError } from '../../contract/errors';
 import type { Traits } from '../../contract/parts';
 import { confine, type Confined } from '../programs/confine';
 import { thumbnailSide, type Conversion } from './conversion';
 import { withDeadline } from './processes/deadline';
-import { damaged, toolMissing, unsupported } from './refusals';
+import { crashed, damaged, toolMissing, unsupported } from './refusals';
 import type { PreviewSettings } from './settings';
 
 // Formats that hold their own media. Playlists, concat scripts and the like name other files.
@@ -167,9 +166,7 @@ export function createMediaConverter(settings: PreviewSettings) {
 }
 
 function failure(code: number | null, messages: string): Error {
-  if (/Cannot allocate memory/.test(messages) || code === null) {
-    return new SatchelError('preview_too_large', 'ffmpeg crashed or ran out of memory on it.');
-  }
+  if (/Cannot allocate memory/.test(messages) || code === null) return crashed('ffmpeg');
   if (/Decoder .*not found|no decoder found|not on whitelist/i.test(messages)) {
     return unsupported('The recording is in a format that cannot be converted.');
   }

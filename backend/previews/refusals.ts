@@ -8,6 +8,11 @@ export const passwordProtected = (what: string) =>
 
 export const unsupported = (message: string) => new SatchelError('preview_unsupported', message);
 
+export const tooHeavy = (message: string) => new SatchelError('preview_too_heavy', message);
+
+export const crashed = (program: string) =>
+  new SatchelError('preview_failed', `${program} crashed or ran out of memory on it.`);
+
 export const toolMissing = (program: string) =>
   new SatchelError('preview_tool_missing', `${program} is not installed on the server.`);
 

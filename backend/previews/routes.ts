@@ -22,6 +22,7 @@ import { detectType } from './detect-type';
 import type { Demand } from './fair-queue';
 import type { Original } from './maker';
 import { madeOrThrow, type MadePart, type Outcome } from './part-cache';
+import { tooHeavy } from './refusals';
 import { entriesIn, type Previews } from './service';
 
 /** Most parts are ready sooner, and so reach the client with no second request. */
@@ -66,7 +67,7 @@ async function contentFor(
   if (isStored(held.version)) return contentOf(context, held);
   const mostMb = wanted.part === 'thumbnail' ? fetchedForThumbnailMb : caller.policy.maxUploadMb;
   if (held.version.sizeBytes > mostMb * bytesPerMb) {
-    throw new SatchelError('preview_too_large', `At most ${mostMb} MB is fetched to make this.`);
+    throw tooHeavy(`At most ${mostMb} MB is fetched to make this.`);
   }
   return within(holdMs, contentOf(context, held));
 }

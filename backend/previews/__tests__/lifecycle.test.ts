@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
+import { mkdtempSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
@@ -73,6 +73,18 @@ describe('a conversion past its time', () => {
       files[0].refusals.map(({ code }) => code),
       Array(3).fill('preview_timed_out'),
     );
+  });
+});
+
+describe('a converter that crashes', () => {
+  const programs = mkdtempSync(join(folder, 'crashing-'));
+  for (const name of ['ffmpeg', 'ffprobe'])
+    writeFileSync(join(programs, name), '#!/bin/sh\nkill -KILL $$\n', { mode: 0o755 });
+  const server = previewBackend({ SATCHEL_FFMPEG: join(programs, 'ffmpeg') });
+
+  test('is not taken for a fault of the file, so that devices ask again', async () => {
+    const code = await server.refusal(await server.upload('a.wav', sampleWav(1)), 'traits');
+    assert.equal(code, 'preview_failed');
   });
 });
 

@@ -2,6 +2,7 @@ import { clearTimeout, setTimeout } from 'node:timers';
 import { SatchelError, hasCode } from '../../../contract/errors';
 import type { Confined } from '../../programs/confine';
 import { within } from '../../within';
+import { crashed } from '../refusals';
 import { withDeadline } from './deadline';
 
 export interface Member extends Confined {
@@ -115,7 +116,7 @@ export function createWarmPool<Kept extends Member>(
           if (!(error instanceof Crash)) throw error;
         }
       }
-      throw new SatchelError('preview_too_large', `${name} crashed or ran out of memory on it.`);
+      throw crashed(name);
     },
     async close() {
       closed = true;

@@ -4,7 +4,7 @@ import { SatchelError } from '../../../contract/errors';
 import type { Traits } from '../../../contract/parts';
 import { limits } from '../../../contract/protocol';
 import { thumbnailSide, type Conversion } from '../conversion';
-import { damaged, unsupported } from '../refusals';
+import { damaged, tooHeavy, unsupported } from '../refusals';
 import { withFile } from '../with-file';
 
 sharp.cache(false);
@@ -19,8 +19,7 @@ const bySharp = /^image\/(jpeg|a?png|gif|webp|avif|tiff|svg\+xml)$/;
 // Warnings pass. Going on past an error would fill the gap from the worker's earlier images.
 const leniently = { failOn: 'error', limitInputPixels: false } as const;
 
-const needsTooMuchMemory = () =>
-  new SatchelError('preview_too_large', 'The image needs too much memory.');
+const needsTooMuchMemory = () => tooHeavy('The image needs too much memory.');
 
 function checkPixels({ width, height }: { width: number; height: number }) {
   if (width * height <= limits.imagePixels) return;

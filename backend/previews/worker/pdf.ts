@@ -2,12 +2,11 @@
 import { PDFiumModule } from '@hyzyla/pdfium';
 import { open, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { SatchelError } from '../../../contract/errors';
 import type { PageTexts } from '../../../contract/parts';
 import { bytesPerMb } from '../../../contract/protocol';
 import { notFound } from '../../access/refusals';
 import { thumbnailSide, type Conversion } from '../conversion';
-import { damaged, passwordProtected } from '../refusals';
+import { damaged, passwordProtected, tooHeavy } from '../refusals';
 
 type Pdfium = Awaited<ReturnType<typeof PDFiumModule>>;
 
@@ -24,7 +23,7 @@ let rested: Pdfium | undefined;
 
 function allocate(pdfium: Pdfium, length: number): number {
   const address = length <= largestPdfBytes && pdfium.wasmExports.malloc(length);
-  if (!address) throw new SatchelError('preview_too_large', 'The PDF needs too much memory.');
+  if (!address) throw tooHeavy('The PDF needs too much memory.');
   return address;
 }
 

@@ -18,8 +18,7 @@ const needNetwork: ErrorCode[] = [
 const sourceRetryMs = 10_000;
 
 /** Causes in the file itself, which another try cannot change. */
-const lasting =
-  /^(file_(damaged|empty|password)|edit_|image_|archive_|preview_(unsupported|too_large))/;
+const lasting = /^(file_(damaged|empty|password)|edit_|image_|archive_|preview_(unsupported|too_))/;
 
 export function FailurePage({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
