@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
 import { hasCode } from '../../contract/errors';
+import { kindOf } from '../../contract/file-kinds';
 import {
   hasTraits,
+  passingRefusals,
   pictureBytes,
   shownPart,
   type ShownPart,
@@ -23,7 +25,9 @@ async function traitsOf(document: ViewedDocument): Promise<Traits | null> {
   try {
     return await readJsonPart<Traits>(document, 'traits');
   } catch (error) {
-    if (hasCode(error, 'preview_tool_missing')) return null;
+    // A player finds out by itself whether it can play the original.
+    const isRecording = kindOf(document.mimeType) !== 'image';
+    if (isRecording && hasCode(error, 'preview_too_heavy', ...passingRefusals)) return null;
     // The backend never saw an entry behind a password, so offline it is tried as it is.
     if (document.depth > 0 && hasCode(error, 'not_available_offline', 'unreachable')) return null;
     throw error;
