@@ -54,29 +54,59 @@ test('a small file that the backend cannot read does not fail those bundled with
   for (const file of good) await reaches(device, fileItem(file), 'available');
 });
 
-test('the old copy stays while the preview of the new version cannot be made', async (t) => {
-  const { device, admin, folder } = await signedIn(t);
-  const file = await admin.upload(folder.id, 'manual', 'first');
-  await keep(device, fileItem(file));
-  device.intercept = async (path, _request, pass) => {
-    const reply = await pass();
-    if (!path.endsWith('/plan')) return reply;
-    const refusals = [{ part: 'preview.pdf', code: 'preview_timed_out' }];
-    const files = (await reply.json()).files.map((plan) => ({ ...plan, refusals }));
-    return Response.json(
-      { files },
-      { headers: { 'satchel-time': reply.headers.get('satchel-time') } },
-    );
-  };
-  await admin.uploadVersion(file, 'second');
-  await eventually(
-    device,
-    'it names the cause',
-    () => stateOf(device, file).error === 'preview_timed_out',
+const refusing = (part, code) => async (path, _request, pass) => {
+  const reply = await pass();
+  if (!path.endsWith('/plan')) return reply;
+  const files = (await reply.json()).files.map((plan) => ({ ...plan, refusals: [{ part, code }] }));
+  return Response.json(
+    { files },
+    { headers: { 'satchel-time': reply.headers.get('satchel-time') } },
   );
-  await restartOffline(device);
-  await assertReads(device, file, 'first');
-});
+};
+
+for (const code of ['preview_timed_out', 'preview_failed']) {
+  test(`the old copy stays while the preview of the new version meets ${code}`, async (t) => {
+    const { device, admin, folder } = await signedIn(t);
+    const file = await admin.upload(folder.id, 'manual', 'first');
+    await keep(device, fileItem(file));
+    device.intercept = refusing('preview.pdf', code);
+    await admin.uploadVersion(file, 'second');
+    await eventually(device, 'it names the cause', () => stateOf(device, file).error === code);
+    await restartOffline(device);
+    await assertReads(device, file, 'first');
+  });
+}
+
+for (const part of ['preview.pdf', 'traits', 'entries/0/rendition']) {
+  test(`no folder shows as available until a file below it has its ${part}`, async (t) => {
+    const { device, admin, folder, makeFolder, time } = await signedIn(t);
+    const inner = await makeFolder(folder, 'Manuals');
+    const file = await admin.upload(inner.id, 'manual');
+    device.intercept = refusing(part, 'preview_failed');
+    await device.workspace.offline.keep(folderItem(folder));
+    await reaches(device, fileItem(file), 'failed');
+    for (const above of [inner, folder])
+      assert.equal(device.workspace.offline.stateOf(folderItem(above)).state, 'failed');
+
+    device.intercept = null;
+    time.ahead += 11 * 60_000;
+    await device.wake();
+    await reaches(device, folderItem(folder), 'available');
+  });
+}
+
+for (const [part, code] of [
+  ['thumbnail', 'preview_failed'],
+  ['traits', 'preview_tool_missing'],
+]) {
+  test(`a copy is available though its ${part} met ${code}`, async (t) => {
+    const { device, admin, folder } = await signedIn(t);
+    const file = await admin.upload(folder.id, 'talk');
+    device.intercept = refusing(part, code);
+    await keep(device, folderItem(folder));
+    assert.equal(stateOf(device, file).state, 'available');
+  });
+}
 
 test('cancel asks for no further file', async (t) => {
   const { device, admin, folder } = await signedIn(t);

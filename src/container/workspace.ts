@@ -238,7 +238,7 @@ export async function openWorkspace({
       events.emit('index', folderIds);
     }
     if (overviewChanged) events.emit('overview');
-    await (changed ? review() : firstReview());
+    await (changed ? review() : firstReview().then(offline.askAgainIfDue));
     offline.downloader.networkReturned();
     queue.run();
   }

@@ -52,6 +52,16 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
     return waiting.concat(withSource.get(wanted)!);
   }
 
+  function lackingParts(): FileView[] {
+    const held = needs.held();
+    const files: FileView[] = [];
+    held?.copies.forEach(({ refusals }, id) => {
+      const file = refusals.length > 0 && held.wanted.get(id);
+      if (file) files.push(file);
+    });
+    return files;
+  }
+
   function folderStates() {
     const states = new Map<string, LocalState>();
     const raise = (id: string, state: LocalState) => {
@@ -62,7 +72,8 @@ export function createBadges({ lookup, freshness, downloader, meter, ...needs }:
       )
         states.set(id, state);
     };
-    for (const file of ageingApart()) raise(file.folderId, stateOfFile(file.id).state);
+    for (const file of ageingApart().concat(lackingParts()))
+      raise(file.folderId, stateOfFile(file.id).state);
     for (const [id, state] of [...states]) {
       const folder = lookup.knownFolders().get(id);
       if (folder) for (const above of lookup.ancestors(folder)) raise(above.id, state);

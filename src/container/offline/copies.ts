@@ -38,12 +38,13 @@ export interface Incoming {
 export const partLabel = (fileId: string, versionId: string, part: Part) =>
   `${fileId}/${versionId}/${part}`;
 
+/** A file opens without these. On a server without ffmpeg, recordings play as they are. */
+const isDispensable = ({ part, code }: Copy['refusals'][number]) =>
+  /(thumbnail|text)$/.test(part) || (part.endsWith('traits') && code === 'preview_tool_missing');
+
 /** What keeps a copy from being viewed, though the backend may yet make it. */
 export const passingGaps = ({ refusals }: Pick<Copy, 'refusals'>) =>
-  refusals.filter(
-    ({ part, code }) =>
-      (part === 'preview.pdf' || part === 'rendition') && passingRefusals.includes(code),
-  );
+  refusals.filter((refusal) => passingRefusals.includes(refusal.code) && !isDispensable(refusal));
 
 const blobsOf = (holder?: { parts: StoredPart[] }) => holder?.parts.map(({ blob }) => blob) ?? [];
 

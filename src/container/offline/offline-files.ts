@@ -16,7 +16,7 @@ import { createDownloader } from './downloader';
 import { fetchCopies } from './fetch-copies';
 import type { Freshness } from './freshness';
 import { createMeter } from './meter';
-import { differences, wantedFiles } from './reconcile';
+import { differences, dueForAnotherTry, wantedFiles } from './reconcile';
 
 const announceEveryMs = 200;
 
@@ -247,6 +247,10 @@ export function createOffline(needs: Needs) {
     downloader,
     reconcile,
     changed,
+    /** The change log says nothing of a preview that can be made at last. */
+    async askAgainIfDue() {
+      if (held && [...held.copies.values()].some(dueForAnotherTry(needs))) await reconcile();
+    },
     releaseAll: async () => (choices.any() ? release(allPins()) : undefined),
     /** A damaged copy is dropped, which queues it again. */
     async discard(id: string) {

@@ -3,11 +3,11 @@ import { passingRefusals } from '../../../contract/parts';
 import type { Catalog } from '../catalog/catalog';
 import type { Lookup } from '../catalog/lookup';
 import type { Choices } from './choices';
-import type { Copies, Copy } from './copies';
+import { passingGaps, type Copies, type Copy } from './copies';
 import type { Freshness } from './freshness';
 
-/** For a preview that failed for a reason that may pass. */
-const askAgainAfterMs = 60 * 60_000;
+/** For a part that failed for a reason that may pass: sooner if the file cannot open without it. */
+const askAgainAfterMs = (copy: Copy) => (passingGaps(copy).length > 0 ? 10 : 60) * 60_000;
 
 interface Needs {
   catalog: Catalog;
@@ -34,20 +34,26 @@ export function wantedFiles({ catalog, lookup, choices, mayKeep }: Needs): Map<s
   return wanted;
 }
 
+/** Tells the copies that lack a part which is worth asking for again. */
+export function dueForAnotherTry({ catalog, now }: Needs) {
+  const { confirmedAt } = catalog.head();
+  const justSynced = now() - confirmedAt < 60_000;
+  return (copy: Copy) =>
+    justSynced &&
+    copy.refusals.some(({ code }) => passingRefusals.includes(code)) &&
+    confirmedAt - copy.confirmedAt > askAgainAfterMs(copy);
+}
+
 /** What must change for the copies to match `wanted`. */
 export function differences(
-  { catalog, lookup, freshness, mayKeep, now }: Needs,
+  needs: Needs,
   { copies, incoming }: Pick<Copies, 'copies' | 'incoming'>,
   wanted: ReadonlyMap<string, FileView>,
   /** Whether a file's absence from `wanted` is final, and not a gap in the index. */
   isGivenUp: (id: string) => boolean,
 ) {
-  const { confirmedAt } = catalog.head();
-  const justSynced = now() - confirmedAt < 60_000;
-  const mayNowBeMade = (copy: Copy) =>
-    justSynced &&
-    confirmedAt - copy.confirmedAt > askAgainAfterMs &&
-    copy.refusals.some(({ code }) => passingRefusals.includes(code));
+  const { lookup, freshness, mayKeep } = needs;
+  const mayNowBeMade = dueForAnotherTry(needs);
   const toFetch: FileView[] = [];
   const superseded: [string, Copy][] = [];
   for (const file of wanted.values()) {
