@@ -65,6 +65,7 @@ test('a video plays offline, privately, and keeps its place', async () => {
     },
     allowsExternalPlayback: false,
     showNowPlayingNotification: false,
+    preservesPitch: true,
   });
   expect(app.screen.getByTestId('video-view').props).toMatchObject({
     allowsPictureInPicture: false,

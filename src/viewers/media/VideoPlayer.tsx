@@ -14,6 +14,8 @@ export function VideoPlayer(props: PlayerProps) {
         showNowPlayingNotification: false,
         staysActiveInBackground: false,
         timeUpdateEventInterval: 0.25,
+        // Android's default is not the documented one.
+        preservesPitch: true,
         // Android would otherwise read fifty seconds ahead before and after every seek.
         bufferOptions: { preferredForwardBufferDuration: 10 },
       }),
@@ -33,7 +35,11 @@ export function VideoPlayer(props: PlayerProps) {
   }, [player, speed]);
 
   useEventListener(player, 'sourceLoad', ({ duration, availableVideoTracks }) =>
-    onReady({ duration, hasPicture: availableVideoTracks.some((track) => track.isSupported) }),
+    onReady({
+      // Android gives an unknown length as a huge negative one.
+      duration: duration > 0 ? duration : 0,
+      hasPicture: availableVideoTracks.some((track) => track.isSupported),
+    }),
   );
   useEventListener(player, 'statusChange', ({ status }) =>
     status === 'error' ? onFailure() : onChange({ waiting: status === 'loading' }),
