@@ -4,9 +4,8 @@ import type { Overview } from '../../contract/browsing';
 import { hasCode } from '../../contract/errors';
 import type { LocalFile } from '../container/types';
 import { haptics } from '../platform/haptics';
-import { askToNotify } from '../platform/notices';
 import { showFailure } from '../ui/toasts';
-import { useContainer, useRevision } from './container';
+import { useRevision } from './container';
 import { itemOf, type Entry } from './entries';
 import { useOverview, useWorkspace } from './workspace';
 
@@ -31,14 +30,12 @@ export const PasscodeRequestContext = createContext(async () => false);
 
 /** Each command shows its own failure, and never rejects. */
 export function useMarking() {
-  const container = useContainer();
   const workspace = useWorkspace();
   const requestPasscode = useContext(PasscodeRequestContext);
 
   async function keep(entries: Entry[]): Promise<void> {
     try {
       for (const entry of entries) await workspace.offline.keep(itemOf(entry));
-      void container.whileAway(askToNotify);
     } catch (error) {
       if (!hasCode(error, 'passcode_needed')) throw error;
       if (await requestPasscode()) await keep(entries);

@@ -1,21 +1,26 @@
 import type { Container } from '../container/types';
 import { i18n } from '../lib/translation';
 import { reportCrash } from '../platform/crash-reports';
-import { raiseNotice, withdrawNotice } from '../platform/notices';
+import { askToNotify, raiseNotice, withdrawNotice } from '../platform/notices';
 
 const hourMs = 60 * 60 * 1000;
 
 /** Tells a user who is not looking of a block, a wipe, or copies about to go stale. */
 export function raiseSystemNotices(container: Container, languageReady: Promise<void>): void {
   let lastState = '';
+  let wasSignedOut = false;
   let lastStaleAt: number | undefined;
 
   async function onAccess() {
     const { access } = container.status();
     if (access.state === lastState) return;
     lastState = access.state;
+    wasSignedOut ||= access.state === 'signedOut';
     await languageReady;
     if (access.state === 'open') {
+      // Once for each sign-in, so that an unlock never ends in a prompt.
+      if (wasSignedOut) void container.whileAway(askToNotify);
+      wasSignedOut = false;
       await Promise.all([withdrawNotice('blocked'), withdrawNotice('wiped')]);
     } else if (access.state === 'blocked') {
       await withdrawNotice('stale');

@@ -10,6 +10,9 @@ interface Request {
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
+const isGranted = () =>
+  hardware.notificationsAllowed && hardware.permissionsAsked.includes('notificationsAllowed');
+
 const withdrawing = (shown: boolean) =>
   nativeCall((identifier: string) => {
     const at = hardware.notices.get(identifier)?.at ?? 0;
@@ -25,7 +28,7 @@ export const scheduleNotificationAsync = nativeCall(({ identifier, content, trig
   const at = trigger.date ?? null;
   if (at === null && hardware.appState === 'active') {
     hardware.events.emit('notification', { request: { identifier } });
-  } else if (hardware.notificationsAllowed) {
+  } else if (isGranted()) {
     hardware.notices.set(identifier, { ...content, at });
   }
   return identifier;
