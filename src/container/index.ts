@@ -28,11 +28,16 @@ export function createContainer(platform: Platform): Container {
   let running = new AbortController();
   let starting: Promise<void> = Promise.resolve();
 
+  /** A finger may be enrolled, or a lockout end, while the app is away. */
+  async function noteBiometrics() {
+    state.biometricsAvailable = await platform.biometrics.available();
+  }
+
   /** Reads what is stored, and finishes whatever a kill cut short. */
   async function restore() {
-    [state.presetServer, state.biometricsAvailable] = await Promise.all([
+    [state.presetServer] = await Promise.all([
       platform.presetServer(),
-      platform.biometrics.available(),
+      noteBiometrics(),
       platform.sweepPlaintext({ pickers: true }),
       ...Object.values(records).map((record) => record.load()),
     ]);
@@ -68,6 +73,7 @@ export function createContainer(platform: Platform): Container {
     const onPresence = (inFront: boolean) => {
       if (!inFront) return autoLock.left();
       autoLock.returned();
+      gate.inTurn(noteBiometrics).catch(ignoreFailure);
       if (!state.online) state.link?.listen();
       void round();
     };

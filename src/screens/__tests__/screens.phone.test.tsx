@@ -126,6 +126,10 @@ test('a lock removes every name, and unlocking leads back to the folder', async 
   phone.passTime(60 * 60 * 1000);
   phone.toForeground();
   await app.sees('Unlock Satchel');
+  const checks = () => phone.requests.filter(({ url }) => url.endsWith('/compliance')).length;
+  const before = checks();
+  phone.receiveNotification();
+  await app.waitFor(() => expect(checks()).toBeGreaterThan(before));
   expect(app.screen.queryAllByText(/salaries/, { includeHiddenElements: true })).toEqual([]);
 
   await app.unlock('000000');
@@ -138,7 +142,11 @@ test('a lock removes every name, and unlocking leads back to the folder', async 
 });
 
 test('Settings turns on biometrics, and shows what the device reports', async () => {
+  phone.biometrics = 'notEnrolled';
   const app = await launchSignedIn(backend);
+  phone.toBackground();
+  phone.biometrics = 'accepts';
+  phone.toForeground();
   await app.press('Settings');
   await app.press('What this device reports');
   await app.sees('Not available');
