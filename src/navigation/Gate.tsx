@@ -9,6 +9,7 @@ import { SignIn } from '../screens/gate/SignIn';
 import { Unlock } from '../screens/gate/Unlock';
 import { useContainer, useStatus } from '../state/container';
 import { WorkspaceProvider } from '../state/WorkspaceProvider';
+import { AwayCover } from '../ui/AwayCover';
 import { Loading } from '../ui/EmptyList';
 import { CrashGuard } from './CrashGuard';
 import { OpenApp } from './OpenApp';
@@ -65,6 +66,7 @@ export function Gate() {
         <WorkspaceProvider workspace={workspace}>
           <OpenApp resumeAt={place.recall()} onMove={place.note} />
         </WorkspaceProvider>
+        <AwayCover />
       </CrashGuard>
     );
   }

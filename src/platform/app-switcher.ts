@@ -14,10 +14,17 @@ export function hideInAppSwitcher(): Unsubscribe {
   // This library writes the same flag on every resume. Left off, it would unblock an open viewer.
   Emm.enableBlurScreen(true);
   show();
+  // An app that comes back to an open dialog is active, and the dialog still has the focus.
+  const facts = { focused: true, active: true };
+  function learn(change: Partial<typeof facts>) {
+    const { focused, active } = Object.assign(facts, change);
+    if (focused && active) show();
+    else hide();
+  }
   const subscriptions = [
-    AppState.addEventListener('blur', hide),
-    AppState.addEventListener('focus', show),
-    AppState.addEventListener('change', (state) => (state === 'active' ? show() : hide())),
+    AppState.addEventListener('blur', () => learn({ focused: false })),
+    AppState.addEventListener('focus', () => learn({ focused: true })),
+    AppState.addEventListener('change', (state) => learn({ active: state === 'active' })),
   ];
   return () => {
     subscriptions.forEach((subscription) => subscription.remove());

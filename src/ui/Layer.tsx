@@ -1,7 +1,6 @@
-import { useEffect, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
-  AppState,
   Keyboard,
   KeyboardAvoidingView,
   Modal,
@@ -13,6 +12,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { AwayCover } from './AwayCover';
 import { usePalette, useReducedMotion } from './theme';
 
 interface Props {
@@ -50,7 +50,7 @@ export function Layer({ label, onClose, onOutside, dimmed = true, style, childre
     return (
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
         {content}
-        <SwitcherCover />
+        <AwayCover />
       </FullWindowOverlay>
     );
   }
@@ -63,21 +63,9 @@ export function Layer({ label, onClose, onOutside, dimmed = true, style, childre
       onRequestClose={onClose}
     >
       {content}
+      <AwayCover />
     </Modal>
   );
-}
-
-function watchAppState(onChange: () => void) {
-  const changes = AppState.addEventListener('change', onChange);
-  return () => changes.remove();
-}
-
-/** The blur that hides the app in iOS's app switcher lies in the root view, under every layer. */
-function SwitcherCover() {
-  const { page } = usePalette();
-  const active = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
-  if (active) return null;
-  return <View testID="layer-cover" style={[StyleSheet.absoluteFill, { backgroundColor: page }]} />;
 }
 
 function Backdrop({ colour, onPress }: { colour?: string; onPress(): void }) {

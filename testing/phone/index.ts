@@ -66,10 +66,11 @@ const controls = {
     setAppState('background');
   },
 
-  toForeground() {
+  /** On Android a dialog is a window of its own, which keeps the focus. */
+  toForeground({ toDialog = false } = {}) {
     hardware.events.emit('resume');
     setAppState('active');
-    if (!isIos()) hardware.events.emit('focus');
+    if (!isIos() && !toDialog) hardware.events.emit('focus');
   },
 
   /** Time really passes, on the phone alone. Timers do not fire early. */

@@ -48,7 +48,8 @@ test('any notification wakes the container, except its own notices', async () =>
 });
 
 test('a notice replaces the last of its kind, and can be withdrawn', async () => {
-  const { raiseNotice, withdrawNotice } = require('../notices');
+  const { askToNotify, raiseNotice, withdrawNotice } = require('../notices');
+  await askToNotify();
   const at = Date.now() + 60_000;
   phone.toBackground();
   await raiseNotice('stale', { title: 'Soon', body: '' }, at - 1);
@@ -93,6 +94,8 @@ test('the app switcher is covered, and coming back does not unblock a guarded vi
   const blockedAfter = (step) => (step(), settled().then(() => phone.screenCaptureBlocked));
   expect(await blockedAfter(require('../app-switcher').hideInAppSwitcher)).toBe(false);
   expect([await blockedAfter(phone.toBackground), phone.appSwitcherBlurred]).toEqual([!ios, ios]);
+  expect(await blockedAfter(() => phone.toForeground({ toDialog: true }))).toBe(!ios);
+  await blockedAfter(phone.toBackground);
   expect(await blockedAfter(phone.toForeground)).toBe(false);
 
   await capture.preventScreenCaptureAsync('viewer');

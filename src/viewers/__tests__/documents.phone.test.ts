@@ -258,16 +258,17 @@ test('screenshots are blocked while a file is open, as long as the policy says s
   await app.until(blocked, false);
 });
 
-test('a dialog is covered for the app switcher, and keeps what was typed', async () => {
+test('a page and its dialog are covered while the app is away, and keep what was typed', async () => {
   const app = await browseTo({ 'Manual.pdf': await chapters(3, 'Wear a helmet.') });
-  const covers = () => app.screen.queryAllByTestId('layer-cover').length;
+  const covers = () =>
+    app.screen.queryAllByTestId('away-cover', { includeHiddenElements: true }).length;
   await app.open('Manual.pdf');
   await app.sees('1 / 3');
   await app.fromMenu('Go to page');
   await app.type('Page', '2');
   expect(covers()).toBe(0);
   phone.toBackground();
-  await app.until(covers, isIos ? 1 : 0);
+  await app.until(covers, 2);
   phone.toForeground();
   await app.until(covers, 0);
   expect(app.screen.getByLabelText('Page').props.value).toBe('2');
