@@ -55,6 +55,7 @@ export const serverErrorStatus = {
   repository_full: 424,
   secret_unreadable: 424,
   provider_unavailable: 424,
+  server_busy: 503,
   server_unhealthy: 503,
   repository_unreachable: 503,
   tunnel_down: 503,

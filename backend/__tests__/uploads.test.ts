@@ -122,6 +122,15 @@ test('a full disk is named, and the upload carries on once there is room', async
   assert.equal(String(await contentOf(editor, fileIdOf(await upload.patch(2, 'cd')))), 'abcd');
 });
 
+test('a server that is out of open files says that it is busy', async (t) => {
+  const { context, editor, projects } = await startCompany(t);
+  const failure = Object.assign(new Error('too many open files'), { code: 'EMFILE' });
+  t.mock.method(context.blobs, 'append', () => Promise.reject(failure), { times: 1 });
+  const sent = editor.sendFile({ folderId: projects.id, name: 'a.txt' }, 'a');
+  await assertRefused(sent, 503, 'server_busy');
+  assert.equal((await editor.upload(projects.id, 'a.txt', 'a')).name, 'a.txt');
+});
+
 test('a small file leaves no bytes behind when it is refused, or a crash comes before its commit', async (t) => {
   const { context, countBlobs, clock, editor, member, projects } = await startCompany(t);
   const refused = member.sendFile({ folderId: projects.id, name: 'refused.txt' }, 'no');

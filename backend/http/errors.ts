@@ -4,19 +4,26 @@ import { SatchelError, serverErrorStatus, type ServerErrorCode } from '../../con
 
 export const errorBody = z.object({ code: z.string(), message: z.string() });
 
-const knownCauses: Record<string, [ServerErrorCode, string]> = {
+type Cause = [code: ServerErrorCode, message: string];
+
+const outOfSpace: Cause = ['server_storage_full', 'The server has no space left.'];
+const outOfFiles: Cause = ['server_busy', 'The server has too many connections and files open.'];
+
+const knownCauses: Record<string, Cause> = {
   FST_ERR_CTP_INVALID_JSON_BODY: ['malformed_json', 'The request body is not valid JSON.'],
   FST_ERR_CTP_BODY_TOO_LARGE: ['request_too_large', 'The request body is too large.'],
-  ENOSPC: ['server_storage_full', 'The server has no space left.'],
-  EDQUOT: ['server_storage_full', 'The server has no space left.'],
-  SQLITE_FULL: ['server_storage_full', 'The server has no space left.'],
+  EMFILE: outOfFiles,
+  ENFILE: outOfFiles,
+  ENOSPC: outOfSpace,
+  EDQUOT: outOfSpace,
+  SQLITE_FULL: outOfSpace,
   // PostgreSQL's.
-  53100: ['server_storage_full', 'The server has no space left.'],
+  53100: outOfSpace,
   22021: ['invalid_request', 'Text must not contain the character U+0000.'],
   '22P02': ['invalid_request', 'A value is not of the kind that is wanted here.'],
 };
 
-function explain(error: FastifyError): [ServerErrorCode, string] {
+function explain(error: FastifyError): Cause {
   if (error instanceof SatchelError) {
     const isServers = error.code in serverErrorStatus;
     return [isServers ? (error.code as ServerErrorCode) : 'invalid_request', error.message];

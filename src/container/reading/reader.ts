@@ -153,6 +153,7 @@ export function createReader(needs: Needs) {
               'cancelled',
               'container_closed',
               'internal',
+              'server_busy',
               ...sourceFailures,
             )
           )

@@ -21,6 +21,7 @@ const retryDelaysMs = [5000, 30_000, 120_000];
 const passing: ErrorCode[] = [
   'unreachable',
   'internal',
+  'server_busy',
   'server_storage_full',
   'version_conflict',
   'too_many_attempts',
