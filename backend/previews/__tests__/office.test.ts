@@ -97,6 +97,37 @@ test('a wide sheet keeps each row on one page, at its own size', async () => {
   assert.ok(wide > 4 * narrow);
 });
 
+test('a long text wraps, where it would shrink its sheet or be cut off', async () => {
+  const note = `${'The valve was replaced. '.repeat(25)}Signed`;
+  const table = Array.from({ length: 80 }, (_, row) => [`r${row}`]);
+  const made = sampleXlsx({
+    First: [['a']],
+    Log: [['b'], [note, 'beside'], ['c', note], ...table],
+  });
+  const others = await savedAs({
+    'long.xls': { from: made, filter: 'MS Excel 97' },
+    'long.ods': { from: made, filter: 'calc8' },
+  });
+  for (const [name, bytes] of Object.entries({ 'long.xlsx': made, ...others })) {
+    const [, ...log] = await pages(await upload(name, bytes));
+    assert.equal(log.length, 2, `At their own size, the rows of ${name} need two pages.`);
+    assert.equal(log[0].match(/Signed/g).length, 2);
+    assert.ok(log[0].split('\n').every((line) => line.length < 100));
+  }
+});
+
+test('a long text neither shows its hidden row nor fails a protected sheet', async () => {
+  const parts = unzipSync(sampleXlsx({ A: [['a'], ['x '.repeat(60)]], B: [['y '.repeat(60)]] }));
+  const [first, second] = [1, 2].map((number) => `xl/worksheets/sheet${number}.xml`);
+  const bytes = sampleZip({
+    ...parts,
+    [first]: strFromU8(parts[first]).replace('</row><row>', '</row><row hidden="1">'),
+    [second]: strFromU8(parts[second]).replace('</sheetData>', '$&<sheetProtection sheet="1"/>'),
+  });
+  const [one, other] = await pages(await upload('guarded.xlsx', bytes));
+  assert.deepEqual([one, other.match(/y/g).length], ['a', 60]);
+});
+
 test('a preview shows cells outside the print area, and no hidden sheet', async () => {
   const parts = unzipSync(
     sampleXlsx({ One: [['inside', 'outside']], Two: [['unprinted']], Three: [['hidden']] }),

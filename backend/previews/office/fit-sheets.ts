@@ -1,5 +1,6 @@
 import type { UnoObject } from './uno';
 import { Short, wire } from './urp-values';
+import { wrapLongCells } from './wrap-long-cells';
 
 // In hundredths of a millimetre. A PDF page is at most 200 inches wide; wider sheets are shrunk.
 const widestPage = 500_000;
@@ -12,9 +13,11 @@ export async function fitSheets(workbook: UnoObject): Promise<void> {
   const count = (await sheets.call('getCount')).long();
   for (let index = 0; index < count; index++) {
     const sheet = await sheets.child('getByIndex', wire.long(index));
+    const isShown = await sheet.get('IsVisible');
+    if (isShown) await wrapLongCells(sheet);
     // Every cell is printed only once no sheet at all says what to print.
     await sheet.call('setPrintAreas', wire.emptySequence);
-    if (!(await sheet.get('IsVisible'))) continue;
+    if (!isShown) continue;
     const used = await sheet.child('createCursor');
     await used.call('gotoEndOfUsedArea', wire.boolean(true));
     const style = String(await sheet.get('PageStyle'));

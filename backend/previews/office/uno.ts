@@ -19,6 +19,13 @@ const methods = {
   createCursor: ['sheet.XSpreadsheet', 7],
   gotoEndOfUsedArea: ['sheet.XUsedAreaCursor', 4],
   setPrintAreas: ['sheet.XPrintAreas', 4],
+  queryVisibleCells: ['sheet.XCellRangesQuery', 3],
+  getColumns: ['table.XColumnRowRange', 3],
+  getRows: ['table.XColumnRowRange', 4],
+  getIsMerged: ['util.XMergeable', 4],
+  createSearchDescriptor: ['util.XSearchable', 3],
+  findAll: ['util.XSearchable', 4],
+  setSearchString: ['util.XSearchDescriptor', 11],
 } as const;
 type Method = keyof typeof methods;
 
@@ -45,13 +52,21 @@ export class UnoObject {
     return this.connection.call(this.id, type, position, args);
   }
 
-  /** Calls a method that gives an object. Those of containers wrap it in an `any`. */
-  async child(method: Method, ...args: Buffer[]): Promise<UnoObject> {
+  /** Calls a method that may give an object. Those of containers wrap it in an `any`. */
+  async childIfAny(method: Method, ...args: Buffer[]): Promise<UnoObject | null> {
     const reply = await this.call(method, ...args);
     const id = method.startsWith('getBy') ? reply.any() : reply.object();
-    if (typeof id !== 'string') throw new OfficeException(`${method} gave nothing.`);
-    return new UnoObject(this.connection, id);
+    return typeof id === 'string' ? new UnoObject(this.connection, id) : null;
   }
+
+  async child(method: Method, ...args: Buffer[]): Promise<UnoObject> {
+    const child = await this.childIfAny(method, ...args);
+    if (!child) throw new OfficeException(`${method} gave nothing.`);
+    return child;
+  }
+
+  /** This object as an argument. */
+  reference = () => wire.id(this.id);
 
   async get(name: string) {
     return (await this.call('getPropertyValue', wire.string(name))).any();
