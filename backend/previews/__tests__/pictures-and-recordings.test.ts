@@ -60,6 +60,37 @@ test('a TIFF of several pages says so, and its preview has them all', async () =
   assert.equal((await PDFDocument.load((await part(id, 'preview.pdf')).bytes)).getPageCount(), 3);
 });
 
+test('a fax, whose pixels are not square, keeps the shape of its page', async () => {
+  const perMillimetre = { xres: 8, yres: 4 };
+  const fax = samplePicture(800, 600)
+    .toColourspace('b-w')
+    .tiff({ compression: 'ccittfax4', bitdepth: 1, ...perMillimetre });
+  const id = await upload('fax.tif', await fax.removeAlpha().toBuffer());
+  assert.equal(await shown(id, 'rendition'), 'png 800x1200');
+  const [page] = (await PDFDocument.load((await part(id, 'preview.pdf')).bytes)).getPages();
+  assert.equal((page.getHeight() / page.getWidth()).toFixed(2), '1.50');
+});
+
+test('a drawing may hold a large photo, but no entity that swells without end', async () => {
+  const drawing = (content: string, type = '') =>
+    `${type}<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10">${content}</svg>`;
+  const photo = await samplePicture(1800, 1800).png({ compressionLevel: 0 }).toBuffer();
+  assert.ok(photo.length > 8e6);
+  const href = `data:image/png;base64,${photo.toString('base64')}`;
+  const id = await upload('plan.svg', drawing(`<image width="10" height="10" href="${href}"/>`));
+  assert.equal(await shown(id, 'thumbnail'), 'jpeg 256x256');
+
+  const levels = Array.from(
+    { length: 10 },
+    (_, n) => `<!ENTITY e${n + 1} "${`&e${n};`.repeat(10)}">`,
+  );
+  const swelling = drawing(
+    '<text>&e10;</text>',
+    `<!DOCTYPE svg [<!ENTITY e0 "x">${levels.join('')}]>`,
+  );
+  assert.equal(await refusal(await upload('swelling.svg', swelling), 'thumbnail'), 'file_damaged');
+});
+
 test('an image past the pixel limit is refused from its header', async () => {
   const png = await samplePicture(8, 8).png().toBuffer();
   for (const at of [16, 20]) png.writeUInt32BE(16_000, at);

@@ -1,8 +1,9 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import sharp, { type Sharp } from 'sharp';
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import readTags from 'exif-reader';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { SatchelError } from '../../../contract/errors';
 import type { Traits } from '../../../contract/parts';
-import { limits } from '../../../contract/protocol';
+import { bytesPerMb, limits } from '../../../contract/protocol';
 import { thumbnailSide, type Conversion } from '../conversion';
 import { damaged, tooHeavy, unsupported } from '../refusals';
 import { withFile } from '../with-file';
@@ -14,6 +15,7 @@ sharp.block({ operation: ['VipsForeignLoadSvgFile', 'VipsForeignLoadVips'] });
 const renditionSide = 8192;
 const drawingSide = 2048;
 const surelyDecodedHeicPixels = 64_000_000;
+const largestFaxBytes = 16 * bytesPerMb;
 const pointsPerInch = 72;
 const bySharp = /^image\/(jpeg|a?png|gif|webp|avif|tiff|svg\+xml)$/;
 // Warnings pass. Going on past an error would fill the gap from the worker's earlier images.
@@ -66,27 +68,52 @@ async function openWithSkia(input: string, mimeType: string) {
   return fromPixels(context.getImageData(0, 0, bitmap.width, bitmap.height).data, bitmap);
 }
 
+/** A pixel's height over its width, which in a standard fax is about 2. sharp gives one density. */
+async function pixelShape(input: string, { format, bitsPerSample }: Metadata): Promise<number> {
+  const mayBeFax = format === 'tiff' && bitsPerSample === 1;
+  if (!mayBeFax || (await stat(input)).size > largestFaxBytes) return 1;
+  // The reader refuses BigTIFF, which no fax is.
+  const tags = await readFile(input)
+    .then(readTags)
+    .catch(() => null);
+  const { XResolution: across, YResolution: down } = tags?.Image ?? {};
+  return across && down ? across / down : 1;
+}
+
+/** Upright, and in square pixels. */
+async function trueSize(input: string, metadata: Metadata) {
+  const { width, height } = metadata.autoOrient;
+  const shape = await pixelShape(input, metadata);
+  const isTurned = (metadata.orientation ?? 1) > 4;
+  return isTurned ? { width: width * shape, height } : { width, height: height * shape };
+}
+
 /** Upright and at most `side` long. `flat` means that JPEG suits it. */
 async function open({ input, mimeType }: Conversion, side: number, page = 0) {
-  const fit = (image: Sharp) =>
-    image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
   if (mimeType === 'image/svg+xml') {
     const drawn = Math.min(side, drawingSide);
-    const image = sharp(await readFile(input), leniently).resize(drawn, drawn, { fit: 'inside' });
-    return { image, flat: false };
+    // The XML parser's own limit refuses an embedded photo of 8 MB. The worker's bounds still hold.
+    const image = sharp(await readFile(input), { ...leniently, unlimited: true });
+    return { image: image.resize(drawn, drawn, { fit: 'inside' }), flat: false };
   }
   if (bySharp.test(mimeType)) {
     const image = sharp(input, { ...leniently, page, autoOrient: true });
     const metadata = await image.metadata();
     checkPixels(metadata);
-    return { image: fit(image), flat: !metadata.hasAlpha && metadata.bitsPerSample !== 1 };
+    const { width, height } = await trueSize(input, metadata);
+    const scale = Math.min(1, side / Math.max(width, height));
+    const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+    return {
+      image: image.resize(scaled(width), scaled(height), { fit: 'fill' }),
+      flat: !metadata.hasAlpha && metadata.bitsPerSample !== 1,
+    };
   }
   if (!/^image\/(heic|bmp|x-icon)$/.test(mimeType))
     throw unsupported(`${mimeType} cannot be shown.`);
   const { image, flat } = await (mimeType === 'image/heic'
     ? openHeic(input)
     : openWithSkia(input, mimeType));
-  return { image: fit(image), flat };
+  return { image: image.resize(side, side, { fit: 'inside', withoutEnlargement: true }), flat };
 }
 
 async function decoding<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -132,12 +159,13 @@ export async function tiffToPdf(job: Conversion): Promise<string> {
   const pdf = await PDFDocument.create();
   const { pages = 1 } = await tiffMetadata(job.input);
   for (let page = 0; page < pages; page++) {
-    const { autoOrient, density = 0 } = await tiffMetadata(job.input, page);
+    const metadata = await tiffMetadata(job.input, page);
+    const { width, height } = await trueSize(job.input, metadata);
     const jpeg = await decoding(async () =>
       onWhite((await open(job, renditionSide / 2, page)).image),
     );
-    const scale = pointsPerInch / Math.max(density, pointsPerInch);
-    const size = { width: autoOrient.width * scale, height: autoOrient.height * scale };
+    const scale = pointsPerInch / Math.max(metadata.density ?? 0, pointsPerInch);
+    const size = { width: width * scale, height: height * scale };
     pdf
       .addPage([size.width, size.height])
       .drawImage(await pdf.embedJpg(new Uint8Array(jpeg)), size);
