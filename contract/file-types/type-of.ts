@@ -88,6 +88,7 @@ function typeOfText(head: string, named: string): string | null {
   if (svgStart.test(text)) return 'image/svg+xml';
   // Many systems export HTML or XML under a .doc or .xls name, and Office opens it.
   if (isOffice(named) && /^\s*</.test(text)) return named;
+  if (kindOf(named) === 'spreadsheet') return 'text/csv';
   return kindOf(named) === 'text' ? named : 'text/plain';
 }
 

@@ -27,6 +27,7 @@ test('content decides before the name', async () => {
     'application/pdf',
   );
   assert.equal(kindOf(await typeOf('letter.docx', sampleXlsx({ Sheet: [[1]] }))), 'spreadsheet');
+  assert.equal(await typeOf('export.xls', 'part;count\nvalve;2'), 'text/csv');
   assert.equal(kindOf(await typeOf('letter.zip', sampleDocx('Letter'))), 'document');
   assert.equal(await typeOf('letter.docx', sampleZip({ 'a.txt': 'a' })), 'application/zip');
   assert.equal(await typeOf('letter.doc', '{\\rtf1 Hello}'), 'application/rtf');
