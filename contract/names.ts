@@ -29,7 +29,8 @@ export const withoutForbidden = (name: string) =>
 
 /** Two names in one folder are duplicates when these keys are equal. */
 export function duplicateKey(name: string): string {
-  return name.normalize('NFC').toLowerCase();
+  // Σ has two lower cases, and that of İ is two characters.
+  return name.normalize('NFC').replace(/İ/g, 'i').toLowerCase().replace(/ς/g, 'σ');
 }
 
 /** Lower case and without the dot; empty if the name has none. */

@@ -3,6 +3,7 @@ export const minQueryLength = 2;
 const plainAscii = /^[ -~]*$/;
 // Latin, Hebrew and Arabic marks and variation selectors. Kana voicing marks change the letter.
 const ignoredMarks = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\ufe00-\ufe0f]|\u0640/g;
+const arabicDigits = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const unaccented: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ς: 'σ', æ: 'ae', œ: 'oe' };
 
 /** A query matches a name or tag when the query's key occurs inside its key. */
@@ -14,6 +15,7 @@ export function searchKey(text: string): string {
     .toUpperCase()
     .toLowerCase()
     .replace(ignoredMarks, '')
+    .replace(arabicDigits, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[øłđςæœ]/g, (letter) => unaccented[letter] ?? letter)
     .normalize('NFC');
 }

@@ -21,6 +21,12 @@ describe('names', () => {
   test('are duplicates whatever their case or form', () =>
     expect(duplicateKey('CAFE\u0301.PDF')).toBe(duplicateKey('café.pdf')));
   test.each([
+    ['Οδός.pdf', 'ΟΔΌΣ.pdf'],
+    ['izmir.txt', 'İzmir.txt'],
+  ])('%s is a duplicate of %s', (one, other) =>
+    expect(duplicateKey(one)).toBe(duplicateKey(other)),
+  );
+  test.each([
     ['report.pdf', 2, 'file', 'report (2).pdf'],
     ['report.pdf', 'conflict', 'file', 'report (conflict).pdf'],
     ['.profile', 2, 'file', '.profile (2)'],
@@ -53,6 +59,8 @@ describe('text keys', () => {
     const names = ['2 a', '10 a', 'a 0', 'Ä 1', 'a 02', 'A 10', 'b'];
     expect([...names].reverse().sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))).toEqual(names);
   });
+  test('take Arabic and Persian digits for numbers', () =>
+    expect(['٢', '١٠', '۱۹'].map(sortKey)).toEqual(['2', '10', '19'].map(sortKey)));
   test('sort alike as UTF-16 and as UTF-8', () => {
     const key = fc
       .string({
