@@ -23,8 +23,8 @@ async function assertStoredOnce(user, folderId, bytes) {
   assert.ok(rawPayload.equals(bytes));
 }
 
-for (const uploadDataDuringCreation of [false, true]) {
-  test(`a stock tus client stops and resumes, bytes at creation: ${uploadDataDuringCreation}`, async (t) => {
+for (const feature of ['defaults', 'uploadDataDuringCreation', 'overridePatchMethod']) {
+  test(`a stock tus client stops and resumes, with ${feature}`, async (t) => {
     const { backend, member } = await signedIn(t);
     const bytes = noise(3 * mib + 1);
     const options = {
@@ -32,7 +32,7 @@ for (const uploadDataDuringCreation of [false, true]) {
       headers: { authorization: `Bearer ${member.token}` },
       metadata: { folderId: member.homeFolderId, name: 'Übersicht.bin' },
       chunkSize: mib,
-      uploadDataDuringCreation,
+      [feature]: true,
     };
     const uploadUrl = await new Promise((resolve, onError) => {
       const onChunkComplete = () => first.abort().then(() => resolve(first.url));

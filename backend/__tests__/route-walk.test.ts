@@ -145,6 +145,7 @@ async function prepare(t) {
     'POST /files': { headers: creation },
     'HEAD /uploads/{id}': { headers: tusHeaders },
     'DELETE /uploads/{id}': { headers: tusHeaders },
+    'POST /uploads/{id}': { headers: { ...tusHeaders, 'x-http-method-override': 'HEAD' } },
     'PATCH /uploads/{id}': { body: 'x', headers: { ...tusHeaders, 'upload-offset': 0 } },
     'POST /devices/report': { body: report },
     'PUT /admin/devices/{id}/compliance': { body: { compliance: 'noncompliant' } },

@@ -17,6 +17,10 @@ const creationHeaders = z.looseObject({
   'upload-metadata': z.string(),
 });
 
+const overrideHeaders = z.looseObject({
+  'x-http-method-override': z.enum(['HEAD', 'PATCH', 'DELETE']),
+});
+
 const summaries = {
   HEAD: 'Ask how much of an upload has arrived',
   PATCH: 'Send more of an upload',
@@ -35,9 +39,9 @@ export function uploadRoutes(api: Api, context: Context) {
     if (fileId) reply.header(headers.fileId, fileId);
   }
 
-  async function serve(request: FastifyRequest, reply: FastifyReply, id: string) {
-    const answer = await tus(request, id);
-    if (request.method !== 'DELETE')
+  async function serve(request: FastifyRequest, reply: FastifyReply, method: string, id: string) {
+    const answer = await tus(request, method, id);
+    if (method !== 'DELETE')
       await tellProgress(request, reply, await requireUpload(context.db, id));
     return reply.code(answer.status).headers(answer.headers).send();
   }
@@ -46,7 +50,7 @@ export function uploadRoutes(api: Api, context: Context) {
     '/files',
     { schema: { summary: 'Ask which tus extensions are served' } },
     async (request, reply) => {
-      const answer = await tus(request, '');
+      const answer = await tus(request, 'OPTIONS', '');
       return reply.code(answer.status).headers(answer.headers).send();
     },
   );
@@ -62,11 +66,22 @@ export function uploadRoutes(api: Api, context: Context) {
       const plan = planUpload(request.caller, metadata, Number(length));
       const whole = await storeWholeFile(context, request, plan);
       if (!whole)
-        return serve(request, reply, (await openUpload(context, request.caller, plan)).id);
+        return serve(request, reply, 'POST', (await openUpload(context, request.caller, plan)).id);
       await tellProgress(request, reply, whole);
       return reply.code(201).header('location', `${uploadPath}/${whole.id}`).send();
     },
   );
+
+  async function serveOwn(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    method: string,
+    id: string,
+  ) {
+    const { userId } = await requireUpload(context.db, id);
+    if (userId !== request.caller.user.id) throw notFound('upload');
+    return serve(request, reply, method, id);
+  }
 
   for (const [method, summary] of Object.entries(summaries)) {
     api.route({
@@ -74,11 +89,15 @@ export function uploadRoutes(api: Api, context: Context) {
       url: `${uploadPath}/:id`,
       config: { swagger: { exposeHeadRoute: true } },
       schema: { summary, params: idParams },
-      async handler(request, reply) {
-        const { id, userId } = await requireUpload(context.db, request.params.id);
-        if (userId !== request.caller.user.id) throw notFound('upload');
-        return serve(request, reply, id);
-      },
+      handler: (request, reply) => serveOwn(request, reply, method, request.params.id),
     });
   }
+
+  const summary = 'Stand in for a method that the client cannot send';
+  api.post(
+    `${uploadPath}/:id`,
+    { schema: { summary, params: idParams, headers: overrideHeaders } },
+    (request, reply) =>
+      serveOwn(request, reply, request.headers['x-http-method-override'], request.params.id),
+  );
 }

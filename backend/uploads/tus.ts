@@ -89,7 +89,7 @@ export function createTus(context: Context) {
     },
   });
 
-  return async function handle({ method, headers, raw }: FastifyRequest, uploadId: string) {
+  return async function handle({ headers, raw }: FastifyRequest, method: string, uploadId: string) {
     const chunks = raw.iterator({ destroyOnReturn: false });
     const hasBody = method === 'POST' || method === 'PATCH';
     const request = new Request(`http://satchel${uploadPath}/${uploadId}`, {
