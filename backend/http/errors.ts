@@ -1,17 +1,19 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { SatchelError, serverErrorStatus, type ServerErrorCode } from '../../contract/errors';
+import { bytesPerMb, limits } from '../../contract/protocol';
 
 export const errorBody = z.object({ code: z.string(), message: z.string() });
 
 type Cause = [code: ServerErrorCode, message: string];
 
+const jsonMb = limits.jsonBytes / bytesPerMb;
 const outOfSpace: Cause = ['server_storage_full', 'The server has no space left.'];
 const outOfFiles: Cause = ['server_busy', 'The server has too many connections and files open.'];
 
 const knownCauses: Record<string, Cause> = {
   FST_ERR_CTP_INVALID_JSON_BODY: ['malformed_json', 'The request body is not valid JSON.'],
-  FST_ERR_CTP_BODY_TOO_LARGE: ['request_too_large', 'The request body is too large.'],
+  FST_ERR_CTP_BODY_TOO_LARGE: ['request_too_large', `A request has at most ${jsonMb} MB.`],
   EMFILE: outOfFiles,
   ENFILE: outOfFiles,
   ENOSPC: outOfSpace,
