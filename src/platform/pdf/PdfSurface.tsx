@@ -93,9 +93,9 @@ export function PdfSurface({ ref, selectable, ...props }: PdfSurfaceProps) {
       password={password ?? ''}
       page={1}
       fitPolicy={0}
-      // A double tap goes half way to the largest scale. iOS has it off unless it is asked for.
+      maxScale={8}
+      // iOS has it off unless it is asked for.
       enableDoubleTapZoom
-      maxScale={6}
       trustAllCerts={false}
       renderActivityIndicator={() => <></>}
       onTextSelectionChange={({ nativeEvent }) =>
