@@ -33,11 +33,26 @@ export function createClient(send: typeof fetch, events: TransportEvents): Send 
   });
   const transport = createTransport(send, (config) => instance.getUri(config), events);
 
+  /** A call with little patience gives up on the shared refresh, which goes on for the others. */
+  function tokenWithin(bearer: Bearer, ms = silenceMs): Promise<string> {
+    if (ms >= silenceMs) return bearer.token();
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        events.unreachable();
+        reject(new SatchelError('unreachable', 'The server did not answer.'));
+      }, ms);
+      void bearer
+        .token()
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
   instance.defaults.adapter = async (config) => {
     const { bearer } = config;
     if (!bearer) return transport(config);
     for (let attempt = 1; ; attempt++) {
-      const token = await bearer.token();
+      const token = await tokenWithin(bearer, config.timeout);
       config.headers.setAuthorization(`Bearer ${token}`);
       try {
         return await transport(config);

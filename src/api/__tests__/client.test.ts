@@ -78,3 +78,14 @@ test('a view is sent without the rest of its buffer', async () => {
     (await get({ method: 'post', data: Uint8Array.of(1, 2, 3, 4).subarray(1, 3) })).data,
   ).toEqual([2, 3]);
 });
+
+test('a call with a short time-out does not sit out a refresh that hangs', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  const { get, events } = clientFor(() => json({}));
+  const bearer = { token: () => new Promise(() => {}) };
+  let outcome = 'running';
+  get({ bearer, timeout: 4000 }).catch((error) => (outcome = error.code));
+  await jest.advanceTimersByTimeAsync(4001);
+  expect(outcome).toBe('unreachable');
+  expect(events.unreachable).toHaveBeenCalledTimes(1);
+});
