@@ -130,3 +130,22 @@ test('a capture waits through a lock for its folder, and for another if that one
   await uploadIs(device, 'done');
   await assertStoredOnce(member, member.homeFolderId, bytes);
 });
+
+test("a capture that a folder's repository refuses can go to another folder", async (t) => {
+  const { device, member, folder, setGrant } = await signedIn(t);
+  await setGrant(folder, 'edit');
+  const refusal = { status: 424, headers: { 'satchel-time': `${Date.now()}` } };
+  device.intercept = (path, _request, pass) =>
+    path.startsWith('PATCH') ? Response.json({ code: 'repository_refused' }, refusal) : pass();
+  const bytes = noise(mib);
+  const { uploads } = device.workspace;
+  const id = await uploads.hold(chosenFile('photo', bytes));
+  await uploads.place(id, folder.id);
+  await until('it has failed', () => uploadOf(device).state === 'failed');
+  assert.ok(uploadOf(device).needsFolder);
+
+  device.intercept = null;
+  await uploads.place(id, member.homeFolderId);
+  await until('it is there', () => uploadOf(device).state === 'done');
+  await assertStoredOnce(member, member.homeFolderId, bytes);
+});

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { SatchelError, codeOf, type ErrorCode } from '../../../contract/errors';
 import { cleanName } from '../../../contract/names';
 import { bytesPerMb } from '../../../contract/protocol';
-import { sourceOutages } from '../../../contract/source-failures';
+import { sourceFailures, sourceOutages } from '../../../contract/source-failures';
 import type { UploadCalls } from '../../api/upload-calls';
 import { isDraft } from '../editing/drafts';
 import { newUuid } from '../ids';
@@ -29,10 +29,14 @@ const passing: ErrorCode[] = [
   'session_ended',
   ...sourceOutages,
 ];
+/** Another folder may take the file. */
+const causedByFolder: (ErrorCode | null)[] = ['forbidden', ...sourceFailures];
 const sourceBusyMs = 1000;
 
 interface Queued extends Omit<PendingUpload, 'sentBytes' | 'state' | 'inConflict' | 'needsFolder'> {
   blob: string;
+  /** The backend's key for it, if not `id`: that stays bound to its first folder. */
+  uploadId?: string;
   url: string | null;
   failed: boolean;
 }
@@ -105,7 +109,7 @@ export async function openUploads(needs: Needs) {
       replaces.baseVersion;
 
   async function attempt(upload: Sendable) {
-    const { id, blob, folderId, name, sizeBytes, url, replaces } = upload;
+    const { id, uploadId = id, blob, folderId, name, sizeBytes, url, replaces } = upload;
     const { signal } = (active = { id, stop: new AbortController() }).stop;
     const sentBefore = sentBytes.get(id) ?? 0;
     announce();
@@ -117,7 +121,7 @@ export async function openUploads(needs: Needs) {
             blobSegments(store, blob, `upload/${id}`, sizeBytes),
             lifetime,
           ),
-          metadata: { ...(replaces ? metadataOf(replaces) : { folderId, name }), uploadId: id },
+          metadata: { ...(replaces ? metadataOf(replaces) : { folderId, name }), uploadId },
           url,
           onCreated: (created) => amend(id, { url: created }),
           onSent(bytes) {
@@ -233,7 +237,12 @@ export async function openUploads(needs: Needs) {
   const uploads: Uploads = {
     add: async (folderId, file) => void (await enqueue({ folderId, name: file.name }, file)),
     hold: (file) => enqueue({ folderId: null, name: file.name }, file),
-    place: (id, folderId) => restart(id, { folderId, url: null, replaces: undefined }),
+    async place(id, folderId) {
+      const { url } = queue.get(id) ?? {};
+      const uploadId = newUuid(platform.crypto);
+      await restart(id, { folderId, uploadId, url: null, replaces: undefined });
+      if (url) calls.abandon(url).catch(ignoreFailure);
+    },
     replace: async ({ id: fileId, folderId, name, version: baseVersion }, file) =>
       void (await enqueue({ folderId, name, replaces: { fileId, baseVersion } }, file)),
     list: () =>
@@ -248,7 +257,7 @@ export async function openUploads(needs: Needs) {
           inConflict: failed && error === 'version_conflict' && replaces !== undefined,
           needsFolder:
             folderId === null ||
-            (failed && (error === 'not_found' || (error === 'forbidden' && !replaces))),
+            (failed && (error === 'not_found' || (causedByFolder.includes(error) && !replaces))),
           error: finished.has(id) ? null : error,
           sentBytes: finished.has(id) ? sizeBytes : (sentBytes.get(id) ?? 0),
           state: stateOf({ id, folderId, failed }),
