@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, moment } from './model';
+import { id, moment, policy } from './model';
 
 export const platformName = z.enum(['ios', 'android', 'web', 'script']);
 export type PlatformName = z.infer<typeof platformName>;
@@ -68,3 +68,7 @@ export const deviceEnrolment = z.object({ enrolled: z.boolean() });
  * `changes` also for policy.
  */
 export type Push = 'compliance' | 'changes';
+
+/** `GET /devices/me/policy`. A locked device has no other way to learn that it must sign in again. */
+export const devicePolicy = policy.extend({ sessionEnded: z.literal(true).optional() });
+export type DevicePolicy = z.infer<typeof devicePolicy>;

@@ -1,5 +1,4 @@
-import { compliance, deviceReport } from '../../contract/devices';
-import { policy } from '../../contract/model';
+import { compliance, devicePolicy, deviceReport } from '../../contract/devices';
 import type { Context } from '../context';
 import { flag } from '../db/schema';
 import { write } from '../db/transactions';
@@ -56,8 +55,9 @@ export function deviceRoutes(api: Api, context: Context) {
     '/devices/me/policy',
     {
       config: { admits: 'device' },
-      schema: { summary: 'Get the policy, even while locked', response: { 200: policy } },
+      schema: { summary: 'Get the policy, even while locked', response: { 200: devicePolicy } },
     },
-    async ({ caller }) => caller.policy,
+    async ({ caller: { policy, ended, superseded } }) =>
+      ended && !superseded ? { ...policy, sessionEnded: true as const } : policy,
   );
 }

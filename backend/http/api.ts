@@ -33,6 +33,8 @@ export type Admission = 'anyone' | 'key' | 'device' | 'compliant' | 'admin';
 
 export interface Caller extends Actor {
   device: Pick<DeviceRow, 'id' | 'platform' | 'compliance' | 'reason'>;
+  /** Only a device token outlives its session. */
+  ended: boolean;
   /** A later sign-in on the device has replaced the session that this token is from. */
   superseded: boolean;
 }

@@ -38,6 +38,7 @@ async function callerOf(db: Db, token: FoundToken): Promise<Caller> {
     user,
     policy: await loadPolicy(db, user.orgId),
     device: { id, platform, compliance, reason },
+    ended: token.state !== 'live',
     superseded: token.sessionId !== token.latestSessionId,
   };
 }

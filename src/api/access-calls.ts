@@ -1,7 +1,7 @@
 import { createParser } from 'eventsource-parser';
 import { fromUtf8 } from '../../contract/bytes';
-import type { Compliance, DeviceReport, Push } from '../../contract/devices';
-import type { Organisation, Policy } from '../../contract/model';
+import type { Compliance, DevicePolicy, DeviceReport, Push } from '../../contract/devices';
+import type { Organisation } from '../../contract/model';
 import { headers } from '../../contract/protocol';
 import type { CodeExchange, Refreshed, RefreshRequest, SignedIn } from '../../contract/sign-in';
 import { dataOf, type Send } from './client';
@@ -33,7 +33,7 @@ export function deviceCalls(send: Send, deviceToken: string) {
     report: (data: DeviceReport) =>
       dataOf(send<Compliance>({ ...asDevice, method: 'post', url: '/devices/report', data })),
     compliance: () => dataOf(send<Compliance>({ ...asDevice, url: '/devices/me/compliance' })),
-    policy: () => dataOf(send<Policy>({ ...asDevice, url: '/devices/me/policy' })),
+    policy: () => dataOf(send<DevicePolicy>({ ...asDevice, url: '/devices/me/policy' })),
     ping: () => send({ url: '/health' }),
 
     /** Settles when the stream ends. `onOpen` marks the point after which no push is missed. */

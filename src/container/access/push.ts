@@ -14,8 +14,10 @@ export function keepListening(
   let retryMs = firstRetryMs;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stream = new AbortController();
+  let isOpen = false;
 
   function opened() {
+    isOpen = true;
     retryMs = firstRetryMs;
     // Whatever was pushed while the stream was down is lost, so ask about everything.
     onPush('compliance');
@@ -23,6 +25,7 @@ export function keepListening(
   }
 
   function hangUp() {
+    isOpen = false;
     clearTimeout(timer);
     stream.abort();
   }
@@ -36,6 +39,7 @@ export function keepListening(
       .catch(ignoreFailure)
       .then(() => {
         if (signal.aborted) return;
+        isOpen = false;
         calls.ping().catch(ignoreFailure);
         timer = setTimeout(connect, retryMs * (0.5 + Math.random() / 2));
         retryMs = Math.min(longestRetryMs, retryMs * 2);
@@ -44,5 +48,5 @@ export function keepListening(
 
   lifetime.addEventListener('abort', hangUp);
   connect();
-  return { reconnect: connect };
+  return { reconnect: connect, isOpen: () => isOpen };
 }

@@ -1,5 +1,6 @@
 import type { Compliance, DeviceReport } from '../../../contract/devices';
 import { codeOf } from '../../../contract/errors';
+import type { Policy } from '../../../contract/model';
 import { complianceReasons } from '../../../contract/protocol';
 import { deviceCalls } from '../../api/access-calls';
 import { scoped, type Send } from '../../api/client';
@@ -90,6 +91,21 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
 
   let stream: ReturnType<typeof keepListening> | undefined;
 
+  /** Calls can fail while the stream lives on, and only a new reply says "online" again. */
+  const probe: () => void = batched(
+    () => needs.online() || calls.ping().catch(() => stream?.isOpen() && probe()),
+    probeAfterMs,
+    life.signal,
+  );
+
+  async function policy(): Promise<Policy> {
+    const { sessionEnded, ...heard } = await calls.policy();
+    // A new sign-in may have replaced the record meanwhile.
+    const isNews = record.value?.deviceToken === session.deviceToken && !record.value.ended;
+    if (sessionEnded && isNews && !life.signal.aborted) await verdicts.ended();
+    return heard;
+  }
+
   return {
     tokens,
     check,
@@ -103,15 +119,10 @@ export function linkSession(needs: Needs, session: Session, sessionToken: string
         life.signal,
       );
     },
-    /** One call can fail while the stream lives on, and only a new reply says "online" again. */
-    probe: batched(
-      () => needs.online() || calls.ping().catch(ignoreFailure),
-      probeAfterMs,
-      life.signal,
-    ),
+    probe,
     /** Where a proxy blocks the stream, nothing else would start a sync. */
     returned: batched(verdicts.changed, probeAfterMs, life.signal),
-    policy: calls.policy,
+    policy,
     /** Calls with the bearer token, which end with `lifetime`. */
     asUser: (lifetime: AbortSignal) =>
       scoped(needs.send, { ...shared, lifetime, bearer: tokens }, onFailure),
