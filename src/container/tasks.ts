@@ -46,6 +46,28 @@ export function batched(action: () => void, ms: number, lifetime: AbortSignal): 
   };
 }
 
+const retryMs = { first: 1000, longest: 5 * 60_000 };
+
+/** Once called, runs `task` after ever longer pauses for as long as it fails in a way that may pass. */
+export function retried(
+  task: () => Promise<void>,
+  mayPass: (error: unknown) => boolean,
+  lifetime: AbortSignal,
+): () => void {
+  let running: Promise<void> | null = null;
+  async function run() {
+    for (let ms = retryMs.first; ; ms = Math.min(retryMs.longest, ms * 2)) {
+      await pause(ms, lifetime);
+      if (!(await task().then(() => false, mayPass))) return;
+    }
+  }
+  return () => {
+    running ??= run()
+      .catch(ignoreFailure)
+      .finally(() => (running = null));
+  };
+}
+
 export function every(ms: number, action: () => void, lifetime: AbortSignal): void {
   if (lifetime.aborted) return;
   const timer = setInterval(action, ms);

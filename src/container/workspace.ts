@@ -117,6 +117,7 @@ export async function openWorkspace({
     lookup,
     outbox,
     calls,
+    lifetime,
     now,
     pinned: choices.pinned,
     onPolicy: adoptPolicy,

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
+import { hasCode } from '../../../contract/errors';
 import type { Policy } from '../../../contract/model';
 import { limits } from '../../../contract/protocol';
 import type { Changes } from '../../../contract/sync';
 import type { FileCalls } from '../../api/file-calls';
-import { coalesced, ignoreFailure } from '../tasks';
+import { coalesced, ignoreFailure, retried } from '../tasks';
 import type { Item } from '../types';
 import type { Catalog } from './catalog';
 import { createGathering, type Gathering } from './gather';
@@ -25,6 +26,7 @@ interface Needs {
   lookup: Lookup;
   outbox: Pick<Outbox, 'send'>;
   calls: Pick<FileCalls, 'changes' | 'sync' | 'overview'>;
+  lifetime: AbortSignal;
   now(): number;
   pinned(kind: Item['kind']): string[];
   onPolicy(policy: Policy): Promise<void>;
@@ -39,6 +41,7 @@ export function createSync({
   lookup,
   outbox,
   calls,
+  lifetime,
   now,
   pinned,
   onPolicy,
@@ -131,13 +134,18 @@ export function createSync({
     const confirmedAt = now();
     await onPolicy(changes.policy);
 
+    // A file that is held by itself carries the name of its folder.
+    const touched = new Set(changes.folderIds);
+    const fileIds = [...catalog.files]
+      .flatMap(([id, { view }]) => (touched.has(view.folderId) ? [id] : []))
+      .concat(changes.fileIds);
     const gathering = createGathering(catalog, calls);
     const overviewChanged = changes.overview || changes.everything || sent.any;
     const [overview] = await Promise.all([
       overviewChanged ? calls.overview() : null,
       gathering.ask(
         concerned(changes, changes.folderIds, catalog.folders, pinned('folder')),
-        concerned(changes, changes.fileIds, catalog.files, pinned('file')),
+        concerned(changes, fileIds, catalog.files, pinned('file')),
       ),
     ]);
     if (gathering.folders.size > 0) await keepTreesWhole(gathering);
@@ -176,9 +184,18 @@ export function createSync({
     return true;
   }
 
-  const current = coalesced(() => turns.runExclusive(catchUp));
-  const fill = coalesced(async () => {
-    while (await turns.runExclusive(fillSome));
+  const isServersFault = (error: unknown) => hasCode(error, 'internal', 'server_busy');
+  /** The server's own failure is followed by no push and no change of network. */
+  const tryAgain = retried(() => current().then(fill), isServersFault, lifetime);
+  const inTurn = <Result>(step: () => Promise<Result>) =>
+    turns.runExclusive(step).catch((error: unknown) => {
+      if (isServersFault(error)) tryAgain();
+      throw error;
+    });
+
+  const current: () => Promise<void> = coalesced(() => inTurn(catchUp));
+  const fill: () => Promise<void> = coalesced(async () => {
+    while (await inTurn(fillSome));
   });
 
   return {
@@ -189,6 +206,6 @@ export function createSync({
     /** Whether the index has everything that the user chose, so that absence means gone. */
     whole: () => missingFrom(offlineTree()).length + missingFiles().length === 0,
     incompleteIn: (id: string) => missingFrom(lookup.tree([id])).length > 0,
-    wake: (id: string) => dormant.delete(id),
+    wake: (id: string) => [id, ...lookup.tree([id])].forEach((each) => dormant.delete(each)),
   };
 }

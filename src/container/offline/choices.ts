@@ -8,7 +8,7 @@ export type Choices = Awaited<ReturnType<typeof openChoices>>;
 
 /** What the user chose to keep offline, and how it may be fetched. */
 export async function openChoices(store: SealedStore) {
-  const journal = await openJournal<{ pins: Item['kind']; preferences: boolean }>(
+  const journal = await openJournal<{ pins: Item['kind']; filled: true; preferences: boolean }>(
     store,
     'choices',
     await store.names(),
@@ -25,7 +25,16 @@ export async function openChoices(store: SealedStore) {
     pin: ({ id, kind }: Item) => journal.commit('pins', id, kind),
     /** In force at once. The caller saves, after freeing the space that a full disk needs for it. */
     change(items: Item[], pinned: boolean) {
-      for (const { id, kind } of items) journal.set('pins', id, pinned ? kind : undefined);
+      for (const { id, kind } of items) {
+        journal.set('pins', id, pinned ? kind : undefined);
+        journal.set('filled', id, undefined);
+      }
+    },
+    /** Whether a chosen folder has been whole once, so that what it lacks now is an update. */
+    wasFilled: (id: string) => journal.table('filled').has(id),
+    markFilled(ids: string[]) {
+      for (const id of ids) journal.set('filled', id, true);
+      return journal.save();
     },
     save: journal.save,
     preferences: () => ({ paused: isOn('paused'), wifiOnly: isOn('wifiOnly') }),

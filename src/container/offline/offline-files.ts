@@ -54,6 +54,17 @@ export function createOffline(needs: Needs) {
   function changed() {
     badges.forget();
     announce();
+    noteFilledSoon();
+  }
+
+  const noteFilledSoon = batched(noteFilled, announceEveryMs, lifetime);
+  function noteFilled() {
+    const unfilled = choices.pinned('folder').filter((id) => !choices.wasFilled(id));
+    if (unfilled.length === 0 || downloader.progress().filesLeft > 0) return;
+    const filled = unfilled.filter(
+      (id) => badges.stateOf({ kind: 'folder', id }).state === 'available',
+    );
+    if (filled.length > 0) choices.markFilled(filled).catch(ignoreFailure);
   }
 
   // Read when first needed, so that the first screen does not wait for it.
@@ -216,7 +227,8 @@ export function createOffline(needs: Needs) {
       const unfinished = allPins().filter((item) =>
         item.kind === 'file'
           ? wanted.has(item.id) && !finished.has(item.id)
-          : !['available', 'stale'].includes(badges.stateOf(item).state),
+          : !choices.wasFilled(item.id) &&
+            !['available', 'stale'].includes(badges.stateOf(item).state),
       );
       // What a cancelled folder already has stays, as files chosen one by one.
       const tree = lookup.tree(
@@ -226,8 +238,8 @@ export function createOffline(needs: Needs) {
         unfinished,
         [...wanted.values()].filter((file) => tree.has(file.folderId) && finished.has(file.id)),
       );
-      // Only newer versions of kept files can be left, and those wait.
-      await prefer('paused', downloader.waiting.size > 0);
+      // Only updates to what was kept before can be left, and those wait.
+      await prefer('paused', downloader.progress().filesLeft > 0);
     },
 
     async chosen() {

@@ -58,7 +58,9 @@ export function differences(
   const superseded: [string, Copy][] = [];
   for (const file of wanted.values()) {
     const copy = copies.get(file.id);
-    const outdated = copy !== undefined && copy.file.currentVersionId !== file.currentVersionId;
+    // A rename can change the type, and with it the parts that viewing needs.
+    const outdated =
+      copy?.file.currentVersionId !== file.currentVersionId || copy.file.mimeType !== file.mimeType;
     if (!copy || outdated || copy.pending || mayNowBeMade(copy)) toFetch.push(file);
     // Until the next sync, a folder that the file has left may still list an earlier version.
     if (copy && copy.file.version < file.version && !copy.superseded) {
