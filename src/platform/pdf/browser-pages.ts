@@ -55,13 +55,14 @@ export async function showPages(
   const viewer = new components.PDFViewer(options);
   linkService.setViewer(viewer);
   linkService.setDocument(pdf);
-  // Null is how pdf.js is told to let go, though its types omit it.
-  signal.addEventListener('abort', () => viewer.setDocument(null as never));
 
   const laidOut = new Promise((resolve) => eventBus.on('pagesinit', resolve));
   viewer.setDocument(pdf);
   await Promise.race([laidOut, viewer.pagesPromise]);
   signal.throwIfAborted();
+  // Null is how pdf.js is told to let go, though its types omit it. Before the layout, that would
+  // replace the promise that hears of the closed document.
+  signal.addEventListener('abort', () => viewer.setDocument(null as never));
   const zoom = attachZoom(core, viewer, signal);
   viewer.currentPageNumber = Math.min(startPage, pdf.numPages);
   // So that the keyboard scrolls, unless the user is busy in a list beside the Viewer.
