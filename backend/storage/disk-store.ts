@@ -1,10 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { createHash, type Hash } from 'node:crypto';
-import { constants, createReadStream } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { constants } from 'node:fs';
 import { access, mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { BlobStore, Chunks } from './blob-store';
 import { fileSource } from './file-source';
+import { forgetHash, hashFile } from './hash-file';
 import { gathered } from './streams';
 
 async function syncDirectory(path: string): Promise<void> {
@@ -18,29 +19,35 @@ const appending = constants.O_WRONLY | constants.O_APPEND;
 const batchBytes = 1024 * 1024;
 const flushBytes = 32 * batchBytes;
 
-/** Receiving, writing and flushing overlap, so that the last flush has little left to do. */
-async function writeAll(file: FileHandle, chunks: Chunks, hash?: Hash): Promise<number> {
-  let [length, flushed] = [0, 0];
+const hashAhead = (path: string, end: number) => void Promise.allSettled([hashFile(path, end)]);
+
+/**
+ * Receiving, writing, hashing and flushing overlap, so that little is left to do at the end. Gives
+ * the file's new length, and the last batch.
+ */
+async function writeAll(file: FileHandle, path: string, offset: number, chunks: Chunks) {
+  let [length, flushed] = [offset, offset];
   let [writing, flushing] = [Promise.resolve(), Promise.resolve()];
-  for await (const bytes of gathered(chunks, batchBytes)) {
+  let last: Buffer = Buffer.of();
+  for await (last of gathered(chunks, batchBytes)) {
     await writing;
+    if (length > 0) hashAhead(path, length);
     if (length - flushed >= flushBytes) {
       await flushing;
       [flushing, flushed] = [file.datasync(), length];
     }
-    writing = file.appendFile(bytes);
+    writing = file.appendFile(last);
     // Their failures are thrown where they are awaited.
     void Promise.allSettled([writing, flushing]);
-    hash?.update(bytes);
-    length += bytes.length;
+    length += last.length;
   }
   await Promise.all([writing, flushing]);
-  return length;
+  return { length, last };
 }
 
 export function createDiskStore(root: string): BlobStore {
-  /** The digests so far of blobs that are being written, which saves reading them again. */
-  const digests = new LRUCache<string, { hash: Hash; length: number }>({ max: 10_000 });
+  /** Of blobs that came in one batch, which are not worth a trip to the other thread. */
+  const smallChecksums = new LRUCache<string, string>({ max: 10_000 });
   const pathOf = (storageKey: string) => join(root, storageKey.slice(0, 2), storageKey);
 
   async function create(path: string): Promise<FileHandle> {
@@ -60,31 +67,23 @@ export function createDiskStore(root: string): BlobStore {
     async append(storageKey, offset, chunks) {
       const path = pathOf(storageKey);
       const isNew = offset === 0;
-      const before = isNew ? { hash: createHash('sha256'), length: 0 } : digests.get(storageKey);
-      const hash = before?.length === offset ? before.hash : undefined;
-      digests.delete(storageKey);
+      smallChecksums.delete(storageKey);
       const file = await (isNew ? create(path) : open(path, appending));
       try {
         // What a crash left beyond the acknowledged length is dropped.
         if (!isNew) await file.truncate(offset);
-        const length = offset + (await writeAll(file, chunks, hash));
+        else forgetHash(path);
+        const { length, last } = await writeAll(file, path, offset, chunks);
         await Promise.all([file.sync(), isNew && syncDirectory(dirname(path))]);
-        if (hash) digests.set(storageKey, { hash, length });
+        if (last.length === length)
+          smallChecksums.set(storageKey, createHash('sha256').update(last).digest('hex'));
         return length;
       } finally {
         await file.close();
       }
     },
 
-    async checksum(storageKey) {
-      const written = digests.get(storageKey);
-      if (written) return written.hash.copy().digest('hex');
-      const hash = createHash('sha256');
-      const chunks = createReadStream(pathOf(storageKey), { highWaterMark: 256 * 1024 });
-      for await (const chunk of chunks) hash.update(chunk);
-      return hash.digest('hex');
-    },
-
+    checksum: async (storageKey) => smallChecksums.get(storageKey) ?? hashFile(pathOf(storageKey)),
     source: (storageKey) => fileSource(pathOf(storageKey)),
     withPath: (storageKey, task) => task(pathOf(storageKey)),
     remove: (storageKey) => rm(pathOf(storageKey), { force: true }),
