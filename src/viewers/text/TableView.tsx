@@ -18,6 +18,7 @@ interface Props {
 
 const cellPadding = 10;
 const characterWidth = 9;
+const slackForWideLetters = 1;
 
 export function TableView({ table: { rows, widths }, frame, chrome, selectable }: Props) {
   const { t } = useTranslation();
@@ -28,7 +29,9 @@ export function TableView({ table: { rows, widths }, frame, chrome, selectable }
 
   // Longer cells wrap, so that nothing is ever cut off.
   const pointsFor = (characters: number) =>
-    Math.max(2, Math.min(characters, 36)) * characterWidth * fontScale + 2 * cellPadding + 2;
+    (Math.min(characters, 36) + slackForWideLetters) * characterWidth * fontScale +
+    2 * cellPadding +
+    2;
   const numberWidth = pointsFor(String(rows.length).length);
   const columns = widths.map(pointsFor);
   const width = columns.reduce((sum, column) => sum + column, numberWidth);

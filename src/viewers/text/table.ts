@@ -13,22 +13,27 @@ const sampleRows = 200;
 
 export const isTabular = (mimeType: string) => /^text\/(csv|tab-separated-values)$/.test(mimeType);
 
-const parse = (text: string, delimiter: string, preview = 0) =>
-  Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
+const parse = (text: string, delimiter: string) =>
+  Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+
+/** A heading over nothing but numbers such as `1.300,50`. */
+const amountsAlone = /^[^,\n]*(\n[-\d.' ]*(,\d+)?)+$/;
+
+const withoutDecimalCommas = (line: string) =>
+  /[;\t|]/.test(line) ? line.replace(/(\d),(?=\d)/g, '$1') : line;
 
 /**
- * The delimiter that cuts the most rows to one length. Papa's own guess is thrown by a title row,
- * and by decimal commas beside semicolons.
+ * The delimiter that cuts the most rows. Papa's own guess is thrown by a title row, by rows of
+ * uneven length, and by decimal commas.
  */
 function delimiterOf(text: string): string {
-  const agreement = delimiters.map((delimiter) => {
-    const rowsByLength: Record<number, number> = {};
-    for (const { length } of parse(text.slice(0, 64 * 1024), delimiter, sampleRows).data) {
-      if (length > 1) rowsByLength[length] = (rowsByLength[length] ?? 0) + 1;
-    }
-    return Math.max(0, ...Object.values(rowsByLength));
-  });
-  return delimiters[agreement.indexOf(Math.max(...agreement))]!;
+  const lines = text.slice(0, 64 * 1024).split('\n', sampleRows);
+  const sample = lines.map(withoutDecimalCommas).join('\n');
+  if (amountsAlone.test(sample)) return ';';
+  const rowsCut = delimiters.map(
+    (delimiter) => parse(sample, delimiter).data.filter(({ length }) => length > 1).length,
+  );
+  return delimiters[rowsCut.indexOf(Math.max(...rowsCut))]!;
 }
 
 const widthOf = (cell = '') =>
@@ -44,9 +49,13 @@ export function readTable(saved: string): Table | null {
   const { data: rows, errors } = parse(text, stated ?? delimiterOf(text));
   const columns = rows.reduce((most, row) => Math.max(most, row.length), 0);
   if (errors.length > 0 || columns > tableLimits.columns) return null;
-  const sample = rows.slice(0, sampleRows);
-  const widths = Array.from({ length: columns }, (_, column) =>
-    Math.max(...sample.map((row) => widthOf(row[column]))),
-  );
+  const longest = new Array<string>(columns).fill('');
+  for (const row of rows) {
+    row.forEach((cell, column) => {
+      if (cell.length > longest[column]!.length) longest[column] = cell;
+    });
+  }
+  const sample = [longest, ...rows.slice(0, sampleRows)];
+  const widths = longest.map((_, column) => Math.max(...sample.map((row) => widthOf(row[column]))));
   return { rows, widths };
 }

@@ -25,6 +25,21 @@ test('title rows and empty rows keep their places', () => {
   ]);
 });
 
+test.each([
+  ['uneven rows', 'Item;Price;Note\nNut;1,50\nBolt;2,00;new\nRing;0,75\nPin;3,10', ['Pin', '3,10']],
+  ['titles with commas', 'Prices, 2027\nHamburg, May\nItem;Price\nNut;1,50', ['Nut', '1,50']],
+  ['one column of amounts', 'Amount\n1,50\n-22\n1.300,00', ['1.300,00']],
+  ['numbers under a header', 'x,y\n1,50\n2,75', ['2', '75']],
+  ['numbers alone', '1,50\n2,75', ['2', '75']],
+  ['semicolons inside cells', 'id,tags\n1,a;b\n2,c;d', ['2', 'c;d']],
+])('a decimal comma is told from a delimiter, with %s', (_, text, last) => {
+  expect(readTable(text)?.rows.at(-1)).toEqual(last);
+});
+
+test('a column is as wide as a total far below', () => {
+  expect(readTable(`${'a,\n'.repeat(300)}a,1234567.89`)?.widths).toEqual([1, 10]);
+});
+
 test('a quoted cell keeps its line breaks, quotes and delimiters', () => {
   expect(readTable('a,b\r\n"one\r\ntwo; ""x"", y",=1+1\r\n')?.rows).toEqual([
     ['a', 'b'],
