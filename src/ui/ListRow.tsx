@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { Tone } from './palettes';
 import { Text } from './Text';
@@ -15,6 +15,9 @@ interface SummaryProps {
   starred?: boolean;
 }
 
+/** A browser can cut only the end, which is often all that tells two names apart. */
+const nameLines = Platform.OS === 'web' ? 2 : 1;
+
 /** A tile, a name and one line about it. */
 export function Summary({ tile, name, detail, detailTone = 'secondary', starred }: SummaryProps) {
   const styles = useStyles();
@@ -23,13 +26,17 @@ export function Summary({ tile, name, detail, detailTone = 'secondary', starred 
       {tile}
       <View style={styles.words}>
         <View style={styles.nameLine}>
-          <Text variant="name" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+          <Text variant="name" numberOfLines={nameLines} ellipsizeMode="middle" style={styles.name}>
             {name}
           </Text>
           {starred && <Icon name="star" size={14} tone="accent" />}
         </View>
         {detail ? (
-          <Text variant="caption" tone={detailTone} numberOfLines={2}>
+          <Text
+            variant="caption"
+            tone={detailTone}
+            numberOfLines={detailTone === 'failure' ? 4 : 2}
+          >
             {detail}
           </Text>
         ) : null}
@@ -57,7 +64,11 @@ export function ListRow(props: Props) {
   return (
     <View style={[styles.row, first && styles.first, highlighted && styles.highlighted]}>
       {touch.onPress ? (
-        <Touch style={[styles.main, Boolean(trailing) && styles.beforeControl]} {...touch}>
+        <Touch
+          ignoresStray
+          style={[styles.main, Boolean(trailing) && styles.beforeControl]}
+          {...touch}
+        >
           {summary}
           {chevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
           {checked === true && <Icon name="checkmark-circle" size={24} tone="accent" />}

@@ -21,6 +21,7 @@ export function SheetRow({ label, icon, checked, destructive, onPress }: Props) 
       role={checked === undefined ? 'button' : 'radio'}
       aria-checked={checked}
       onPress={onPress}
+      ignoresStray
       style={[styles.row, useWide() && styles.compact]}
     >
       {icon && <Icon name={icon} size={21} tone={tone} />}

@@ -14,5 +14,7 @@ export const badges: Record<LocalState, Badge | null> = {
 
 export function localStatusText({ state, progress, error }: LocalFile): string {
   const text = i18n.t(`localStates.${state}`, { percent: percentText(progress ?? 0) });
-  return state === 'failed' && error ? dotted(text, codeText(error)) : text;
+  if (state !== 'failed' || !error) return text;
+  // With no preview, it was not the download that failed.
+  return dotted(!error.startsWith('preview_') && text, codeText(error));
 }
