@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { AwayCover } from './AwayCover';
+import { useBackDismisses } from './system-back';
 import { usePalette, useReducedMotion } from './theme';
 
 interface Props {
@@ -30,6 +31,8 @@ interface Props {
 export function Layer({ label, onClose, onOutside, dimmed = true, style, children }: Props) {
   const { scrim } = usePalette();
   const opacity = useEntrance();
+  // Android's Back reaches the modal itself.
+  useBackDismisses(Platform.OS === 'web' && onClose);
   // A keyboard that is already up would lie over the layer, which hears only of one that comes.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();

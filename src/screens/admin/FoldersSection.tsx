@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { PageHeader } from '../../ui/PageHeader';
 import { Tile } from '../../ui/Tile';
-import { useBackDismisses } from '../../ui/android-back';
+import { useBackDismisses } from '../../ui/system-back';
 import { usePlace } from '../routes';
 import { FolderMembersSheet } from './AssignmentSheets';
 import { useLayers } from './layers';

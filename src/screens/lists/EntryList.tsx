@@ -7,7 +7,7 @@ import type { PendingUpload } from '../../container/types';
 import { haptics } from '../../platform/haptics';
 import { isFile, type Entry } from '../../state/entries';
 import { usePreparedViewer } from '../../state/viewing/use-prepared-viewer';
-import { useBackDismisses } from '../../ui/android-back';
+import { useBackDismisses } from '../../ui/system-back';
 import { useToastsAbove } from '../../ui/toasts';
 import { useBottomClearance } from '../Page';
 import { useFolderName } from '../roots';

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { searchable, type Filters } from '../../state/search';
-import { useBackDismisses } from '../../ui/android-back';
+import { useBackDismisses } from '../../ui/system-back';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { anchorOf, type Anchor } from '../../ui/Sheet';
@@ -29,7 +29,8 @@ export function SearchStrip(props: Props) {
   const { shown } = usePlace();
   const field = useRef<TextInput>(null);
   const [filtering, setFiltering] = useState<{ anchor?: Anchor } | null>(null);
-  useBackDismisses(shown && typed !== '' && (() => onType('')));
+  // In a browser a search is part of its page, as on any site.
+  useBackDismisses(Platform.OS !== 'web' && shown && typed !== '' && (() => onType('')));
 
   useEffect(() => {
     if (!shown || Platform.OS !== 'web') return;
