@@ -13,6 +13,7 @@ import { eventually } from '../../testing/eventually';
 import { createFairQueue } from '../fair-queue';
 import { tidy } from '../../housekeeping';
 import { createMaker, type Original } from '../maker';
+import { launchOffice } from '../office/instance';
 import { previewSettings, previewWarnings } from '../settings';
 import { fetchPart, previewBackend, processesWith } from './harness';
 import { folder } from './made-files';
@@ -142,6 +143,13 @@ test('a passing cause is tried again later and a lasting one is not', async () =
   assert.equal((await maker.make(...asked)).code, 'file_damaged');
   now += 3_600_000;
   assert.equal((await maker.make(...asked)).code, 'file_damaged');
+});
+
+test("LibreOffice keeps its cache of shared extensions in its own folder, not the system's", async (t) => {
+  const office = launchOffice(previewSettings().soffice, folder);
+  t.after(office.stop);
+  await office.ready;
+  assert.deepEqual(readdirSync(join(office.folder, 'shared-extensions')), ['uno_packages']);
 });
 
 test('LibreOffice ends when its server is killed', async () => {

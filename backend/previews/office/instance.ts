@@ -59,6 +59,8 @@ export function launchOffice(program: string, scratch: string): OfficeInstance {
     [
       program,
       `-env:UserInstallation=${profile}`,
+      // Run by root, it would make the system's own cache private, and so fail for every other user.
+      `-env:UNO_SHARED_PACKAGES_CACHE=${profile}/shared-extensions`,
       `--accept=pipe,name=${name};urp;`,
       ...['--headless', '--invisible', '--nodefault', '--nologo', '--norestore', '--nolockcheck'],
     ],
