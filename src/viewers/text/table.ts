@@ -8,7 +8,7 @@ export interface Table {
   widths: number[];
 }
 
-const delimiters = [';', '\t', ',', '|'];
+const delimiters = ['\t', ';', ',', '|'];
 const sampleRows = 200;
 
 export const isTabular = (mimeType: string) => /^text\/(csv|tab-separated-values)$/.test(mimeType);
@@ -22,16 +22,27 @@ const amountsAlone = /^[^,\n]*(\n[-\d.' ]*(,\d+)?)+$/;
 const withoutDecimalCommas = (line: string) =>
   /[;\t|]/.test(line) ? line.replace(/(\d),(?=\d)/g, '$1') : line;
 
+const rowLengths = (lines: string[], delimiter: string) =>
+  parse(lines.join('\n'), delimiter).data.map(({ length }) => length);
+
 /**
- * The delimiter that cuts the most rows. Papa's own guess is thrown by a title row, by rows of
- * uneven length, and by decimal commas.
+ * The delimiter that cuts all rows alike, else the one that cuts the most. Papa's own guess is
+ * thrown by a title row, by rows of uneven length, and by decimal commas.
  */
 function delimiterOf(text: string): string {
-  const lines = text.slice(0, 64 * 1024).split('\n', sampleRows);
-  const sample = lines.map(withoutDecimalCommas).join('\n');
-  if (amountsAlone.test(sample)) return ';';
+  const lines = text
+    .slice(0, 64 * 1024)
+    .split('\n', sampleRows)
+    .filter(Boolean);
+  const headed = lines.map((line, index) => (index === 0 ? withoutDecimalCommas(line) : line));
+  const even = delimiters.find((delimiter) =>
+    rowLengths(headed, delimiter).every((length, _, all) => length > 1 && length === all[0]),
+  );
+  if (even) return even;
+  if (amountsAlone.test(lines.join('\n'))) return ';';
+  const plain = lines.map(withoutDecimalCommas);
   const rowsCut = delimiters.map(
-    (delimiter) => parse(sample, delimiter).data.filter(({ length }) => length > 1).length,
+    (delimiter) => rowLengths(plain, delimiter).filter((length) => length > 1).length,
   );
   return delimiters[rowsCut.indexOf(Math.max(...rowsCut))]!;
 }

@@ -30,6 +30,9 @@ test.each([
   ['titles with commas', 'Prices, 2027\nHamburg, May\nItem;Price\nNut;1,50', ['Nut', '1,50']],
   ['one column of amounts', 'Amount\n1,50\n-22\n1.300,00', ['1.300,00']],
   ['numbers under a header', 'x,y\n1,50\n2,75', ['2', '75']],
+  ['uneven rows and no header', 'Nut;1,50\nBolt;2,00;new', ['Bolt', '2,00', 'new']],
+  ['lists of numbers', 'order,items\n1001,12;15;18\n1002,7;9', ['1002', '7;9']],
+  ['lists between tabs', 'Doe\ta;b;c\t5\nRoe\td;e\t7', ['Roe', 'd;e', '7']],
   ['numbers alone', '1,50\n2,75', ['2', '75']],
   ['semicolons inside cells', 'id,tags\n1,a;b\n2,c;d', ['2', 'c;d']],
 ])('a decimal comma is told from a delimiter, with %s', (_, text, last) => {
