@@ -108,6 +108,20 @@ for (const [part, code] of [
   });
 }
 
+test('cancel dismisses a failure, and its folder stays kept', async (t) => {
+  const { device, admin, folder } = await signedIn(t);
+  const bad = await admin.upload(folder.id, 'bad');
+  device.intercept = (path, { body }, pass) =>
+    carriesContent(path) && body.includes(bad.id) ? faults.serverError(pass) : pass();
+  const { offline } = device.workspace;
+  await offline.keep(folderItem(folder));
+  await eventually(device, 'it has failed', () => offline.progress().filesFailed === 1);
+  await until('the choice is marked as filled', () => device.disk.keysIn('choices').length === 2);
+  await offline.cancel();
+  assert.deepEqual([offline.progress().filesFailed, stateOf(device, bad).state], [0, 'failed']);
+  await reaches(device, fileItem(await admin.upload(folder.id, 'added')), 'available');
+});
+
 test('cancel asks for no further file', async (t) => {
   const { device, admin, folder } = await signedIn(t);
   for (let n = 0; n < 8; n++) await admin.upload(folder.id, `file ${n}`, noise(0.9 * mib));

@@ -30,7 +30,7 @@ export async function openChoices(store: SealedStore) {
         journal.set('filled', id, undefined);
       }
     },
-    /** Whether a chosen folder has been whole once, so that what it lacks now is an update. */
+    /** Whether a chosen folder's first download is over, so that what it lacks now is an update. */
     wasFilled: (id: string) => journal.table('filled').has(id),
     markFilled(ids: string[]) {
       for (const id of ids) journal.set('filled', id, true);

@@ -23,6 +23,8 @@ interface Waiting {
   alone: boolean;
   notBefore: number;
   error: ErrorCode | null;
+  /** Its row still shows the failure, but the card does not. */
+  dismissed?: boolean;
 }
 
 interface Needs {
@@ -197,17 +199,22 @@ export function createDownloader(needs: Needs) {
     retry() {
       obstacle = null;
       for (const entry of waiting.values())
-        Object.assign(entry, { tries: 0, notBefore: -Infinity, error: null });
+        Object.assign(entry, { tries: 0, notBefore: -Infinity, error: null, dismissed: false });
       run();
     },
 
+    dismissFailures() {
+      for (const entry of waiting.values()) entry.dismissed = entry.error !== null;
+    },
+
     progress(): DownloadProgress {
-      let [filesFailed, waitingBytes] = [0, 0];
-      for (const { error, file } of waiting.values()) {
-        if (error) filesFailed++;
-        else waitingBytes += file.sizeBytes;
+      let [filesLeft, filesFailed, waitingBytes] = [0, 0, 0];
+      for (const { error, dismissed, file } of waiting.values()) {
+        if (error && !dismissed) filesFailed++;
+        if (error) continue;
+        filesLeft++;
+        waitingBytes += file.sizeBytes;
       }
-      const filesLeft = waiting.size - filesFailed;
       return {
         state: filesLeft === 0 ? 'idle' : (hindrance() ?? 'running'),
         filesLeft,

@@ -61,8 +61,9 @@ export function createOffline(needs: Needs) {
   function noteFilled() {
     const unfilled = choices.pinned('folder').filter((id) => !choices.wasFilled(id));
     if (unfilled.length === 0 || downloader.progress().filesLeft > 0) return;
-    const filled = unfilled.filter(
-      (id) => badges.stateOf({ kind: 'folder', id }).state === 'available',
+    // One file that cannot be had must not leave its folder for any later Cancel to give up.
+    const filled = unfilled.filter((id) =>
+      ['available', 'failed'].includes(badges.stateOf({ kind: 'folder', id }).state),
     );
     if (filled.length > 0) choices.markFilled(filled).catch(ignoreFailure);
   }
@@ -238,6 +239,7 @@ export function createOffline(needs: Needs) {
         unfinished,
         [...wanted.values()].filter((file) => tree.has(file.folderId) && finished.has(file.id)),
       );
+      downloader.dismissFailures();
       // Only updates to what was kept before can be left, and those wait.
       await prefer('paused', downloader.progress().filesLeft > 0);
     },
