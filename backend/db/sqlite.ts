@@ -10,12 +10,25 @@ function checked(values: readonly unknown[]): readonly unknown[] {
   throw Object.assign(new Error('Text must not contain U+0000.'), { code: '22021' });
 }
 
-const guarded = (statement: Sqlite.Statement): SqliteStatement => ({
-  reader: statement.reader,
-  all: (values) => statement.all(checked(values)),
-  run: (values) => statement.run(checked(values)),
-  iterate: (values) => statement.iterate(checked(values)),
-});
+/** Rows come as arrays, since the driver takes nearly twice as long to make objects. */
+function forKysely(statement: Sqlite.Statement): SqliteStatement {
+  const { reader } = statement;
+  const names = (reader ? statement.raw().columns() : []).map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function named(cells: unknown) {
+    const row = { ...blank };
+    names.forEach((name, at) => (row[name] = (cells as unknown[])[at]));
+    return row;
+  }
+  return {
+    reader,
+    all: (values) => statement.all(checked(values)).map(named),
+    run: (values) => statement.run(checked(values)),
+    *iterate(values) {
+      for (const cells of statement.iterate(checked(values))) yield named(cells);
+    },
+  };
+}
 
 /** Opens and migrates the database in `file`, which may be `:memory:`. */
 export async function openSqlite(file: string): Promise<Db> {
@@ -28,7 +41,7 @@ export async function openSqlite(file: string): Promise<Db> {
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => guarded(sqlite.prepare(text)),
+    memoMethod: (text) => forKysely(sqlite.prepare(text)),
   });
   const database = {
     prepare: (text: string) => statements.memo(text),
