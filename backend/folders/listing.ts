@@ -1,6 +1,8 @@
+import type { Compilable } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Listing, ListingQuery } from '../../contract/browsing';
 import { heldFolders, type Access, type HeldFolder } from '../access/grants';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { logExtent } from '../db/transactions';
 import { fileItemColumns, presentFile } from '../files/present';
@@ -15,19 +17,57 @@ const folderOrder = { name: 'sortKey', date: 'updatedAt', size: 'sortKey' } as c
 const listName = (section: 'folders' | 'files', { sort, order }: ListingQuery) =>
   `${section} ${sort} ${order}`;
 
-async function folderPage(access: Access, id: string, query: ListingQuery, after: Place | null) {
-  const { sort, order, limit } = query;
-  const column = folderOrder[sort];
-  const rows = await access.db
+type Order = Pick<ListingQuery, 'sort' | 'order'>;
+
+interface Stretch {
+  id: string;
+  limit: number;
+  after: Place | null;
+}
+
+/** Prepares a query once for each order, for first and for later pages. */
+function inEachOrder<Row>(build: (db: Db, query: Order, of: Stretch) => Compilable<Row>) {
+  const prepare = (query: Order, isLater: boolean) =>
+    prepared((db, id: string, limit: number, value: Place['value'], lastId: string) =>
+      build(db, query, { id, limit, after: isLater ? { value, id: lastId } : null }),
+    );
+  const byOrder: Record<string, ReturnType<typeof prepare>> = {};
+  return (db: Db, query: Order, { id, limit, after }: Stretch) => {
+    const isLater = after !== null;
+    const run = (byOrder[`${query.sort} ${query.order} ${isLater}`] ??= prepare(query, isLater));
+    return run(db, id, limit, after?.value ?? '', after?.id ?? '');
+  };
+}
+
+const subfolderRows = inEachOrder((db, { sort, order }, { id, limit, after }) =>
+  db
     .selectFrom('folders')
     .selectAll()
     .where('parentId', '=', id)
     .where('deletedAt', 'is', null)
-    .where(beyond(after, column, order))
-    .orderBy(column, order)
+    .where(beyond(after, folderOrder[sort], order))
+    .orderBy(folderOrder[sort], order)
     .orderBy('id', order)
-    .limit(limit + 1)
-    .execute();
+    .limit(limit),
+);
+
+const fileRows = inEachOrder((db, { sort, order }, { id, limit, after }) =>
+  db
+    .selectFrom('files')
+    .select(fileItemColumns)
+    .select(`${fileOrder[sort]} as value`)
+    .where('folderId', '=', id)
+    .where('deletedAt', 'is', null)
+    .where(beyond(after, fileOrder[sort], order))
+    .orderBy(fileOrder[sort], order)
+    .orderBy('id', order)
+    .limit(limit),
+);
+
+async function folderPage(access: Access, id: string, query: ListingQuery, after: Place | null) {
+  const { limit } = query;
+  const column = folderOrder[query.sort];
+  const rows = await subfolderRows(access.db, query, { id, limit: limit + 1, after });
   const folders = heldFolders(access, rows.slice(0, limit));
   const last = folders.at(-1);
   const cursor = last && cursorAt(listName('folders', query), { value: last[column], id: last.id });
@@ -45,18 +85,7 @@ interface FilePage {
 
 async function readFiles(db: Db, folderId: string, page: FilePage) {
   const { query, after, room } = page;
-  const column = fileOrder[query.sort];
-  const rows = await db
-    .selectFrom('files')
-    .select(fileItemColumns)
-    .select(`${column} as value`)
-    .where('folderId', '=', folderId)
-    .where('deletedAt', 'is', null)
-    .where(beyond(after, column, query.order))
-    .orderBy(column, query.order)
-    .orderBy('id', query.order)
-    .limit(room + 1)
-    .execute();
+  const rows = await fileRows(db, query, { id: folderId, limit: room + 1, after });
   const last = rows[room - 1];
   const cursor = last ? cursorAt(listName('files', query), last) : page.lastFolder;
   const more = page.moreFolders || rows.length > room;

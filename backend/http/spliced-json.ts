@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { promisify } from 'node:util';
-import { constants, crc32, deflateRaw, deflateRawSync, gzip } from 'node:zlib';
+import { constants, crc32, deflateRaw, deflateRawSync, gzip, gzipSync } from 'node:zlib';
 import { acceptsGzip } from './headers';
 
 /** The first fields of a JSON object, encoded once for many replies that end differently. */
@@ -14,10 +14,15 @@ export function reusableStart(fields: object): ReusableStart {
 }
 
 const sliceBytes = 512 * 1024;
+/** An ordinary page, for which a trip to another thread takes longer than the packing. */
+const packedInPlace = 96 * 1024;
 
 /** A flush in place of the finish leaves a gzip stream that more deflate blocks may follow. */
 async function compressOpenEnded(bytes: Buffer) {
-  const options = { level: 1, chunkSize: sliceBytes / 2, finishFlush: constants.Z_SYNC_FLUSH };
+  const chunkSize = Math.max(1024, Math.min(sliceBytes, bytes.length) >> 1);
+  const options = { level: 1, chunkSize, finishFlush: constants.Z_SYNC_FLUSH };
+  const crc = crc32(bytes);
+  if (bytes.length <= packedInPlace) return { crc, stream: gzipSync(bytes, options) };
   // In slices, so that several threads share the work. Only the first gets the gzip header.
   const compressing = Array.from({ length: Math.ceil(bytes.length / sliceBytes) }, (_, at) =>
     promisify(at === 0 ? gzip : deflateRaw)(
@@ -25,7 +30,6 @@ async function compressOpenEnded(bytes: Buffer) {
       options,
     ),
   );
-  const crc = crc32(bytes);
   return { crc, stream: Buffer.concat(await Promise.all(compressing)) };
 }
 
